@@ -1,0 +1,58 @@
+import type { CoverageFailure } from '../format/regionMap';
+import type { Region } from '../geo/coverage';
+import type { LatLon } from '../geo/point';
+
+// prettier-ignore
+export const PLACE_CATEGORIES = [
+  'address', 'road', 'coordinates', 'town', 'interchange',
+  'fuel', 'charging', 'parking', 'restArea', 'carService', 'toilets',
+  'station', 'metro', 'busStation', 'airport', 'port',
+  'restaurant', 'cafe', 'convenience', 'supermarket', 'market', 'mall', 'shop',
+  'hotel', 'camping', 'hospital', 'clinic', 'pharmacy', 'police', 'government', 'post', 'bank',
+  'school', 'university', 'worship', 'park', 'sports', 'entertainment',
+  'museum', 'heritage', 'nature', 'beach', 'hotSpring', 'farm', 'attraction',
+  'office', 'building',
+] as const;
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+
+/** The chapters of the attractions guide. Every attraction has one of these categories. */
+// prettier-ignore
+export const GUIDE_CATEGORIES = [
+  'nature', 'heritage', 'hotSpring', 'worship', 'museum', 'market', 'park', 'beach', 'farm',
+  'entertainment', 'attraction',
+] as const satisfies readonly PlaceCategory[];
+export type GuideCategory = (typeof GUIDE_CATEGORIES)[number];
+
+/** Anything that a driver can go to. Plain JSON. */
+export interface Place extends LatLon {
+  id: string;
+  name: string;
+  address: string;
+  category: PlaceCategory;
+  /** The house number asked for is not in the map, and this is its nearest neighbour. */
+  approximate?: boolean;
+  isAttraction?: boolean;
+  /** The road of its address, for the route to end on. */
+  roadName?: string;
+}
+
+export interface SearchResult extends Place {
+  approximate: boolean;
+  distanceM?: number;
+  /** The stretches of `name` that matched, as start and end indexes. */
+  matched: [start: number, end: number][];
+  /** For a part of an address: the text that the field should hold to go on to the next part. */
+  completion?: string;
+}
+
+export interface SearchFailure {
+  error: CoverageFailure;
+  /** The region to install, for `region-not-installed`. */
+  region?: Region;
+}
+
+export interface PlaceDetails {
+  nameEn?: string;
+  description?: string;
+  photo?: { bytes: Uint8Array; mimeType: string; credit: string };
+}
