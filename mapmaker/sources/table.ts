@@ -1,0 +1,84 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+/** The header lies within this much of a file's start, below any title rows. */
+const HEAD_BYTES = 64 * 1024;
+const HEADER_ROWS = 50;
+const SEPARATORS = [',', '\t', ';', '|'];
+
+export interface TableShape<F extends string> {
+  /** Each field's headings, as the publishers spell them. Case, width and punctuation are ignored. */
+  headings: Record<F, readonly string[]>;
+  /** The fields that a file may lack. They read as empty. */
+  optional?: readonly NoInfer<F>[];
+}
+
+function plain(heading: string): string {
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function findHeader<F extends string>(file: string, head: string, shape: TableShape<F>) {
+  const fields = Object.keys(shape.headings) as F[];
+  const required = fields.filter((field) => !shape.optional?.includes(field));
+  let fewestMissing = required;
+  for (const delimiter of SEPARATORS) {
+    const rows = Papa.parse<string[]>(head, { delimiter, preview: HEADER_ROWS }).data;
+    for (const [rowIndex, row] of rows.entries()) {
+      const cells = row.map(plain);
+      const columnOf = (field: F) =>
+        shape.headings[field].map((name) => cells.indexOf(plain(name))).find((at) => at >= 0) ?? -1;
+      const missing = required.filter((field) => columnOf(field) < 0);
+      if (missing.length === 0)
+        return { delimiter, rowIndex, fields, columns: fields.map(columnOf) };
+      if (missing.length < fewestMissing.length) fewestMissing = missing;
+    }
+  }
+  const names = fewestMissing.map((field) => shape.headings[field][0]).join(', ');
+  throw new Error(`${file}: found no header row with the columns ${names}`);
+}
+
+/**
+ * Streams the rows under a CSV file's header, with their line numbers. Cells are trimmed, and blank
+ * rows are skipped. A second header row comes as a row like any other.
+ */
+export async function readTable<F extends string>(
+  file: string,
+  shape: TableShape<F>,
+  onRow: (row: Record<F, string>, line: number) => void
+): Promise<void> {
+  const head = await buffer(createReadStream(file, { end: HEAD_BYTES }));
+  const encoding = String(chardet.detect(head));
+  if (!iconv.encodingExists(encoding)) throw new Error(`${file}: not a text file`);
+  const { delimiter, rowIndex, fields, columns } = findHeader(
+    file,
+    iconv.decode(head, encoding),
+    shape
+  );
+
+  let rowsSeen = 0;
+  let nextLine = 1;
+  const take = (cells: string[]) => {
+    const line = nextLine++;
+    for (const cell of cells) if (cell.includes('\n')) nextLine += cell.split('\n').length - 1;
+    if (rowsSeen++ <= rowIndex || cells.every((cell) => !cell.trim())) return;
+    const row = {} as Record<F, string>;
+    for (let i = 0; i < fields.length; i++) row[fields[i]] = cells[columns[i]]?.trim() ?? '';
+    onRow(row, line);
+  };
+
+  await new Promise((complete, error) => {
+    const text = createReadStream(file).on('error', error).pipe(iconv.decodeStream(encoding));
+    Papa.parse<string[]>(text, {
+      delimiter,
+      chunk: ({ data }) => data.forEach(take),
+      complete,
+      error,
+    });
+  });
+}
