@@ -1,0 +1,34 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { build, type Plugin } from 'esbuild';
+
+const leaveLibrariesOut: Plugin = {
+  name: 'leave-libraries-out',
+  setup: (bundler) =>
+    bundler.onResolve({ filter: /^[@a-z]/ }, ({ path: name, kind }) =>
+      kind === 'entry-point' || /^@(shunlu)?\//.test(name) ? undefined : { external: true }
+    ),
+};
+
+/** Turns our own TypeScript into JavaScript that plain Node runs. */
+export async function bundleForNode(entry: string, outdir: string): Promise<void> {
+  await rm(outdir, { recursive: true, force: true });
+  await build({
+    entryPoints: [entry],
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    charset: 'utf8',
+    plugins: [leaveLibrariesOut],
+  });
+}
+
+if (process.argv[1] === import.meta.filename) {
+  await bundleForNode(
+    path.join(import.meta.dirname, 'cli.ts'),
+    path.join(import.meta.dirname, 'dist')
+  );
+}
