@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { LatLon } from './point';
+import { boundsOf, type Bounds, type LatLon } from './point';
 
 export const REGIONS = ['taiwan', 'penghu', 'kinmen', 'matsu'] as const;
 export type Region = (typeof REGIONS)[number];
@@ -43,4 +43,8 @@ export function regionAt({ lat, lon }: LatLon): Region | undefined {
       booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates: [ring] })
     )
   );
+}
+
+export function regionBounds(region: Region): Bounds {
+  return boundsOf(OUTLINES[region].flat().map(([lon, lat]) => ({ lat, lon })));
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { z, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 
 /** A day of fixes at one a second is about 10 MB. */
 const MAX_LINE_CHARACTERS = 32_000_000;

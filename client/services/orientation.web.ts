@@ -1,0 +1,2 @@
+/** A browser already turns with its device. */
+export async function allowEveryOrientation(): Promise<void> {}
