@@ -1,3 +1,24 @@
+import type { Compass } from '../maneuvers/types';
+import type { Name } from '../text/language';
+
+/** What stands beside the road. */
+export const SETTINGS = ['plain', 'hills', 'town', 'city'] as const;
+export type Setting = (typeof SETTINGS)[number];
+
+/** One way into a junction that has a picture. */
+export interface Approach {
+  arc: number;
+  kind: 'ramp' | 'intersection';
+  setting: Setting;
+}
+
+/** What a sign would say of a road's direction. */
+export interface Course {
+  bound?: Compass;
+  /** Nearest first. */
+  places: Name[];
+}
+
 /** A junction or gantry on a route that has a picture. Plain JSON. */
 export interface RouteJunction {
   id: string;

@@ -5,6 +5,9 @@ import type { Name } from '../text/language';
 export type Maneuver = 'left' | 'right' | 'straight' | 'ramp' | 'uturn' | 'arrive';
 export type Side = 'left' | 'right';
 
+export const COMPASS = ['north', 'east', 'south', 'west'] as const;
+export type Compass = (typeof COMPASS)[number];
+
 export interface Shield {
   kind: 'freeway' | 'expressway' | 'provincial' | 'county';
   ref: string;
@@ -35,11 +38,19 @@ export interface RouteStep extends LatLon {
   /** The index, in the route's path, of the first arc after the manoeuvre. */
   arcIndex: number;
   form: 'depart' | 'turn' | 'fork' | 'enter' | 'exit' | 'merge' | 'roundabout' | 'arrive';
+  /** None for straight on, the middle of three branches, or a destination on the road itself. */
   side?: Side;
+  /** A fork, and a ramp that peels off, are `slight`. A ramp that is turned into is not. */
   sharpness?: 'slight' | 'sharp';
   roundaboutExit?: number;
-  /** 上高架, 下匝道 or 走平面. */
-  deck?: 'up' | 'down' | 'ground';
+  /** 上高架, 下匝道, 走平面, 上橋 or 走地下道. */
+  deck?: 'up' | 'down' | 'ground' | 'bridge' | 'under';
+  /** 靠內側 or 靠外側, where a road parts into express and local carriageways. */
+  carriageway?: 'inner' | 'outer';
+  /** The way to set off, or the signed direction of the freeway that the manoeuvre leads onto. */
+  bound?: Compass;
+  /** The road after the manoeuvre is the one before it. */
+  staysOnRoad?: boolean;
   /** `roadName` as each voice says it: 國道一號, Freeway 1. */
   spokenRoad?: Name;
   shield?: Shield;
@@ -47,4 +58,11 @@ export interface RouteStep extends LatLon {
   toward?: Name[];
   /** Left to right, only where they are certain. */
   lanes?: Lane[];
+  /** The lane count is unknown: the road may have more lanes, none to be used, on this side. */
+  moreLanes?: Side;
+  /**
+   * Metres from the route's start to the last side road that could be taken for this manoeuvre.
+   * Lanes, and a prompt that gives no distance, are only true after it.
+   */
+  lanesFromM?: number;
 }

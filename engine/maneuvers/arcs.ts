@@ -1,0 +1,75 @@
+import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
+
+// Questions about arcs. All but `isSameRoad` read only the graph's typed arrays.
+
+const DEGREES_PER_UNIT = 360 / 256;
+
+export const classOf = (graph: RoadGraph, arc: number) => graph.typeClass[graph.edgeType[arc >> 1]];
+export const levelOf = (graph: RoadGraph, arc: number) => graph.typeLevel[graph.edgeType[arc >> 1]];
+export const lengthOf = (graph: RoadGraph, arc: number) => graph.edgeLengthDm[arc >> 1] / 10;
+
+/** Whether the arc has any of these `RoadFlag`s. */
+export function has(graph: RoadGraph, arc: number, flags: number): boolean {
+  return (graph.typeFlags[graph.edgeType[arc >> 1]] & flags) !== 0;
+}
+
+export const isRamp = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.ramp);
+export const isOneWay = (graph: RoadGraph, arc: number) => !graph.isDrivable(arc ^ 1);
+
+/** The main line of a freeway or an expressway. */
+export function isHighway(graph: RoadGraph, arc: number): boolean {
+  return classOf(graph, arc) <= RoadClass.trunk && !isRamp(graph, arc);
+}
+
+export function startHeadingDeg(graph: RoadGraph, arc: number): number {
+  return graph.arcHeading[arc] * DEGREES_PER_UNIT;
+}
+
+export function endHeadingDeg(graph: RoadGraph, arc: number): number {
+  return ((graph.arcHeading[arc ^ 1] + 128) & 255) * DEGREES_PER_UNIT;
+}
+
+/** From the end of one arc to the start of another: -180 (left) up to 180 (right). */
+export function turnBetween({ arcHeading }: RoadGraph, from: number, to: number): number {
+  return (((arcHeading[to] - arcHeading[from ^ 1]) & 255) - 128) * DEGREES_PER_UNIT;
+}
+
+/** All the turning from the end of `arcs[first - 1]` to the start of `arcs[last]`. */
+export function turnOver(graph: RoadGraph, arcs: readonly number[], first: number, last: number) {
+  let turn = turnBetween(graph, arcs[first - 1], arcs[first]);
+  for (let i = first; i < last; i++) {
+    turn += turnBetween(graph, arcs[i], arcs[i + 1]) - turnBetween(graph, arcs[i], arcs[i]);
+  }
+  return turn;
+}
+
+const SECTION = /[一二三四五六七八九十]+段$/;
+
+/** The same name but for its section, or the same number. Two nameless roads count if alike. */
+export function isSameRoad(graph: RoadGraph, arc: number, other: number): boolean {
+  const a = graph.road(arc);
+  const b = graph.road(other);
+  if (a.refs.some((ref) => b.refs.includes(ref))) return true;
+  if (!a.name || !b.name) {
+    return !a.name && !b.name && a.refs.length + b.refs.length === 0 && a.roadClass === b.roadClass;
+  }
+  return (
+    a.name.zh === b.name.zh || a.name.zh.replace(SECTION, '') === b.name.zh.replace(SECTION, '')
+  );
+}
+
+/** The arcs of a car that sets off on `arc` and goes as straight as it can for `reachM`. */
+export function straightOn(graph: RoadGraph, arc: number, reachM: number): number[] {
+  const arcs = [arc];
+  for (let goneM = lengthOf(graph, arc); goneM < reachM; goneM += lengthOf(graph, arc)) {
+    let next = -1;
+    let least = 60;
+    for (const option of graph.arcsAfter(arc)) {
+      const turn = Math.abs(turnBetween(graph, arc, option));
+      if (turn < least) [next, least] = [option, turn];
+    }
+    if (next < 0 || arcs.includes(next)) break;
+    arcs.push((arc = next));
+  }
+  return arcs;
+}

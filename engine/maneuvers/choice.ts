@@ -1,0 +1,130 @@
+import { pointAlong } from '../geo/line';
+import { bearingDeg, turnDeg } from '../geo/point';
+import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
+import { isHighway, isRamp, isSameRoad, lengthOf, startHeadingDeg, turnBetween } from './arcs';
+import type { Side } from './types';
+
+// Whether a driver needs telling at one node. Each way on has a reluctance, in degrees: its angle,
+// plus a share for being a lesser road and a share for being another road. Nothing is said when the
+// route's way is clearly the one that a driver would take anyway.
+
+/** How minor each `RoadClass` looks. */
+const STANDING = [0, 10, 20, 30, 45, 70, 75, 100, 110, 120];
+const RAMP_STANDING = 35;
+const PRIVATE_STANDING = 125;
+const OTHER_ROAD_DEG = 30;
+const CLEAR_LEAD_DEG = 30;
+
+/** From this angle on, a way is a turn and not a branch. */
+export const TURN_DEG = 45;
+/** From this angle on, a turn at a junction is said even though the road itself makes it. */
+const CORNER_DEG = 65;
+/** Branches that part by less than this are a fork. */
+const FORK_SPREAD_DEG = 40;
+const STRAIGHT_DEG = 15;
+/** Degrees in each 100 m, from which a road is a chain of bends. */
+const WINDING = 45;
+
+export interface Choice {
+  form: 'turn' | 'fork';
+  side?: Side;
+  /** The other way that the driver is most likely to take. */
+  rival?: number;
+}
+
+/** How minor a road looks, as degrees of reluctance. */
+export function standingOf(graph: RoadGraph, arc: number): number {
+  const type = graph.edgeType[arc >> 1];
+  const flags = graph.typeFlags[type];
+  if (flags & (RoadFlag.premises | RoadFlag.endsOnly)) return PRIVATE_STANDING;
+  return STANDING[graph.typeClass[type]] + (flags & RoadFlag.ramp ? RAMP_STANDING : 0);
+}
+
+function reluctance(graph: RoadGraph, from: number, to: number): number {
+  const demotion = standingOf(graph, to) - standingOf(graph, from);
+  // A bigger road draws a driver far less than a smaller one puts them off.
+  return Math.abs(turnBetween(graph, from, to)) + (demotion > 0 ? demotion : demotion / 4);
+}
+
+export function sideOfTurn(turn: number): Side {
+  return turn < 0 ? 'left' : 'right';
+}
+
+/** Positive if `arc` leaves their common node to the right of `other`. */
+export function compareBranches(graph: RoadGraph, arc: number, other: number): number {
+  const apart = turnDeg(startHeadingDeg(graph, other), startHeadingDeg(graph, arc));
+  if (Math.abs(apart) > 5) return apart;
+  // Stored headings are too coarse for a ramp that peels off by a degree or two.
+  const reachM = Math.min(60, lengthOf(graph, arc), lengthOf(graph, other));
+  const bearing = (branch: number) => {
+    const line = graph.line(branch);
+    return bearingDeg(line.points[0], pointAlong(line, reachM));
+  };
+  return turnDeg(bearing(other), bearing(arc));
+}
+
+/** The way `to` among its rivals, the likeliest of them first. */
+export function choiceAmong(graph: RoadGraph, from: number, to: number, rivals: number[]): Choice {
+  const turn = turnBetween(graph, from, to);
+  const angle = Math.abs(turn);
+  const branches = rivals.filter((rival) => {
+    const other = turnBetween(graph, from, rival);
+    if (Math.max(angle, Math.abs(other)) > TURN_DEG + STRAIGHT_DEG) return false;
+    const isWye = angle < TURN_DEG && Math.min(angle, Math.abs(other)) > STRAIGHT_DEG;
+    return isWye || Math.abs(other - turn) < FORK_SPREAD_DEG;
+  });
+  if (branches.length === 0) {
+    return { form: 'turn', side: angle > 25 ? sideOfTurn(turn) : undefined, rival: rivals[0] };
+  }
+  const toLeft = branches.filter((rival) => compareBranches(graph, to, rival) > 0).length;
+  const side = toLeft === 0 ? 'left' : toLeft === branches.length ? 'right' : undefined;
+  return { form: 'fork', side, rival: branches[0] };
+}
+
+/** What has to be said on driving from one arc to the next, if anything. */
+export function choiceAt(graph: RoadGraph, from: number, to: number): Choice | undefined {
+  const { firstArc, nodeArcs } = graph;
+  const node = graph.arcHead[from];
+  const end = firstArc[node + 1];
+  if (end - firstArc[node] < 3) return undefined;
+
+  const own = reluctance(graph, from, to);
+  const onMainLine = isHighway(graph, from) && isHighway(graph, to);
+  let close: number[] | undefined;
+  for (let i = firstArc[node]; i < end; i++) {
+    const arc = nodeArcs[i];
+    if (arc === to || arc === (from ^ 1) || !graph.isDrivable(arc)) continue;
+    if (onMainLine && isRamp(graph, arc)) continue;
+    if (reluctance(graph, from, arc) - own < CLEAR_LEAD_DEG + OTHER_ROAD_DEG)
+      (close ??= []).push(arc);
+  }
+  const angle = Math.abs(turnBetween(graph, from, to));
+  if (!close && angle < TURN_DEG) return undefined;
+
+  // Only now are names read.
+  const stays = isSameRoad(graph, from, to);
+  const winds = stays && Math.min(graph.edgeBend[from >> 1], graph.edgeBend[to >> 1]) >= WINDING;
+  // On a mountain road the bend is expected, and it is the straight side road that surprises.
+  const ours = own + (stays ? 0 : OTHER_ROAD_DEG) - (winds ? angle / 2 : 0);
+  const lead = (arc: number) =>
+    reluctance(graph, from, arc) + (isSameRoad(graph, from, arc) ? 0 : OTHER_ROAD_DEG) - ours;
+  const rivals = (close ?? []).filter((arc) => lead(arc) < CLEAR_LEAD_DEG);
+  if (rivals.length > 0) {
+    rivals.sort((a, b) => lead(a) - lead(b));
+    return choiceAmong(graph, from, to, rivals);
+  }
+  const isCorner =
+    !winds && angle >= (stays ? CORNER_DEG : TURN_DEG) && meetsStreet(graph, from, to);
+  return isCorner ? choiceAmong(graph, from, to, []) : undefined;
+}
+
+/** Whether a road that looks like one meets here, even one that cannot be driven into. */
+function meetsStreet(graph: RoadGraph, from: number, to: number): boolean {
+  const node = graph.arcHead[from];
+  const most = Math.max(STANDING[RoadClass.residential], standingOf(graph, from) + 25);
+  for (let i = graph.firstArc[node]; i < graph.firstArc[node + 1]; i++) {
+    const arc = graph.nodeArcs[i];
+    if (arc !== to && arc !== (from ^ 1) && standingOf(graph, arc) <= most) return true;
+  }
+  return false;
+}

@@ -1,0 +1,76 @@
+import type { RouteStep } from '../maneuvers/types';
+import type { Language, Name } from './language';
+import { chineseNumber } from './numerals';
+import { PHRASES, fill, type Phrases } from './phrases';
+
+/** The names in an instruction, which differ between the eye and the ear. */
+export interface Wording {
+  language: Language;
+  /** Empty to leave the road out. */
+  road: string;
+  places: readonly Name[];
+  nameOf(name: Name): string;
+}
+
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
+
+function moveOf({ maneuver, form, side, sharpness, carriageway }: RouteStep) {
+  if (maneuver === 'uturn') return 'uturn';
+  if (carriageway) return carriageway;
+  if (!side) return sharpness ? 'keepMiddle' : 'straight';
+  if (!sharpness) return side;
+  const manner = sharpness === 'slight' && form !== 'turn' ? 'keep' : sharpness;
+  return `${manner}${side === 'left' ? 'Left' : 'Right'}` as const;
+}
+
+/** The step leads from one freeway or expressway to another. */
+function changesHighway({ form, shield }: RouteStep): boolean {
+  return form === 'exit' && (shield?.kind === 'freeway' || shield?.kind === 'expressway');
+}
+
+function wayOf(step: RouteStep): keyof Phrases['way'] | undefined {
+  const { form, deck, interchange } = step;
+  if (form === 'depart' || form === 'merge') return form;
+  if (form === 'roundabout') return step.roundaboutExit ? 'roundaboutExit' : 'roundabout';
+  if (form !== 'exit') {
+    return deck ?? (form === 'enter' ? 'ramp' : interchange?.name && 'atInterchange');
+  }
+  if (deck) return deck;
+  if (changesHighway(step)) return interchange?.name && 'atInterchange';
+  if (interchange?.name) return interchange.exitNumber ? 'namedNumberedExit' : 'namedExit';
+  return interchange?.exitNumber ? 'numberedExit' : 'exit';
+}
+
+function linkOf(step: RouteStep, afterWay: boolean): keyof Phrases['road'] {
+  if (step.form === 'depart' || step.form === 'merge') return step.form;
+  if (step.staysOnRoad) return 'stay';
+  if (changesHighway(step)) return 'join';
+  return afterWay || (step.form === 'turn' && step.sharpness) ? 'ontoAfterWay' : 'onto';
+}
+
+/** Any manoeuvre but the arrival, as a clause: the move, the way, the road and the places. */
+export function instructionOf(step: RouteStep, wording: Wording): string {
+  const { language, road, places, nameOf } = wording;
+  const phrases = PHRASES[language];
+  const { bound, interchange, roundaboutExit: exit = 0 } = step;
+  const compass = bound && phrases.compass[bound];
+  const way = wayOf(step);
+
+  let action = phrases.move[moveOf(step)];
+  if (way) {
+    action = fill(phrases.way[way], {
+      move: action,
+      compass,
+      interchange: interchange?.name && nameOf(interchange.name),
+      number: interchange?.exitNumber,
+      ordinal:
+        exit && (language === 'zh' ? chineseNumber(exit) : (ORDINALS[exit - 1] ?? `${exit}th`)),
+    });
+  }
+  if (road) {
+    const signed = bound && step.form !== 'depart' ? fill(phrases.bound[bound], { road }) : road;
+    action = fill(phrases.road[linkOf(step, !!way)], { action, compass, road: signed });
+  }
+  if (places.length === 0) return action;
+  return fill(phrases.road.toward, { action, places: places.map(nameOf).join(phrases.list) });
+}

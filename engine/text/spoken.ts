@@ -1,0 +1,92 @@
+import type { RouteStep } from '../maneuvers/types';
+import { instructionOf } from './instruction';
+import type { Language, Name } from './language';
+import { chineseAmount } from './numerals';
+import { PHRASES, capitalised, fill } from './phrases';
+import { sayRouteNumbers, withoutRemark } from './roadNames';
+
+export interface Prompt {
+  step: RouteStep;
+  /** How far off the manoeuvre is. Left out at the manoeuvre itself. */
+  distanceM?: number;
+  /** The manoeuvre after it, when it follows too closely for a prompt of its own. */
+  then?: RouteStep;
+  language: Language;
+}
+
+export type Notice =
+  | { type: 'rerouting' | 'rerouteFailed' | 'signalLost' | 'signalBack' | 'paused' }
+  | { type: 'overLimit' | 'averageZoneEnd' }
+  | { type: 'fasterRoute'; savedS: number }
+  /** A limit of 0 is unknown, and is not said. */
+  | { type: 'camera' | 'averageZone'; limitKmh: number }
+  /** `step` is the manoeuvre just made. */
+  | { type: 'longStretch'; step: RouteStep; distanceM: number };
+
+export function spokenPrompt({ step, distanceM, then, language }: Prompt): string {
+  const { spoken } = PHRASES[language];
+  let instruction = clause(step, language, distanceM === undefined ? 'now' : 'ahead');
+  if (distanceM !== undefined) {
+    instruction = fill(spoken.ahead, { distance: distance(distanceM, language), instruction });
+  }
+  if (then) instruction = fill(spoken.then, { instruction, next: clause(then, language, 'then') });
+  return sentence(instruction, language);
+}
+
+export function spokenNotice(notice: Notice, language: Language): string {
+  return sentence(noticeClause(notice, language), language);
+}
+
+function noticeClause(notice: Notice, language: Language): string {
+  const phrases = PHRASES[language].notice;
+  switch (notice.type) {
+    case 'fasterRoute':
+      return fill(phrases.fasterRoute, {
+        minutes: amount(Math.round(notice.savedS / 60), language),
+      });
+    case 'camera':
+    case 'averageZone': {
+      if (!notice.limitKmh) return phrases[notice.type];
+      const limit = amount(notice.limitKmh, language);
+      return fill(phrases.withLimit, { notice: phrases[notice.type], limit });
+    }
+    case 'longStretch': {
+      const road = notice.step.spokenRoad?.[language];
+      const phrase = road ? phrases.longStretchOn : phrases.longStretch;
+      return fill(phrase, { road, distance: distance(notice.distanceM, language) });
+    }
+    default:
+      return phrases[notice.type];
+  }
+}
+
+function clause(step: RouteStep, language: Language, when: 'ahead' | 'now' | 'then'): string {
+  const { spoken, side } = PHRASES[language];
+  if (step.form === 'arrive') {
+    const phrase = when === 'now' ? 'arrived' : 'arriveAhead';
+    return step.side ? fill(spoken[`${phrase}Beside`], { side: side[step.side] }) : spoken[phrase];
+  }
+  const road = step.spokenRoad?.[language] ?? '';
+  // There is time for the signposted places ahead of the junction, but not in it.
+  const places = when === 'ahead' || !road ? (step.toward ?? []) : [];
+  const nameOf = (name: Name) => sayRouteNumbers(withoutRemark(name)[language]);
+  return instructionOf(step, { language, road, places, nameOf });
+}
+
+/** Rounded as a passenger would: 80 metres, 350 metres, 1.5 kilometres, 12 kilometres. */
+function distance(metres: number, language: Language): string {
+  const { spoken } = PHRASES[language];
+  const unitM = metres < 100 ? 10 : metres < 500 ? 50 : metres < 3000 ? 100 : 1000;
+  const rounded = Math.max(1, Math.round(metres / unitM)) * unitM;
+  if (rounded < 1000) return fill(spoken.metres, { amount: amount(rounded, language) });
+  const phrase = rounded === 1000 ? spoken.kilometre : spoken.kilometres;
+  return fill(phrase, { amount: amount(rounded / 1000, language) });
+}
+
+function amount(value: number, language: Language): string {
+  return language === 'zh' ? chineseAmount(value) : String(value);
+}
+
+function sentence(text: string, language: Language): string {
+  return capitalised(fill(PHRASES[language].spoken.sentence, { text }));
+}
