@@ -52,15 +52,17 @@ export const NodeFlag = {
   restricted: 8,
 } as const;
 
-export type LaneArrow =
-  | 'uturn'
-  | 'sharpLeft'
-  | 'left'
-  | 'slightLeft'
-  | 'straight'
-  | 'slightRight'
-  | 'right'
-  | 'sharpRight';
+export const LANE_ARROWS = [
+  'uturn',
+  'sharpLeft',
+  'left',
+  'slightLeft',
+  'straight',
+  'slightRight',
+  'right',
+  'sharpRight',
+] as const;
+export type LaneArrow = (typeof LANE_ARROWS)[number];
 
 /** What is true of an arc, in its direction of travel. */
 export interface Road {
@@ -69,7 +71,7 @@ export interface Road {
   refs: string[];
   roadClass: RoadClass;
   flags: number;
-  /** 0 on the ground, 1 and up elevated, below 0 underground. */
+  /** 0 on the ground, 1 and up on any bridge or viaduct, below 0 underground. */
   level: number;
   limitKmh: number;
   /** Lanes in this direction; 0 where unknown. */
@@ -125,14 +127,14 @@ export interface EdgeHit extends Projection {
   edge: number;
 }
 
-export interface RoadGraph {
+/** What joins what, and where it lies. */
+export interface RoadNetwork {
   readonly nodeCount: number;
   readonly edgeCount: number;
 
   /** `nodeArcs[firstArc[n]]` up to `firstArc[n + 1]` leave node n, whether drivable or not. */
   readonly firstArc: Uint32Array;
   readonly nodeArcs: Uint32Array;
-  readonly nodeFlags: Uint8Array;
   /** The node where an arc ends. It starts at `arcHead[arc ^ 1]`. */
   readonly arcHead: Uint32Array;
   /** The heading in which an arc sets off, in 256ths of a circle. */
@@ -141,6 +143,21 @@ export interface RoadGraph {
   readonly edgeLengthDm: Uint16Array;
   /** How winding an edge is: degrees turned in each 100 m, up to 255. */
   readonly edgeBend: Uint8Array;
+
+  /** The arcs that leave a node, whether drivable or not. */
+  arcsFrom(node: number): Uint32Array;
+  nodePoint(node: number): LatLon;
+  /** The arc's shape in its direction of travel. Cached and shared: never change it. */
+  line(arc: number): Line;
+  /** Pushes the arc's points after its first as lat, lon in millionths: for long routes. */
+  appendShape(arc: number, out: number[]): void;
+  /** Nearest first. Leaving edges out with `wanted` is much quicker than filtering afterwards. */
+  edgesNear(point: LatLon, radiusM: number, wanted?: (edge: number) => boolean): EdgeHit[];
+}
+
+/** The network with what kind of road each edge is, and the rules for driving it. */
+export interface RoadGraph extends RoadNetwork {
+  readonly nodeFlags: Uint8Array;
   /** Edges of the same class, flags, level and limit share a row of the `type` arrays. */
   readonly edgeType: Uint16Array;
   readonly typeClass: Uint8Array;
@@ -156,16 +173,10 @@ export interface RoadGraph {
   isDrivable(arc: number): boolean;
   /** The drivable arcs that leave an arc's end, but for the way back. Restrictions not applied. */
   arcsAfter(arc: number): number[];
-  nodePoint(node: number): LatLon;
+  /** Cached and shared: never change it. */
   road(arc: number): Road;
-  /** The arc's shape in its direction of travel. Cached and shared: never change it. */
-  line(arc: number): Line;
-  /** Pushes the arc's points after its first as lat, lon in millionths: for long routes. */
-  appendShape(arc: number, out: number[]): void;
   /** The interchange whose exit leaves at this node. */
   interchangeAt(node: number): Interchange | undefined;
-  /** Nearest first. */
-  edgesNear(point: LatLon, radiusM: number): EdgeHit[];
 }
 
 export interface NewRoad extends LatLon {

@@ -1,6 +1,7 @@
 import type { Counts, SourceCredit } from '@shunlu/engine/format/header';
 import type { RegionMap } from '@shunlu/engine/format/regionMap';
 import type { Region } from '@shunlu/engine/geo/coverage';
+import type { Bounds } from '@shunlu/engine/geo/point';
 import type { OsmFeature } from '../osm/feature';
 
 export interface BuildLog {
@@ -28,6 +29,8 @@ export interface RegionBuild {
 export interface PartOutput {
   sections: Record<string, Uint8Array>;
   counts?: Partial<Counts>;
+  /** The roads set the package's bounds. */
+  bounds?: Bounds;
 }
 
 /** The maker of one or more sections of a package. */

@@ -18,6 +18,8 @@ export interface OsmWay {
   refs: readonly number[];
   /** Looks up its nodes, leaving out any that the extract lacks. */
   points(): LatLon[];
+  /** The position of each of `refs`, with a gap for any that the extract lacks. */
+  positions(): (LatLon | undefined)[];
   /** Its one polygon if it is closed, and otherwise none. */
   polygons(): Polygon[];
 }

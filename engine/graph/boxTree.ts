@@ -1,0 +1,52 @@
+// An R-tree with no pointers. Items are numbered so that neighbours lie close together, and box `i`
+// of a level covers entries `i * FAN_OUT` onwards of the level below. Damaged data can't loop it.
+// A box is four values: south, west, north, east.
+
+const FAN_OUT = 8;
+
+/** The number of entries on each level, from the items themselves up to the root. */
+function levelSizes(itemCount: number): number[] {
+  const sizes = [itemCount];
+  do sizes.push(Math.ceil(sizes[sizes.length - 1] / FAN_OUT));
+  while (sizes[sizes.length - 1] > 1);
+  return sizes;
+}
+
+/** The levels above the items, lowest first. The items' own boxes are not kept. */
+export function packBoxTree(itemBoxes: ArrayLike<number>): number[] {
+  const levels: number[][] = [];
+  let below = itemBoxes;
+  for (const size of levelSizes(itemBoxes.length / 4).slice(1)) {
+    const level = new Array<number>(size * 4);
+    for (let i = 0; i < below.length; i++) {
+      const at = Math.floor(i / 4 / FAN_OUT) * 4 + (i % 4);
+      level[at] = (i % 4 < 2 ? Math.min : Math.max)(level[at] ?? below[i], below[i]);
+    }
+    levels.push(level);
+    below = level;
+  }
+  return levels.flat();
+}
+
+/** Gives a search for the items that may touch a box. */
+export function openBoxTree(tree: Int32Array, itemCount: number) {
+  const sizes = levelSizes(itemCount);
+  const starts = [0, 0];
+  for (let level = 1; level < sizes.length; level++) starts.push(starts[level] + sizes[level] * 4);
+
+  return (south: number, west: number, north: number, east: number): number[] => {
+    let open = [0];
+    for (let level = sizes.length - 1; level > 0; level--) {
+      const next: number[] = [];
+      for (let i = 0; i < open.length; i++) {
+        const at = starts[level] + open[i] * 4;
+        if (tree[at] > north || tree[at + 1] > east) continue;
+        if (tree[at + 2] < south || tree[at + 3] < west) continue;
+        const end = Math.min((open[i] + 1) * FAN_OUT, sizes[level - 1]);
+        for (let child = open[i] * FAN_OUT; child < end; child++) next.push(child);
+      }
+      open = next;
+    }
+    return open;
+  };
+}

@@ -1,0 +1,93 @@
+import { LRUCache } from 'lru-cache';
+import { PackageError, memorySource } from '../format/bytes';
+import { openColumns } from '../format/columns';
+import { readJson } from '../format/json';
+import { perMap, type RegionMap } from '../format/regionMap';
+import { FACTS_LAYOUT, labelSchema, rulesSchema, type Label } from './layout';
+import { openNetwork } from './network';
+import type { Road, RoadClass, RoadGraph } from './types';
+
+/** A long route meets a few hundred different roads. */
+const CACHED_ROADS = 2048;
+
+function openGraph(map: RegionMap): RoadGraph {
+  const network = openNetwork(map.section('roadGraph'), map.section('roadShapes'));
+  const { firstArc, nodeArcs, arcHead } = network;
+  const facts = openColumns(FACTS_LAYOUT, map.section('roadFacts'));
+  const edgeType = facts.edgeType.read();
+  const typeClass = facts.typeClass.read();
+  const typeFlags = facts.typeFlags.read();
+  const typeLevel = facts.typeLevel.read();
+  const typeLimitKmh = facts.typeLimitKmh.read();
+  const edgeLabel = facts.edgeLabel.read();
+  const labelStarts = facts.labelStarts.read();
+  const { interchanges, ...rules } = readJson(
+    rulesSchema(network.edgeCount * 2),
+    map.section('roadRules')
+  );
+  const interchangeByNode = new Map(interchanges);
+  const labels = new LRUCache<number, Label>({
+    max: CACHED_ROADS,
+    memoMethod(index) {
+      const bytes = facts.labelBytes.read(labelStarts[index], labelStarts[index + 1]);
+      return readJson(labelSchema, memorySource(bytes));
+    },
+  });
+  const roads = new LRUCache<number, Road>({ max: CACHED_ROADS });
+
+  function road(arc: number): Road {
+    const type = edgeType[arc >> 1];
+    const label = edgeLabel[arc >> 1];
+    const key = (label * typeClass.length + type) * 2 + (arc & 1);
+    const cached = roads.get(key);
+    if (cached) return cached;
+    if (!(type < typeClass.length && label + 1 < labelStarts.length)) {
+      throw new PackageError('damaged', 'the map has no such road');
+    }
+    const [zh, en, refs = [], ...directions] = labels.memo(label);
+    const made: Road = {
+      name: zh ? { zh, en } : undefined,
+      refs,
+      roadClass: typeClass[type] as RoadClass,
+      flags: typeFlags[type],
+      level: typeLevel[type],
+      limitKmh: typeLimitKmh[type * 2 + (arc & 1)],
+      laneCount: 0,
+      destinations: [],
+      destinationRefs: [],
+      ...directions[arc & 1],
+    };
+    roads.set(key, made);
+    return made;
+  }
+
+  const isDrivable = (arc: number) => (typeFlags[edgeType[arc >> 1]] & (1 << (arc & 1))) !== 0;
+
+  function arcsAfter(arc: number): number[] {
+    const node = arcHead[arc];
+    const end = Math.min(firstArc[node + 1], nodeArcs.length);
+    const arcs: number[] = [];
+    for (let i = firstArc[node]; i < end; i++) {
+      const next = nodeArcs[i];
+      if (next !== (arc ^ 1) && isDrivable(next)) arcs.push(next);
+    }
+    return arcs;
+  }
+
+  return {
+    ...network,
+    ...rules,
+    nodeFlags: facts.nodeFlags.read(),
+    edgeType,
+    typeClass,
+    typeFlags,
+    typeLevel,
+    typeLimitKmh,
+    isDrivable,
+    arcsAfter,
+    road,
+    interchangeAt: (node) => interchangeByNode.get(node),
+  };
+}
+
+export const graphOf = perMap(openGraph);

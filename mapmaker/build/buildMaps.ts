@@ -1,0 +1,141 @@
+import { hash } from 'node:crypto';
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { mapVersionSchema, type SourceCredit } from '@shunlu/engine/format/header';
+import type { Atlas } from '@shunlu/engine/format/regionMap';
+import { REGIONS } from '@shunlu/engine/geo/coverage';
+import { readOsm } from '../osm/readOsm';
+import { noExtractError, openExtracts, type Extracts } from '../osm/sources';
+import { openMaps } from '../packages/open';
+import { dateIn } from './dates';
+import { checkOutDir, hasPackages, writePackages } from './output';
+import type { BuildContext, PackagePart } from './part';
+import { PARTS, PART_NAMES, type PartName } from './parts';
+import { RegionPackage } from './regionPackage';
+import { Rejections } from './rejections';
+
+export interface BuildOptions {
+  sourcesDir: string;
+  outDir: string;
+  /** By default the newest source's date, then a few digits that change when the map does. */
+  mapVersion?: string;
+  /** The folder of the build before, to find new roads by and to guard against losses. */
+  previous?: string;
+  label?: string;
+  /** Makes only these parts, and keeps the others from the packages in `outDir`. */
+  only?: readonly PartName[];
+  /** Goes on in spite of what was lost since the build before. */
+  force?: boolean;
+  onProgress?(message: string): void;
+}
+
+export interface BuildResult {
+  mapVersion: string;
+  rejections: Rejections;
+}
+
+interface Started {
+  name: PartName;
+  part: PackagePart;
+  sources: SourceCredit[];
+}
+
+/** What parts see in the header before the version, which follows from their work, is known. */
+const UNFINISHED = { mapVersion: 'unfinished' };
+
+async function startParts(
+  names: readonly PartName[],
+  { log, ...context }: Omit<BuildContext, 'log'> & { log: Omit<BuildContext['log'], 'credit'> },
+  extracts: Extracts
+): Promise<Started[]> {
+  const started: Started[] = [];
+  for (const name of PART_NAMES.filter((known) => names.includes(known))) {
+    const sources: SourceCredit[] = [];
+    const credit = (source: SourceCredit) => void sources.push(source);
+    const factory = await PARTS[name]();
+    started.push({ name, sources, part: await factory({ ...context, log: { ...log, credit } }) });
+  }
+
+  const collecting = started.filter(({ part }) => part.collect);
+  if (collecting.length === 0) return started;
+  if (extracts.files.length === 0) throw noExtractError(context.sourcesDir);
+  log.progress(`reading ${extracts.files.map(({ file }) => path.basename(file)).join(', ')}`);
+  for (const { sources } of collecting) sources.unshift(extracts.credit);
+  readOsm(extracts.files, (feature) => {
+    for (const { part } of collecting) part.collect?.(feature);
+  });
+  return started;
+}
+
+async function makePart(
+  { name, part, sources }: Started,
+  packages: RegionPackage[],
+  previous: Atlas,
+  progress: (message: string) => void
+): Promise<void> {
+  for (const made of packages) {
+    const { region } = made;
+    progress(`${region}: ${name}`);
+    const before = previous.find(({ header }) => header.region === region);
+    made.put(name, { sections: {}, sources: [] });
+    const output = await part.make({ region, map: made.open(UNFINISHED), previous: before });
+    made.put(name, { ...output, sources });
+  }
+}
+
+function defaultVersion(packages: readonly RegionPackage[]): string {
+  const sources = packages.flatMap((made) => made.sources());
+  const checksums = packages.map((made) => PART_NAMES.map((name) => made.checksumOf(name)));
+  const newest = sources
+    .flatMap(({ date }) => date ?? [])
+    .sort()
+    .slice(-1);
+  return [...newest, hash('sha256', JSON.stringify([checksums, sources])).slice(0, 6)].join('-');
+}
+
+function checkOptions({ sourcesDir, outDir, mapVersion }: BuildOptions): void {
+  if (!statSync(sourcesDir, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`${sourcesDir}: not a folder of sources; "shunlu fetch" makes one`);
+  }
+  if (!mapVersionSchema.optional().safeParse(mapVersion).success) {
+    throw new Error(`map version "${mapVersion}": use up to 64 letters, digits, dots and dashes`);
+  }
+  checkOutDir(outDir);
+}
+
+/** Makes one package for each region that has roads. Until it succeeds, `outDir` is unchanged. */
+export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
+  checkOptions(options);
+  const { sourcesDir, outDir, only, onProgress: progress = () => {} } = options;
+  const names = only ?? PART_NAMES;
+  const extracts = openExtracts(sourcesDir);
+  if (names.includes('roads') && extracts.files.length === 0) throw noExtractError(sourcesDir);
+  const previous = options.previous ? openMaps(options.previous) : [];
+  const kept = only && hasPackages(outDir) ? openMaps(outDir) : [];
+
+  const rejections = new Rejections(sourcesDir);
+  const dataDate = extracts.credit.date ?? dateIn(options.mapVersion ?? '') ?? extracts.savedOn;
+  const log = { progress, reject: rejections.add.bind(rejections) };
+  const queue = await startParts(names, { sourcesDir, dataDate, log }, extracts);
+
+  let packages = REGIONS.flatMap((region) => {
+    const map = kept.find(({ header }) => header.region === region);
+    if (map) return [RegionPackage.from(map)];
+    return kept.length === 0 || names.includes('roads') ? [new RegionPackage(region)] : [];
+  });
+  // Each part leaves the queue when its turn comes, so that what it collected can be freed.
+  for (let next = queue.shift(); next; next = queue.shift()) {
+    await makePart(next, packages, previous, progress);
+    if (next.name !== 'roads') continue;
+    packages = packages.filter((made) => made.partNames().includes('roads'));
+    if (packages.length === 0) {
+      const files = extracts.files.map(({ file }) => file).join(', ');
+      throw new Error(`${files}: no roads in Taiwan, Penghu, Kinmen or Matsu`);
+    }
+  }
+
+  const mapVersion = options.mapVersion ?? defaultVersion(packages);
+  const edition = { mapVersion, label: options.label ?? kept[0]?.header.label };
+  await writePackages(outDir, new Map(packages.map((made) => [made.region, made.pack(edition)])));
+  return { mapVersion, rejections };
+}
