@@ -1,3 +1,4 @@
+import type { Atlas } from '../format/regionMap';
 import type { Region } from '../geo/coverage';
 import type { LatLon } from '../geo/point';
 import type { RoadPosition } from '../graph/types';
@@ -24,9 +25,14 @@ export interface GuidanceSettings {
   overLimitToleranceKmh: number;
 }
 
+export interface GuidanceContext {
+  atlas: Atlas;
+  settings: GuidanceSettings;
+}
+
 export type GuidanceInput =
   | { type: 'fix'; fix: Fix }
-  /** About once a second, with or without fixes. */
+  /** About once a second, with or without fixes, and by the same clock as theirs. */
   | { type: 'tick'; t: number }
   | { type: 'preview'; t: number }
   /** Starts guidance, answers a reroute, or (with the same id) brings new times for the route. */
@@ -57,6 +63,8 @@ export interface Car extends LatLon {
   roadName: string;
   level: number;
   inTunnel: boolean;
+  /** The position is being driven through a tunnel with no fixes, with or without a route. */
+  simulated: boolean;
   limitKmh?: number;
   limitPosted: boolean;
   overLimit: boolean;

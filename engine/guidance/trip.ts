@@ -1,0 +1,130 @@
+import type { RegionMap } from '../format/regionMap';
+import { distanceM } from '../geo/point';
+import { graphOf } from '../graph/roadGraph';
+import type { Pose } from '../matching/position';
+import type { Route } from '../routing/types';
+import type { Language } from '../text/language';
+import { waitUntilUnderWay, weighDeviation } from './deviation';
+import { OFF_ROUTE_M, travelledAt } from './onRoute';
+import { progressAt } from './progress';
+import { NOTHING_SAID, promptFor, sayStep } from './prompts';
+import { announce } from './speech';
+import type { Driving, Session, Trip, TripSession } from './state';
+import type { Car, Fix, GuidanceEvent } from './types';
+
+const ARRIVAL_M = 30;
+/** A driver who stops or turns in this close to the end has found somewhere to park. */
+const PARKED_M = 50;
+const TURNED_IN_M = 100;
+const TURNING_IN_MS = 5;
+/** If the host gives no answer in this long, guidance goes on along the old route. */
+const REROUTE_PATIENCE_MS = 15_000;
+
+/** What one input has made of the car. */
+export interface Moment {
+  t: number;
+  /** The route's map, while it is installed. */
+  map?: RegionMap;
+  driving: Driving;
+  earlierPose?: Pose;
+  /** The fix that has just come, unless it came out of order. */
+  fix?: Fix;
+  language: Language;
+}
+
+export interface Outcome {
+  session: Session;
+  events: GuidanceEvent[];
+}
+
+export function startTrip(route: Route, isReroute: boolean, { map, driving }: Moment): Trip {
+  const { car } = driving;
+  const waits = car && (isReroute || !car.onRoad || distanceM(car, route.steps[0]) > OFF_ROUTE_M);
+  return {
+    route,
+    progress: progressAt(map, route, 0),
+    prompted: NOTHING_SAID,
+    deviation: waits ? waitUntilUnderWay(car) : {},
+    pictured: [],
+  };
+}
+
+/** Goes on along the old route, and asks again once the car has driven on. */
+export function giveUpReroute(trip: Trip, car: Car | undefined): TripSession {
+  return { state: 'guiding', trip: { ...trip, deviation: car ? waitUntilUnderWay(car) : {} } };
+}
+
+function hasArrived({ route, progress }: Trip, { car, signalLost }: Driving, onRoute: boolean) {
+  if (!car || signalLost) return false;
+  if (onRoute) return progress.remainingM <= (car.speedMs === 0 ? PARKED_M : ARRIVAL_M);
+  return (
+    progress.remainingM <= TURNED_IN_M &&
+    car.speedMs < TURNING_IN_MS &&
+    distanceM(car, route.destination) <= PARKED_M
+  );
+}
+
+function guide(trip: Trip, car: Car, language: Language): { trip: Trip; events: GuidanceEvent[] } {
+  const { route, progress } = trip;
+  const { prompted, event } = promptFor(trip.prompted, route.steps, progress, car, language);
+  const events = event ? [event] : [];
+  let pictured = prompted.stepIndex === trip.prompted.stepIndex ? trip.pictured : [];
+  const id = progress.junction?.id;
+  if (id !== undefined && !pictured.includes(id)) {
+    pictured = [...pictured, id];
+    events.push({ type: 'junctionPicture', id });
+  }
+  return { trip: { ...trip, prompted, pictured }, events };
+}
+
+function askForRoute(trip: Trip, car: Car, { t, language }: Moment): Outcome {
+  const { lat, lon, headingDeg, onRoad } = car;
+  return {
+    session: { state: 'rerouting', trip, askedAt: t },
+    events: [
+      { type: 'reroute', from: { lat, lon }, headingDeg, onRoad },
+      announce({ type: 'rerouting' }, t, language),
+    ],
+  };
+}
+
+export function followTrip(before: TripSession, moment: Moment): Outcome {
+  const { t, map, driving, earlierPose, fix, language } = moment;
+  const { position, car } = driving;
+  const { pose } = position;
+  if (before.state === 'rerouting') {
+    const patient = Math.abs(t - before.askedAt) < REROUTE_PATIENCE_MS;
+    return { session: patient ? before : giveUpReroute(before.trip, car), events: [] };
+  }
+  if (!map || !pose || !car) return { session: before, events: [] };
+
+  const graph = graphOf(map);
+  const { route, progress } = before.trip;
+  const atM = travelledAt(graph, route, pose, {
+    travelledM: progress.travelledM,
+    pose: earlierPose,
+  });
+  const travelledM = atM ?? progress.travelledM;
+  let trip = before.trip;
+  if (travelledM !== progress.travelledM)
+    trip = { ...trip, progress: progressAt(map, route, travelledM) };
+
+  if (hasArrived(trip, driving, atM !== undefined)) {
+    const farewell = sayStep(route.steps, route.steps.length - 1, t, language);
+    return { session: { state: 'arrived' }, events: [farewell, { type: 'arrived' }] };
+  }
+  if (fix) {
+    const movedM = distanceM(earlierPose ?? pose, pose);
+    const { deviation, offRoute } = weighDeviation(
+      trip.deviation,
+      { graph, route, travelledM },
+      { fix, position, movedM }
+    );
+    trip = { ...trip, deviation };
+    if (offRoute) return askForRoute(trip, car, moment);
+  }
+
+  const guided = atM === undefined ? { trip, events: [] } : guide(trip, car, language);
+  const state = position.simulated ? 'simulatingTunnel' : 'guiding';
+  return { session: { state, trip: guided.trip }, events: guided.events };
+}

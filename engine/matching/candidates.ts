@@ -1,0 +1,191 @@
+import { pointAlong } from '../geo/line';
+import { distanceM, turnDeg } from '../geo/point';
+import type { RoadGraph } from '../graph/types';
+import {
+  correctBelief,
+  fitLine,
+  headingCost,
+  openBelief,
+  predictBelief,
+  type Belief,
+  type Observation,
+} from './belief';
+import { LEAVE_ROUTE_COST, TURN_ROUND_COST, firstGuessCost, turningCost } from './habits';
+import type { Motion } from './motion';
+import { courseIndexOf, isOnCourse, type Course, type RoadPlace } from './roadAhead';
+
+/** One account of where the car is. */
+export interface Candidate extends RoadPlace {
+  /** How much worse it explains the fixes than the best candidate does. */
+  cost: number;
+  belief: Belief;
+  /** The cost already charged for the car's speed on this kind of road. */
+  pacePaid: number;
+  /** How many fixes in a row it has had to call outliers. */
+  misses: number;
+  /** It is the candidate that the driver last saw, or was reached from it by road. */
+  followed: boolean;
+}
+
+export interface Scene extends Observation {
+  graph: RoadGraph;
+  course: Course;
+}
+
+/** Candidates that cost this much more than the best one are dropped. */
+export const BEAM_COST = 22;
+/** Reflections come in bursts, so only the first outlier is a surprise. */
+const FIRST_MISS_COST = 6;
+const NEXT_MISS_COST = 2.5;
+/** A car that points this far from a road isn't driving along it. */
+const CROSSWISE_DEG = 100;
+/** Bounds the work for one candidate after a gap in the fixes. */
+const MOST_ARCS = 48;
+
+/** An arc that a candidate can reach, with where on it the car is expected. */
+interface Branch {
+  arc: number;
+  courseIndex: number;
+  expectedM: number;
+  cost: number;
+}
+
+/** No fix that lies further than this from a road is taken to be on it. */
+export function strayLimitM({ driftVariance, scatterVariance }: Motion): number {
+  return 20 + 2.5 * Math.sqrt(driftVariance + scatterVariance);
+}
+
+function takeCheapest(branches: Branch[]): Branch {
+  let cheapest = 0;
+  for (let i = 1; i < branches.length; i++) {
+    if (branches[i].cost < branches[cheapest].cost) cheapest = i;
+  }
+  return branches.splice(cheapest, 1)[0];
+}
+
+/** The arcs that the road network lets a candidate reach, each by its likeliest way. */
+function branchesOf(from: Candidate, windowM: number, scene: Scene): Branch[] {
+  const { graph, course, motion } = scene;
+  const { arc, courseIndex, offsetM, cost } = from;
+  const waiting: Branch[] = [{ arc, courseIndex, expectedM: offsetM + motion.drivenM, cost }];
+  if (motion.headingDeg !== undefined && graph.isDrivable(arc ^ 1)) {
+    waiting.push({
+      arc: arc ^ 1,
+      courseIndex: courseIndexOf(course, arc ^ 1, courseIndex),
+      expectedM: graph.line(arc).lengthM - offsetM + motion.drivenM / 2,
+      cost: cost + TURN_ROUND_COST,
+    });
+  }
+
+  const reached: Branch[] = [];
+  while (waiting.length > 0 && reached.length < MOST_ARCS) {
+    const branch = takeCheapest(waiting);
+    if (branch.cost > BEAM_COST) break;
+    if (reached.some((other) => other.arc === branch.arc)) continue;
+    reached.push(branch);
+
+    const { points, lengthM } = graph.line(branch.arc);
+    const expectedM = branch.expectedM - lengthM;
+    const leftM = expectedM + windowM;
+    if (leftM < 0) continue;
+    const afterGap = motion.elapsedS > 2;
+    if (afterGap && distanceM(points[points.length - 1], motion.fix) > leftM + 100) continue;
+
+    const planned = isOnCourse(course, branch) ? course[branch.courseIndex + 1] : undefined;
+    const choices = graph.arcsAfter(branch.arc);
+    for (const next of choices) {
+      const free = next === planned || choices.length === 1;
+      const leaving = planned === undefined ? 0 : LEAVE_ROUTE_COST;
+      waiting.push({
+        arc: next,
+        courseIndex: courseIndexOf(course, next, branch.courseIndex),
+        expectedM,
+        cost: branch.cost + (free ? 0 : leaving + turningCost(graph, branch.arc, next)),
+      });
+    }
+  }
+  return reached;
+}
+
+/** What it costs to call the fix an outlier, and to carry on by speed and heading alone. */
+function missCost(from: Candidate, { arc, expectedM }: Branch, scene: Scene): number {
+  const { headingDeg } = scene.motion;
+  const line = scene.graph.line(arc);
+  if (expectedM < 0 || expectedM > line.lengthM) return Infinity;
+  const errorDeg =
+    headingDeg === undefined ? 0 : turnDeg(pointAlong(line, expectedM).headingDeg, headingDeg);
+  const surprise = from.misses > 0 ? NEXT_MISS_COST : FIRST_MISS_COST;
+  return surprise + headingCost(errorDeg, scene.headingVariance);
+}
+
+/** Drives a candidate on to the new fix, along every road that it could have taken. */
+export function successorsOf(from: Candidate, scene: Scene): Candidate[] {
+  const { graph, motion, headingVariance } = scene;
+  const { pacePaid, followed } = from;
+  const predicted = predictBelief(from.belief, motion);
+  const windowM = 10 + 3 * Math.sqrt(predicted.alongVariance);
+  const successors: Candidate[] = [];
+
+  for (const branch of branchesOf(from, windowM, scene)) {
+    const { arc, courseIndex } = branch;
+    const fit = fitLine(graph.line(arc), branch.expectedM, windowM, predicted, scene);
+    if (!fit) continue;
+    let { offsetM } = fit;
+    let belief = correctBelief(predicted, fit, motion);
+    const plausible =
+      fit.headingErrorDeg < CROSSWISE_DEG &&
+      Math.hypot(belief.driftEast, belief.driftNorth) < strayLimitM(motion);
+    let cost = plausible
+      ? fit.positionCost + headingCost(fit.headingErrorDeg, headingVariance)
+      : Infinity;
+    let misses = 0;
+
+    const asOutlier = cost > NEXT_MISS_COST ? missCost(from, branch, scene) : Infinity;
+    if (asOutlier < cost) {
+      cost = asOutlier;
+      offsetM = branch.expectedM;
+      belief = predicted;
+      misses = from.misses + 1;
+    }
+    if (cost > BEAM_COST) continue;
+    cost += branch.cost;
+    successors.push({ arc, offsetM, courseIndex, cost, belief, pacePaid, misses, followed });
+  }
+  return successors;
+}
+
+/** A candidate with no history for each way along each road near the fix. */
+export function newcomers(scene: Scene, fromIndex: number): Candidate[] {
+  const { graph, course, motion, headingVariance } = scene;
+  const open = openBelief(motion);
+  const found: Candidate[] = [];
+  // It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off.
+  for (const hit of graph.edgesNear(motion.fix, strayLimitM(motion) - 8)) {
+    for (const arc of [hit.edge * 2, hit.edge * 2 + 1]) {
+      if (!graph.isDrivable(arc)) continue;
+      const line = graph.line(arc);
+      const fit = fitLine(
+        line,
+        arc & 1 ? line.lengthM - hit.offsetM : hit.offsetM,
+        15,
+        open,
+        scene
+      );
+      if (!fit || fit.headingErrorDeg > 45 + motion.headingDoubtDeg) continue;
+      found.push({
+        arc,
+        offsetM: fit.offsetM,
+        courseIndex: courseIndexOf(course, arc, fromIndex),
+        cost:
+          fit.positionCost +
+          headingCost(fit.headingErrorDeg, headingVariance) +
+          firstGuessCost(graph, arc),
+        belief: correctBelief(open, fit, motion),
+        pacePaid: 0,
+        misses: 0,
+        followed: false,
+      });
+    }
+  }
+  return found;
+}

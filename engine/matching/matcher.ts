@@ -1,0 +1,150 @@
+import { pointAlong } from '../geo/line';
+import { turnDeg } from '../geo/point';
+import type { RoadGraph } from '../graph/types';
+import { BEAM_COST, newcomers, successorsOf, type Candidate, type Scene } from './candidates';
+import { BESIDE_NEW_ROUTE_COST, JUMP_COST, LEAVE_ROUTE_COST, paceCost } from './habits';
+import type { Motion } from './motion';
+import { courseIndexOf, isOnCourse, type Course, type Stretch } from './roadAhead';
+import { levelOf } from './roadKinds';
+
+export interface Match {
+  /** Best first; none when the car is on no road. */
+  candidates: readonly Candidate[];
+  /** The one that the driver sees. */
+  chosen?: Candidate;
+  /** How many fixes the candidates rest on. */
+  fixes: number;
+  /** The mean square of this receiver's heading error, learnt from the roads driven. */
+  headingVariance: number;
+}
+
+export const NO_MATCH: Match = { candidates: [], fixes: 0, headingVariance: 7 ** 2 };
+
+const MOST_CANDIDATES = 12;
+/** After this many outliers in a row it is the candidate that is wrong, not the fixes. */
+const MOST_MISSES = 4;
+/** Candidates this close on one arc are the same candidate. */
+const SAME_PLACE_M = 30;
+/** By how much a rival must lead before the car is moved to it. */
+const OTHER_ROAD_LEAD = 0.5;
+const OTHER_DECK_LEAD = 1.5;
+/** Speed changes slowly, so it is fresh evidence only about once in this distance. */
+const PACE_MEMORY_M = 1000;
+const LEAST_HEADING_ERROR_DEG = 2.5;
+/** After a long gap, for a road other than the one straight on. */
+const UNEXPECTED_ROAD_COST = 3;
+/** Among buildings a standing receiver keeps its error, so waiting says little about the road. */
+const STANDING_WEIGHT = 0.3;
+
+function chargePace(candidates: Candidate[], { graph, motion }: Scene): void {
+  const kept = Math.exp(-motion.drivenM / PACE_MEMORY_M);
+  for (const candidate of candidates) {
+    const paid = candidate.pacePaid * kept;
+    candidate.pacePaid = Math.max(paid, paceCost(graph, candidate.arc, motion.speedMs));
+    candidate.cost += candidate.pacePaid - paid;
+  }
+}
+
+const byCost = (a: Candidate, b: Candidate) => a.cost - b.cost;
+
+/** Merges candidates that have come to the same place, and keeps the best. Owns its argument. */
+function survivors(all: Candidate[]): Candidate[] {
+  const kept: Candidate[] = [];
+  const leastCost = all.sort(byCost)[0]?.cost;
+  for (const candidate of all) {
+    candidate.cost -= leastCost;
+    if (candidate.cost > BEAM_COST) break;
+    const twin = kept.find(
+      ({ arc, offsetM }) =>
+        arc === candidate.arc && Math.abs(offsetM - candidate.offsetM) < SAME_PLACE_M
+    );
+    if (twin) twin.followed ||= candidate.followed && candidate.cost < twin.cost + OTHER_DECK_LEAD;
+    else if (kept.length < MOST_CANDIDATES) kept.push(candidate);
+  }
+  return kept;
+}
+
+function choose(graph: RoadGraph, candidates: Candidate[]): Candidate | undefined {
+  const [best] = candidates;
+  const followed = candidates.find((candidate) => candidate.followed) ?? best;
+  if (!followed) return undefined;
+  const sameDeck = levelOf(graph, followed.arc) === levelOf(graph, best.arc);
+  const chosen = followed.cost > (sameDeck ? OTHER_ROAD_LEAD : OTHER_DECK_LEAD) ? best : followed;
+  for (const candidate of candidates) candidate.followed = candidate === chosen;
+  return chosen;
+}
+
+function learnHeading(variance: number, chosen: Candidate | undefined, { graph, motion }: Scene) {
+  if (!chosen || motion.headingDeg === undefined || motion.headingDoubtDeg > 5) return variance;
+  const { headingDeg } = pointAlong(graph.line(chosen.arc), chosen.offsetM);
+  const square = Math.min(turnDeg(headingDeg, motion.headingDeg) ** 2, 6 * variance);
+  return Math.max(LEAST_HEADING_ERROR_DEG ** 2, variance + (square - variance) * 0.05);
+}
+
+function sceneOf(match: Match, graph: RoadGraph, course: Course, motion: Motion): Scene {
+  const headingVariance = match.headingVariance + motion.headingDoubtDeg ** 2;
+  return { graph, course, motion, headingVariance };
+}
+
+function settle(match: Match, all: Candidate[], scene: Scene): Match {
+  chargePace(all, scene);
+  const candidates = survivors(all);
+  const chosen = choose(scene.graph, candidates);
+  return {
+    candidates,
+    chosen,
+    fixes: chosen ? match.fixes + 1 : 0,
+    headingVariance: learnHeading(match.headingVariance, chosen, scene),
+  };
+}
+
+/** Carries the candidates along the road network to the next fix. */
+export function matchFix(match: Match, graph: RoadGraph, course: Course, motion: Motion): Match {
+  const scene = sceneOf(match, graph, course, motion);
+  const all: Candidate[] = [];
+  for (const candidate of match.candidates) {
+    for (const next of successorsOf(candidate, scene)) {
+      if (motion.standing && next.misses === 0 && next.arc === candidate.arc) {
+        next.cost = candidate.cost + (next.cost - candidate.cost) * STANDING_WEIGHT;
+      }
+      if (next.misses <= MOST_MISSES) all.push(next);
+    }
+  }
+  // A match that rests on one or two fixes may rest on an outlier.
+  const jumpCost = Math.min(JUMP_COST, 2 + 3 * match.fixes);
+  for (const newcomer of newcomers(scene, match.chosen?.courseIndex ?? 0)) {
+    const offCourse = course.length > 0 && !isOnCourse(course, newcomer);
+    newcomer.cost += jumpCost + (offCourse ? LEAVE_ROUTE_COST / 2 : 0);
+    all.push(newcomer);
+  }
+  return settle(match, all, scene);
+}
+
+/** Starts afresh after a long gap, leaning to the roads on which the car was `expected`. */
+export function rematch(
+  match: Match,
+  graph: RoadGraph,
+  course: Course,
+  motion: Motion,
+  expected: readonly Stretch[]
+): Match {
+  const scene = sceneOf(match, graph, course, motion);
+  const all = newcomers(scene, match.chosen?.courseIndex ?? 0);
+  for (const newcomer of all) {
+    if (!expected.some(({ arc }) => arc === newcomer.arc)) newcomer.cost += UNEXPECTED_ROAD_COST;
+    if (!isOnCourse(course, newcomer)) newcomer.cost += LEAVE_ROUTE_COST / 2;
+  }
+  return settle({ ...match, fixes: 0 }, all, scene);
+}
+
+/** Places the candidates on a new course. */
+export function changeCourse(match: Match, graph: RoadGraph, course: Course): Match {
+  const candidates = survivors(
+    match.candidates.map((before) => {
+      const candidate = { ...before, courseIndex: courseIndexOf(course, before.arc, 0) };
+      if (!isOnCourse(course, candidate)) candidate.cost += BESIDE_NEW_ROUTE_COST;
+      return candidate;
+    })
+  );
+  return { ...match, candidates, chosen: choose(graph, candidates) };
+}

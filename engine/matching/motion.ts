@@ -1,0 +1,173 @@
+import { METRES_PER_DEGREE_LAT, metresPerDegreeLon, turnDeg } from '../geo/point';
+import type { Fix } from '../guidance/types';
+
+/** A receiver's error wanders: it keeps about a third of itself after this long. */
+export const DRIFT_TIME_S = 20;
+/** Taken for a fix that doesn't state its accuracy. */
+const USUAL_ACCURACY_M = 10;
+/** How far a lane lies from the map's line, however good the fix is. */
+const MAP_ERROR_M = 4;
+/** Receivers flatter themselves, so a jittery one is taken to drift by up to this much. */
+const CITY_DRIFT_M = 10;
+/** A standing receiver reports small speeds, so it takes more to set off than to stop. */
+const STOP_BELOW_MS = 0.7;
+const SET_OFF_ABOVE_MS = 1.5;
+/** Fixes further apart than this say nothing of the receiver's jitter. */
+const LONGEST_STEP_S = 3;
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+type Velocity = readonly [east: number, north: number];
+
+/** How the car moves and how far its receiver can be trusted, worked out with no map. */
+export interface Motion {
+  fix: Fix;
+  speedMs: number;
+  standing: boolean;
+  /** Only while moving. */
+  headingDeg?: number;
+  /** What slow driving, turning or the lack of a reported heading adds to the heading's error. */
+  headingDoubtDeg: number;
+  /** Since the fix before. */
+  elapsedS: number;
+  drivenM: number;
+  drivenVariance: number;
+  /** The slow and the fix-to-fix parts of the position's error, in m² on each axis. */
+  driftVariance: number;
+  scatterVariance: number;
+
+  /** The velocities between the last few positions, and their smoothed median. */
+  steps: readonly Velocity[];
+  traced: Velocity;
+  /** The mean square, on each axis, by which a second's step differs from the car's velocity. */
+  jitter: number;
+  /** By how much the positions outrun the reported speed. */
+  speedBiasMs: number;
+}
+
+export function accuracyOf(fix: Fix): number {
+  return fix.accuracyM ?? USUAL_ACCURACY_M;
+}
+
+/** Platforms mark a missing value as negative or NaN. A fix with no time or place is no fix. */
+export function cleanFix({ t, lat, lon, speedMs, headingDeg, accuracyM }: Fix): Fix | undefined {
+  if (!(Number.isFinite(t) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return undefined;
+  const given = (value: number | undefined, most: number) =>
+    typeof value === 'number' && value >= 0 && value <= most ? value : undefined;
+  return {
+    t,
+    lat,
+    lon,
+    speedMs: given(speedMs, 150),
+    headingDeg: given(headingDeg, 720),
+    accuracyM: given(accuracyM, Infinity),
+  };
+}
+
+/** A stray position makes one step out and one back, and the median of three ignores both. */
+function middleStep(steps: readonly Velocity[]): Velocity {
+  const middle = (axis: number) =>
+    steps.map((step) => step[axis]).sort((a, b) => a - b)[steps.length >> 1];
+  return steps.length < 3 ? steps[steps.length - 1] : [middle(0), middle(1)];
+}
+
+function trace(before: Motion, fix: Fix, elapsedS: number) {
+  const step: Velocity = [
+    ((fix.lon - before.fix.lon) * metresPerDegreeLon(fix.lat)) / elapsedS,
+    ((fix.lat - before.fix.lat) * METRES_PER_DEGREE_LAT) / elapsedS,
+  ];
+  const { jitter, speedBiasMs } = before;
+  if (elapsedS > LONGEST_STEP_S || before.steps.length === 0) {
+    return { steps: [step], traced: step, jitter, speedBiasMs };
+  }
+
+  const steps = [...before.steps.slice(-2), step];
+  const [east, north] = middleStep(steps);
+  // A steady receiver needs no smoothing, which would only make the heading late.
+  const kept = Math.min(0.6, jitter / 20);
+  const traced: Velocity = [
+    east + (before.traced[0] - east) * kept,
+    north + (before.traced[1] - north) * kept,
+  ];
+
+  const heading =
+    fix.headingDeg === undefined
+      ? Math.atan2(before.traced[0], before.traced[1])
+      : fix.headingDeg * RADIANS_PER_DEGREE;
+  const speedMs =
+    fix.speedMs === undefined
+      ? Math.hypot(...before.traced)
+      : (fix.speedMs + (before.fix.speedMs ?? fix.speedMs)) / 2;
+  const ahead = step[0] * Math.sin(heading) + step[1] * Math.cos(heading) - speedMs;
+  const aside = step[0] * Math.cos(heading) - step[1] * Math.sin(heading);
+  const square = Math.min((ahead ** 2 + aside ** 2) / 2, 4 * jitter + 2);
+  const bias = fix.speedMs === undefined ? 0 : Math.max(-20, Math.min(20, ahead));
+  return {
+    steps,
+    traced,
+    jitter: jitter + (square - jitter) * 0.1,
+    speedBiasMs: speedBiasMs + (bias - speedBiasMs) * 0.12,
+  };
+}
+
+function positionError(fix: Fix, jitter: number) {
+  const accuracyM = accuracyOf(fix);
+  const jitterPerDrift = 2 / DRIFT_TIME_S;
+  const driftVariance = Math.max(
+    0.6 * accuracyM ** 2 + MAP_ERROR_M ** 2,
+    Math.min(jitter / jitterPerDrift, CITY_DRIFT_M ** 2)
+  );
+  const unexplained = (jitter - driftVariance * jitterPerDrift) / 2;
+  const poorFixM = Math.max(0, accuracyM - 2 * USUAL_ACCURACY_M);
+  return { driftVariance, scatterVariance: Math.max(2, unexplained) + poorFixM ** 2 / 2 };
+}
+
+/** Takes in a fix that is later than the one before, filling in what it lacks from the positions. */
+export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
+  const elapsedS = before ? (fix.t - before.fix.t) / 1000 : 0;
+  const { steps, traced, jitter, speedBiasMs } = before
+    ? trace(before, fix, elapsedS)
+    : { steps: [], traced: [0, 0] as const, jitter: 15, speedBiasMs: 0 };
+
+  const tracedErrorMs = Math.sqrt(jitter) / Math.max(1, elapsedS) / 2 + 0.2;
+  const reportedMs = Math.abs(speedBiasMs) < 4 + tracedErrorMs ? fix.speedMs : undefined;
+  const measuredMs = reportedMs ?? Math.hypot(...traced);
+  const speedErrorMs = reportedMs === undefined ? 1 + 2 * tracedErrorMs : 0.5 + 0.03 * measuredMs;
+  const standing =
+    measuredMs <
+    (before?.standing === false ? STOP_BELOW_MS : SET_OFF_ABOVE_MS) +
+      (reportedMs === undefined ? 2 * tracedErrorMs : 0);
+
+  const tracedDeg = Math.atan2(traced[0], traced[1]) / RADIANS_PER_DEGREE + 360;
+  const knownDeg = fix.headingDeg ?? (before && tracedDeg);
+  const headingDeg = standing || knownDeg === undefined ? undefined : knownDeg % 360;
+  const turnedDeg =
+    before?.headingDeg === undefined || headingDeg === undefined
+      ? 0
+      : Math.abs(turnDeg(before.headingDeg, headingDeg));
+  const sidewaysErrorMs = fix.headingDeg === undefined ? 1 + 2 * tracedErrorMs : 0.4;
+
+  const speedMs = standing ? 0 : measuredMs;
+  const earlierMs = reportedMs === undefined ? speedMs : (before?.speedMs ?? speedMs);
+  // Unseen, the car may have braked or sped up; and a car cuts the corner that the map draws.
+  const unseenM = Math.max(0, elapsedS - 1) * Math.min(0.4 * elapsedS, 5);
+  const corneringM = turnedDeg / 20;
+
+  return {
+    fix,
+    speedMs,
+    standing,
+    headingDeg,
+    headingDoubtDeg:
+      Math.atan2(sidewaysErrorMs, measuredMs) / RADIANS_PER_DEGREE +
+      Math.min(20, Math.max(0, turnedDeg - 20) / 2),
+    elapsedS,
+    drivenM: ((speedMs + earlierMs) / 2) * elapsedS,
+    drivenVariance: speedErrorMs ** 2 * elapsedS + unseenM ** 2 + corneringM ** 2,
+    ...positionError(fix, jitter),
+    steps,
+    traced,
+    jitter,
+    speedBiasMs,
+  };
+}
