@@ -10,12 +10,15 @@ import type { Job } from '../work/job';
 export const ROUTE_KINDS = ['recommended', 'fastest', 'avoidTolls'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];
 
-/** The roads of a route, which is all that steps and guidance need of it. */
-export interface RoutePath {
+export interface Stretch {
   arcs: number[];
-  /** Where the route starts on its first arc, and ends on its last. */
+  /** Where it starts on its first arc, and ends on its last. */
   startOffsetM: number;
   endOffsetM: number;
+}
+
+/** The roads of a route, which is all that steps and guidance need of it. */
+export interface RoutePath extends Stretch {
   /** Metres and seconds from the route's start to where it leaves each arc. */
   arcEndM: number[];
   arcEndS: number[];

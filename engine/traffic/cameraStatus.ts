@@ -21,7 +21,7 @@ export const statusFeedSchema = z.array(cameraStatusSchema).max(MAX_STATUS_RECOR
 
 export type CameraStatus = z.infer<typeof cameraStatusSchema>;
 
-const MAX_AGE_MS = 10 * 60_000;
+export const MAX_AGE_MS = 10 * 60_000;
 
 /** A record from far in the future has a wrong clock, and is as useless as an old one. */
 export function isFresh(status: CameraStatus, nowMs: number): boolean {

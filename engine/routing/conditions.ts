@@ -1,0 +1,23 @@
+import type { Slowdowns } from '../traffic/slowdowns';
+import type { Network } from './network';
+import { timerFor, type Timer } from './timing';
+import type { RouteKind } from './types';
+import { weightsFor, type Weights } from './weights';
+
+/** One region's roads under one state of the traffic. */
+export interface Conditions {
+  network: Network;
+  slowdowns: Slowdowns;
+  timer: Timer;
+  weights(kind: RouteKind): Weights;
+}
+
+export function conditionsOf(network: Network, slowdowns: Slowdowns): Conditions {
+  const made: Partial<Record<RouteKind, Weights>> = {};
+  return {
+    network,
+    slowdowns,
+    timer: timerFor(network, slowdowns),
+    weights: (kind) => (made[kind] ??= weightsFor(network, kind, slowdowns)),
+  };
+}

@@ -1,0 +1,111 @@
+import { PackageError } from '../format/bytes';
+import { openColumns, type Layout } from '../format/columns';
+import { perMap } from '../format/regionMap';
+import { graphOf } from '../graph/roadGraph';
+import { MEASURES, METRICS, roadCosts, type Measure, type Metric, type RoadCosts } from './costs';
+
+export const HIERARCHY_SECTION = 'hierarchy';
+
+// A contraction hierarchy over the graph's nodes. Main lines and tolled roads, whose costs change,
+// are left out of it: each run of one between two junctions is a "link" of the uncontracted core.
+// A column marked "by measure" or "by metric" holds one equal part for each, in order.
+export const HIERARCHY_LAYOUT = {
+  edgeEnds: 'u8',
+  /** The cost tables, by measure. */
+  pace: 'f32',
+  bendPace: 'f32',
+  endCost: 'i32',
+
+  /** Node n's edges to nodes above it are `firstUp[n]` up to `firstUp[n + 1]`. */
+  firstUp: 'u32',
+  /** `node << 2`, with UP and DOWN. A core node has one entry with neither: its place in the core. */
+  up: 'u32',
+  /** By metric. LONG_COST sends the reader to the two columns below. */
+  upCost: 'u16',
+  longEntry: 'u32',
+  longCost: 'i32',
+
+  /** The arcs that come into core node c are `coreFirstIn[c]` up to `coreFirstIn[c + 1]`. */
+  coreFirstIn: 'u32',
+  coreTail: 'u32',
+  /** By metric. */
+  coreCost: 'i32',
+
+  /** The links, in the order of their last arcs: the core arc that each is, and its tolled arcs. */
+  linkLastArc: 'u32',
+  linkCoreArc: 'u32',
+  linkTolls: 'u16',
+} as const satisfies Layout;
+
+/** The edge can be driven towards the higher node, or from it. */
+export const UP = 1;
+export const DOWN = 2;
+export const LONG_COST = 0xffff;
+
+export interface Hierarchy {
+  costs: Record<Measure, RoadCosts>;
+  firstUp: Uint32Array;
+  up: Uint32Array;
+  upCost: Record<Metric, Uint16Array>;
+  longEntry: Uint32Array;
+  longCost: Record<Metric, Int32Array>;
+  coreFirstIn: Uint32Array;
+  coreTail: Uint32Array;
+  coreCost: Record<Metric, Int32Array>;
+  linkLastArc: Uint32Array;
+  linkCoreArc: Uint32Array;
+  linkTolls: Uint16Array;
+}
+
+function byKey<K extends string, T>(keys: readonly K[], make: (key: K, index: number) => T) {
+  return Object.fromEntries(keys.map((key, index) => [key, make(key, index)])) as Record<K, T>;
+}
+
+function split<K extends string, T extends Uint16Array | Int32Array | Float32Array>(
+  keys: readonly K[],
+  values: T
+) {
+  const size = values.length / keys.length;
+  return byKey(keys, (_, index) => values.subarray(index * size, (index + 1) * size) as T);
+}
+
+export const hierarchyOf = perMap((map): Hierarchy => {
+  const graph = graphOf(map);
+  const columns = openColumns(HIERARCHY_LAYOUT, map.section(HIERARCHY_SECTION));
+  if (
+    columns.edgeEnds.length !== graph.edgeCount ||
+    columns.firstUp.length !== graph.nodeCount + 1
+  ) {
+    throw new PackageError('damaged', "the map's routing data belongs to other roads");
+  }
+  const edgeEnds = columns.edgeEnds.read();
+  const pace = split(MEASURES, columns.pace.read());
+  const bendPace = split(MEASURES, columns.bendPace.read());
+  const endCost = split(MEASURES, columns.endCost.read());
+  return {
+    costs: byKey(MEASURES, (key) =>
+      roadCosts(graph, edgeEnds, {
+        pace: pace[key],
+        bendPace: bendPace[key],
+        endCost: endCost[key],
+      })
+    ),
+    firstUp: columns.firstUp.read(),
+    up: columns.up.read(),
+    upCost: split(METRICS, columns.upCost.read()),
+    longEntry: columns.longEntry.read(),
+    longCost: split(METRICS, columns.longCost.read()),
+    coreFirstIn: columns.coreFirstIn.read(),
+    coreTail: columns.coreTail.read(),
+    coreCost: split(METRICS, columns.coreCost.read()),
+    linkLastArc: columns.linkLastArc.read(),
+    linkCoreArc: columns.linkCoreArc.read(),
+    linkTolls: columns.linkTolls.read(),
+  };
+});
+
+/** A node's place in the core, or -1. */
+export function corePlace({ firstUp, up }: Hierarchy, node: number): number {
+  const entry = firstUp[node];
+  return entry < firstUp[node + 1] && !(up[entry] & (UP | DOWN)) ? up[entry] >> 2 : -1;
+}

@@ -1,0 +1,93 @@
+import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { classOf, flagsOf, isMainLine } from '@shunlu/engine/routing/arcs';
+import { findEnclaves } from './enclaves';
+
+/** What a car meets at one end of an edge. */
+export const End = {
+  nothing: 0,
+  /** An alley or a driveway opens onto the road. */
+  sideAlley: 1,
+  sideStreet: 2,
+  /** Small roads of the same standing cross. */
+  equals: 3,
+  biggerStreet: 4,
+  mainRoad: 5,
+  lights: 6,
+  /** One of the two or more nodes that make up a crossing of divided roads. */
+  partOfLights: 7,
+  /** A ramp leaves or joins a main line. */
+  mainLine: 8,
+  /** An alley, track or car park meets a proper road. */
+  mouth: 9,
+  /** A gate, or the edge of roads that are not for through traffic. */
+  barrier: 10,
+} as const;
+export type End = (typeof End)[keyof typeof End];
+
+const BOTH_WAYS = RoadFlag.forward | RoadFlag.backward;
+/** In 256ths of a circle. Arms closer together than this merge or fork, and need no lights. */
+const FORK_ANGLE = 28;
+
+function isBackWay(graph: RoadGraph, arc: number): boolean {
+  return classOf(graph, arc) >= RoadClass.alley || (flagsOf(graph, arc) & RoadFlag.premises) !== 0;
+}
+
+/** Most signals are not mapped, but in Taiwan main roads hardly ever cross without them. */
+function mainRoadsEnd(graph: RoadGraph, mainArms: number[]): End {
+  const oneWays = mainArms.filter((arm) => (flagsOf(graph, arm) & BOTH_WAYS) !== BOTH_WAYS);
+  const forks = oneWays.some((a) =>
+    oneWays.some((b) => a !== b && ((graph.arcHeading[a] - graph.arcHeading[b]) & 255) < FORK_ANGLE)
+  );
+  if (mainArms.length === 3 && forks) return End.nothing;
+  if (oneWays.some((arm) => flagsOf(graph, arm) & RoadFlag.roundabout)) return End.equals;
+  return oneWays.length > 0 || mainArms.length === 3 ? End.partOfLights : End.lights;
+}
+
+/** The end at which `arc` leaves a node, among all the node's `arms`. */
+function junctionEnd(graph: RoadGraph, arc: number, arms: number[], hasSignal: boolean): End {
+  if (arms.length <= 2) return hasSignal ? End.partOfLights : End.nothing;
+  if (isBackWay(graph, arc)) {
+    return arms.every((arm) => isBackWay(graph, arm)) ? End.sideStreet : End.mouth;
+  }
+  const streets = arms.filter((arm) => !isBackWay(graph, arm));
+  const atGrade = streets.some(
+    (arm) => !isMainLine(graph, arm) && !(flagsOf(graph, arm) & RoadFlag.ramp)
+  );
+  if (!atGrade && !hasSignal) {
+    const meetsMainLine = !isMainLine(graph, arc) && streets.some((arm) => isMainLine(graph, arm));
+    return meetsMainLine ? End.mainLine : End.nothing;
+  }
+
+  const own = classOf(graph, arc);
+  const mainArms = streets.filter((arm) => classOf(graph, arm) <= RoadClass.tertiary);
+  if (own > RoadClass.tertiary && mainArms.length >= 2) {
+    const big = mainArms.some((arm) => classOf(graph, arm) <= RoadClass.secondary);
+    return big ? End.mainRoad : End.biggerStreet;
+  }
+  if (mainArms.length >= 3)
+    return mainRoadsEnd(graph, mainArms) || (hasSignal ? End.partOfLights : End.nothing);
+  if (hasSignal) return End.partOfLights;
+  if (streets.length <= 2) return End.sideAlley;
+  return own > RoadClass.tertiary ? End.equals : End.sideStreet;
+}
+
+/** The kinds of both ends of every edge, packed as `roadCosts` reads them. */
+export function classifyEnds(graph: RoadGraph): Uint8Array {
+  const inEnclave = findEnclaves(graph);
+  const edgeEnds = new Uint8Array(graph.edgeCount);
+  for (let node = 0; node < graph.nodeCount; node++) {
+    const arms = Array.from(graph.arcsFrom(node));
+    const flags = graph.nodeFlags[node];
+    const throughArms = arms.filter((arm) => !inEnclave[arm >> 1]).length;
+    for (const arc of arms) {
+      const isBarrier = inEnclave[arc >> 1]
+        ? throughArms > 0
+        : flags & NodeFlag.gate && throughArms > 1;
+      const end = isBarrier
+        ? End.barrier
+        : junctionEnd(graph, arc, arms, (flags & NodeFlag.signal) !== 0);
+      edgeEnds[arc >> 1] |= end << ((arc & 1) * 4);
+    }
+  }
+  return edgeEnds;
+}
