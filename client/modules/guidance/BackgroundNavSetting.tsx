@@ -1,0 +1,4 @@
+// STARTER: the owner replaces this file
+export function BackgroundNavSetting() {
+  return null;
+}

@@ -1,0 +1,93 @@
+import type { Language } from '@shunlu/engine/text/language';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+} from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+import { TONE_FILES } from './tones';
+import type { SoundService } from './types';
+import { voicesFor } from './voices';
+
+const SILENCE: number = require('../../assets/sounds/silence.wav');
+
+const players = new Map<number, AudioPlayer>();
+const voices = new Map<Language, Speech.Voice>();
+
+function playerOf(file: number): AudioPlayer {
+  // Left to itself, a player ends iOS's audio session as it stops, under a prompt or a recording.
+  const player = players.get(file) ?? createAudioPlayer(file, { keepAudioSessionActive: true });
+  players.set(file, player);
+  return player;
+}
+
+async function findVoice(language: Language): Promise<Speech.Voice | undefined> {
+  const all = await Speech.getAvailableVoicesAsync();
+  // Android's network voices fail offline, and would send the road's name away.
+  const local = all.filter(({ identifier }) => !identifier.endsWith('-network'));
+  const [voice] = voicesFor(language, local, (each) => each.language);
+  if (voice) voices.set(language, voice);
+  return voice;
+}
+
+export const sound: SoundService = {
+  hasVoice: async (language) => (await findVoice(language)) !== undefined,
+
+  // Speech takes no audio focus of its own, so silence is played under it.
+  async duckOthers(ducked, recording) {
+    // iOS has one audio session for the app. Changing or ending it would cut the dashcam's sound.
+    const ownsSession = !(recording && Platform.OS === 'ios');
+    const silence = playerOf(SILENCE);
+    if (!ducked) {
+      silence.pause();
+      if (ownsSession && Platform.OS === 'ios') await setIsAudioActiveAsync(false);
+      return;
+    }
+    // Set each time, since the camera and the clip player both leave their own mode behind.
+    if (ownsSession) {
+      await setAudioModeAsync({
+        interruptionMode: 'duckOthers',
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+      });
+    }
+    silence.loop = true;
+    silence.play();
+  },
+
+  async speak(text, language, volume, stop) {
+    const voice = voices.get(language) ?? (await findVoice(language));
+    if (!voice || stop.aborted) return;
+    await new Promise<void>((ended, failed) => {
+      stop.addEventListener('abort', () => Speech.stop().then(ended, failed));
+      // iOS gives a locale the voice that the user chose. Android misreads one with a region.
+      const speaker =
+        Platform.OS === 'ios'
+          ? { language: voice.language }
+          : { language, voice: voice.identifier };
+      Speech.speak(text, { ...speaker, volume, onDone: ended, onStopped: ended, onError: failed });
+    });
+  },
+
+  async playTone(tone, volume, stop) {
+    const player = playerOf(TONE_FILES[tone]);
+    player.volume = volume;
+    await player.seekTo(0);
+    if (stop.aborted) return;
+    player.play();
+    await new Promise<void>((ended) => {
+      const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+        if (didJustFinish) end();
+      });
+      function end() {
+        subscription.remove();
+        // Android's player would start again by itself at the next seek.
+        player.pause();
+        ended();
+      }
+      stop.addEventListener('abort', end);
+    });
+  },
+};

@@ -1,0 +1,1 @@
+export const PositionField = (_: object) => null;
