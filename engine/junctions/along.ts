@@ -1,46 +1,49 @@
-import type { RegionMap } from '../format/regionMap';
+import { perMap, type RegionMap } from '../format/regionMap';
 import { graphOf } from '../graph/roadGraph';
 import { isHighway } from '../maneuvers/arcs';
 import type { Route } from '../routing/types';
-import { approachBefore, gantryViewpoint, junctionId, viewpointId } from './approach';
+import { gantryViewpoint, junctionId, passageOf, viewpointId } from './approach';
+import { branchesOf } from './fork';
+import { imagesOf } from './images';
 import { junctionsOf } from './section';
 import type { RouteJunction } from './types';
 
+const gantriesOf = perMap((map) => new Map(graphOf(map).gantries.map((one) => [one.arc, one])));
+
 /** The pictures of a route, in order: its manoeuvres, and the main-line forks and gantries passed. */
-export function junctionsAlong(map: RegionMap, route: Pick<Route, 'path' | 'steps'>) {
+export function junctionsAlong(
+  map: RegionMap,
+  route: Pick<Route, 'path' | 'steps'>
+): RouteJunction[] {
   const graph = graphOf(map);
-  const { path, steps } = route;
-  const { arcs, arcEndM } = path;
+  const { arcs, arcEndM, startOffsetM } = route.path;
   const found: RouteJunction[] = [];
-  steps.forEach(({ junctionId: id, arcIndex, atM }, stepIndex) => {
-    const approach = id && approachBefore(map, path, arcIndex, 0);
-    if (!approach) return;
-    found.push({
-      id,
-      kind: approach.kind,
-      atM,
-      stepIndex,
-      inArc: approach.arc,
-      outArc: arcs[arcIndex],
-    });
+  route.steps.forEach((step, stepIndex) => {
+    const passage = passageOf(map, route.path, step);
+    if (passage)
+      found.push({ id: junctionId(graph, passage.inArc), atM: step.atM, stepIndex, ...passage });
   });
-  arcs.forEach((arc, i) => {
-    if (!isHighway(graph, arc)) return;
-    for (const gantry of graph.gantries.filter((gantry) => gantry.arc === arc)) {
-      const atM = (i > 0 ? arcEndM[i - 1] : -path.startOffsetM) + gantry.offsetM;
+
+  const manoeuvres = new Set(route.steps.slice(0, -1).map((step) => step.arcIndex));
+  arcs.forEach((inArc, i) => {
+    const gantry = gantriesOf(map).get(inArc);
+    if (gantry) {
       const id = viewpointId(gantryViewpoint(graph, gantry));
-      if (atM >= 0 && atM <= arcEndM[i])
-        found.push({ id, kind: 'toll', atM, inArc: arc, outArc: arc });
+      const atM = (i > 0 ? arcEndM[i - 1] : -startOffsetM) + gantry.offsetM;
+      const isPassed = atM >= 0 && atM <= arcEndM[arcs.length - 1];
+      if (isPassed) found.push({ id, kind: 'toll', atM, inArc, outArc: inArc });
     }
-    if (i + 1 === arcs.length || junctionsOf(map).approachOf(arc)?.kind !== 'ramp') return;
-    if (found.some(({ atM }) => atM === arcEndM[i])) return;
-    found.push({
-      id: junctionId(graph, arc),
-      kind: 'ramp',
-      atM: arcEndM[i],
-      inArc: arc,
-      outArc: arcs[i + 1],
-    });
+    if (!isHighway(graph, inArc) || manoeuvres.has(i + 1)) return;
+    const outArc = arcs[i + 1];
+    const isFork = junctionsOf(map).approachOf(inArc)?.kind === 'ramp';
+    if (isFork && branchesOf(graph, inArc).includes(outArc)) {
+      found.push({ id: junctionId(graph, inArc), kind: 'ramp', atM: arcEndM[i], inArc, outArc });
+    }
   });
+
+  for (const junction of found) {
+    const imageKey = imagesOf(map).keyOf(junction);
+    if (imageKey) junction.imageKey = imageKey;
+  }
   return found.sort((a, b) => a.atM - b.atM);
 }

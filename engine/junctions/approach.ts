@@ -1,14 +1,15 @@
 import type { RegionMap } from '../format/regionMap';
 import { pointAlong } from '../geo/line';
 import type { LatLon } from '../geo/point';
+import { graphOf } from '../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../graph/types';
 import { endHeadingDeg } from '../maneuvers/arcs';
+import type { RouteStep } from '../maneuvers/types';
 import type { RoutePath } from '../routing/types';
+import { branchesOf } from './fork';
+import { INTERSECTION_M, armsOf } from './intersection';
 import { junctionsOf } from './section';
-import type { Approach } from './types';
-
-/** The nodes of one intersection lie within this distance of the first that a car reaches. */
-export const INTERSECTION_M = 45;
+import type { RouteJunction } from './types';
 
 /** Where a picture is seen from: the junction's position and the heading of a car that reaches it. */
 export interface Viewpoint extends LatLon {
@@ -32,17 +33,28 @@ export function junctionId(graph: RoadGraph, arc: number): string {
   return viewpointId(approachViewpoint(graph, arc));
 }
 
-/** The pictured junction in which `arcs[index]` begins, if the path enters it from `arcs[since]` on. */
-export function approachBefore(
+/** How a step passes through a pictured junction, if it does. */
+export function passageOf(
   map: RegionMap,
   { arcs, arcEndM }: RoutePath,
-  index: number,
-  since: number
-): Approach | undefined {
-  const junctions = junctionsOf(map);
-  for (let i = index - 1; i >= since && arcEndM[index - 1] - arcEndM[i] <= INTERSECTION_M; i--) {
-    const approach = junctions.approachOf(arcs[i]);
-    if (approach && (approach.kind === 'intersection' || i === index - 1)) return approach;
+  { arcIndex, atM, form, sharpness }: RouteStep
+): Pick<RouteJunction, 'kind' | 'inArc' | 'outArc'> | undefined {
+  if (form !== 'turn' && form !== 'fork' && form !== 'enter' && form !== 'exit') return undefined;
+  const graph = graphOf(map);
+  for (let i = arcIndex - 1; i >= 0 && atM - arcEndM[i] <= INTERSECTION_M; i--) {
+    const inArc = arcs[i];
+    const kind = junctionsOf(map).approachOf(inArc)?.kind;
+    if (!kind || (kind === 'ramp' && i < arcIndex - 1)) continue;
+    if (kind === 'ramp' && branchesOf(graph, inArc).includes(arcs[arcIndex])) {
+      return { kind, inArc, outArc: arcs[arcIndex] };
+    }
+    // The picture of an intersection draws a road's carriageways as one, so it cannot show a fork.
+    if (form !== 'turn' && sharpness === 'slight') return undefined;
+    const arms = armsOf(graph, inArc);
+    let out = i + 1;
+    while (out < arcs.length && !arms.some((arm) => arm.arcs.includes(arcs[out]))) out++;
+    if (out >= arcIndex && out < arcs.length)
+      return { kind: 'intersection', inArc, outArc: arcs[out] };
   }
   return undefined;
 }

@@ -85,13 +85,18 @@ export const junctionsOf = perMap((map) => {
   const place = (index: number) =>
     (names[index] ??= { zh: text(index * 2), en: text(index * 2 + 1) });
 
+  const approachAt = (row: number): Approach => ({
+    arc: approachArcs[row],
+    kind: known(KINDS[kinds[row]]),
+    setting: known(SETTINGS[settings[row]]),
+  });
+
   return {
-    approachArcs,
+    approaches: () => Array.from(approachArcs, (_, row) => approachAt(row)),
     /** The pictured junction that this arc runs into. */
     approachOf(arc: number): Approach | undefined {
       const row = lastAtMost(approachArcs, arc);
-      if (approachArcs[row] !== arc) return undefined;
-      return { arc, kind: known(KINDS[kinds[row]]), setting: known(SETTINGS[settings[row]]) };
+      return approachArcs[row] === arc ? approachAt(row) : undefined;
     },
     gantrySetting: (index: number) =>
       known(SETTINGS[columns.gantrySetting.read(index, index + 1)[0]]),

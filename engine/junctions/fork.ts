@@ -1,0 +1,48 @@
+import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
+import { classOf, has, isRamp, lengthOf, turnBetween } from '../maneuvers/arcs';
+import { compareBranches } from '../maneuvers/choice';
+
+/** A way that leaves at more than this is turned into, and is no branch. */
+const BRANCH_DEG = 50;
+/** Ramps are followed for no farther than this. */
+const RAMP_REACH_M = 4000;
+
+/** The ways, left to right, into which a road parts at an arc's end. */
+export function branchesOf(graph: RoadGraph, arc: number): number[] {
+  const isFast = classOf(graph, arc) <= RoadClass.trunk;
+  return graph
+    .arcsAfter(arc)
+    .filter(
+      (next) =>
+        classOf(graph, next) <= RoadClass.residential &&
+        (isFast || !has(graph, next, RoadFlag.premises)) &&
+        Math.abs(turnBetween(graph, arc, next)) <= BRANCH_DEG
+    )
+    .sort((a, b) => compareBranches(graph, a, b));
+}
+
+/** The first arc of each road that an arc leads onto, through any ramps, nearest first. */
+export function roadsReached(graph: RoadGraph, arc: number): number[] {
+  const reached: number[] = [];
+  const seen = new Set([arc]);
+  const open = [{ arc, goneM: 0 }];
+  for (let next = open.pop(); next; next = open.pop()) {
+    if (!isRamp(graph, next.arc)) {
+      reached.push(next.arc);
+      continue;
+    }
+    const goneM = next.goneM + lengthOf(graph, next.arc);
+    const after = graph.arcsAfter(next.arc);
+    // A ramp ends at the first real road, even if another ramp starts across it.
+    const roads = after.filter(
+      (way) => !isRamp(graph, way) && classOf(graph, way) <= RoadClass.tertiary
+    );
+    const ramps = after.filter((way) => isRamp(graph, way));
+    for (const way of roads.length > 0 ? roads : ramps.length > 0 ? ramps : after) {
+      if (goneM <= RAMP_REACH_M && !seen.has(way)) open.push({ arc: way, goneM });
+      seen.add(way);
+    }
+    open.sort((a, b) => b.goneM - a.goneM);
+  }
+  return reached;
+}

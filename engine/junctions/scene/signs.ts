@@ -1,0 +1,91 @@
+import type { RegionMap } from '../../format/regionMap';
+import { graphOf } from '../../graph/roadGraph';
+import type { Gantry, RoadGraph } from '../../graph/types';
+import { classOf, isHighway, isRamp, straightOn } from '../../maneuvers/arcs';
+import { interchangeOf } from '../../maneuvers/describe';
+import { PHRASES } from '../../text/phrases';
+import { labelOf, shortInterchange, withoutRemark, type RoadLabel } from '../../text/roadNames';
+import { roadsReached } from '../fork';
+import { junctionsOf } from '../section';
+import type { Sign } from './types';
+
+// Signs are in Chinese whatever the app's language, as the ones over the road are.
+
+export type SignText = Omit<Sign, 'arrowDeg' | 'taken'>;
+
+/** A nameless road is signed as the first named one that it runs into within this distance. */
+const NAME_REACH_M = 600;
+const MOST_PLACES = 2;
+
+function labelAhead(graph: RoadGraph, arc: number): RoadLabel {
+  const labels = straightOn(graph, arc, NAME_REACH_M).map((next) => labelOf(graph.road(next)));
+  return labels.find(({ written }) => written) ?? labels[0];
+}
+
+/** The roads that a way leads onto, as one label and one direction. */
+function leadOf(map: RegionMap, way: number) {
+  const graph = graphOf(map);
+  const reached = roadsReached(graph, way).sort((a, b) => classOf(graph, a) - classOf(graph, b));
+  const [best = way] = reached;
+  const label = labelAhead(graph, best);
+  const courses = reached
+    .filter((arc) => classOf(graph, arc) === classOf(graph, best))
+    .flatMap((arc) => junctionsOf(map).courseOf(arc) ?? []);
+  const bounds = new Set(courses.map(({ bound }) => bound));
+  const [bound] = bounds;
+  const tagged = graph.road(way).destinations;
+  // A ramp to both directions of a road names one place for each.
+  const derived = courses.flatMap(({ places }) => (courses.length > 1 ? places.slice(-1) : places));
+  return {
+    label,
+    onHighway: isHighway(graph, best),
+    bound: bound && bounds.size === 1 ? PHRASES.zh.compass[bound] : undefined,
+    places: (tagged.length > 0 ? tagged : derived).map((name) => withoutRemark(name).zh),
+    tagged: tagged.length > 0,
+  };
+}
+
+const listed = (places: string[]) => [...new Set(places)].slice(0, MOST_PLACES).join(' ');
+/** A shield says 國道1號 already. */
+const besideShield = ({ written, shield }: RoadLabel) =>
+  shield && written.includes(shield.ref) ? '' : written;
+
+/** The sign over one branch of a fork. */
+export function branchSign(map: RegionMap, approach: number, branch: number): SignText {
+  const graph = graphOf(map);
+  const { label, onHighway, bound, places, tagged } = leadOf(map, branch);
+  const exit = isHighway(graph, approach) && isRamp(graph, branch) && interchangeOf(graph, branch);
+  const { name, exitNumber = '' } = exit || {};
+  const interchange = name ? shortInterchange(name).zh : '';
+
+  // A local interchange is named after the place that it serves.
+  const title = listed(interchange && !onHighway && !tagged ? [interchange, ...places] : places);
+  const isLocal = !onHighway && !isHighway(graph, approach) && !isRamp(graph, approach);
+  if (isLocal && !tagged) return streetSign(map, branch);
+  const road = title ? besideShield(label) : '';
+  const caption = interchange && !title.includes(interchange) ? interchange : road;
+  return {
+    shield: label.shield,
+    bound,
+    title: title || label.written,
+    caption: `${exitNumber} ${title.includes(caption) ? '' : caption}`.trim(),
+  };
+}
+
+/** The sign for one road out of an intersection. */
+export function streetSign(map: RegionMap, way: number): SignText {
+  const { label, bound, places } = leadOf(map, way);
+  const { shield } = label;
+  const title = besideShield(label);
+  if (!title) return { shield, bound, title: listed(places) || label.written, caption: '' };
+  return { shield, bound, title, caption: places.length > 0 ? `往 ${listed(places)}` : '' };
+}
+
+export function gantrySign(graph: RoadGraph, { arc, from, to, fareTwd }: Gantry): SignText {
+  const fare = fareTwd ? `${fareTwd} 元` : '';
+  return {
+    shield: labelOf(graph.road(arc)).shield,
+    title: `電子收費 ${fare}`.trim(),
+    caption: from && to ? `${from} – ${to}` : '',
+  };
+}

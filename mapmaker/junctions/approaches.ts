@@ -1,0 +1,46 @@
+import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { branchesOf, roadsReached } from '@shunlu/engine/junctions/fork';
+import { armsOf, crossesMedian } from '@shunlu/engine/junctions/intersection';
+import type { Approach } from '@shunlu/engine/junctions/types';
+import { classOf, has, isHighway, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { structureAfter } from '@shunlu/engine/maneuvers/decks';
+
+/** Whether the junction at an arc's end deserves a picture, and of which kind. */
+export function pictureKindOf(graph: RoadGraph, arc: number): Approach['kind'] | undefined {
+  if (classOf(graph, arc) > RoadClass.tertiary || !graph.isDrivable(arc)) return undefined;
+  const node = graph.arcHead[arc];
+  const around = graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]);
+  if (around.length < 3 || around.some((way) => has(graph, way, RoadFlag.roundabout)))
+    return undefined;
+  if (isPicturedFork(graph, arc)) return 'ramp';
+  return isBigIntersection(graph, arc) ? 'intersection' : undefined;
+}
+
+/** Any fork of a freeway, an expressway or their ramps, a ramp onto one, or a split in height. */
+function isPicturedFork(graph: RoadGraph, arc: number): boolean {
+  const branches = branchesOf(graph, arc);
+  if (branches.length < 2 || !branches.some((branch) => isOneWay(graph, branch))) return false;
+  if (classOf(graph, arc) <= RoadClass.trunk || has(graph, arc, RoadFlag.viaduct)) return true;
+  const entersHighway = (branch: number) =>
+    roadsReached(graph, branch).some((road) => isHighway(graph, road));
+  const structures = new Set(branches.map((branch) => structureAfter(graph, branch)));
+  return structures.size > 1 || branches.some(entersHighway);
+}
+
+/** Two through roads cross, and one of them is a county road or better, or a freeway's ramp. */
+function isBigIntersection(graph: RoadGraph, arc: number): boolean {
+  // An arc across the median is inside the intersection, not a way into it.
+  if (crossesMedian(graph, arc ^ 1) && graph.arcsAfter(arc ^ 1).length > 0 && !isRamp(graph, arc))
+    return false;
+  const arms = armsOf(graph, arc).filter(({ angleDeg }) => angleDeg !== -180);
+  const crossing = Math.min(
+    ...arms
+      .filter(({ angleDeg }) => Math.abs(angleDeg) >= 30)
+      .flatMap(({ arcs }) => arcs.filter(graph.isDrivable).map((way) => classOf(graph, way)))
+  );
+  return (
+    arms.length >= 2 &&
+    crossing <= RoadClass.tertiary &&
+    Math.min(crossing, classOf(graph, arc)) <= RoadClass.secondary
+  );
+}
