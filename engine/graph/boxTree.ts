@@ -1,8 +1,17 @@
 // An R-tree with no pointers. Items are numbered so that neighbours lie close together, and box `i`
 // of a level covers entries `i * FAN_OUT` onwards of the level below. Damaged data can't loop it.
-// A box is four values: south, west, north, east.
+// A box is south, west, north, east: given in millionths of a degree, and kept in cells.
 
 const FAN_OUT = 8;
+
+/** Cells of 14 m, counted from 20° N, 116° E, reach over all the regions in 16 bits. */
+const CELL_UNITS = 128;
+const GRID_ORIGIN = [20e6, 116e6];
+
+/** The row (axis 0) or column (axis 1) of the grid that a coordinate lies in. */
+export function cellOf(units: number, axis: number): number {
+  return Math.min(Math.max(Math.floor((units - GRID_ORIGIN[axis]) / CELL_UNITS), 0), 0xffff);
+}
 
 /** The number of entries on each level, from the items themselves up to the root. */
 function levelSizes(itemCount: number): number[] {
@@ -25,23 +34,24 @@ export function packBoxTree(itemBoxes: ArrayLike<number>): number[] {
     levels.push(level);
     below = level;
   }
-  return levels.flat();
+  return levels.flat().map((units, i) => cellOf(units, i % 2));
 }
 
 /** Gives a search for the items that may touch a box. */
-export function openBoxTree(tree: Int32Array, itemCount: number) {
+export function openBoxTree(tree: Uint16Array, itemCount: number) {
   const sizes = levelSizes(itemCount);
   const starts = [0, 0];
   for (let level = 1; level < sizes.length; level++) starts.push(starts[level] + sizes[level] * 4);
 
-  return (south: number, west: number, north: number, east: number): number[] => {
+  return (...box: number[]): number[] => {
+    const [south, west, north, east] = box.map((units, i) => cellOf(units, i % 2));
     let open = [0];
     for (let level = sizes.length - 1; level > 0; level--) {
       const next: number[] = [];
       for (let i = 0; i < open.length; i++) {
         const at = starts[level] + open[i] * 4;
-        if (tree[at] > north || tree[at + 1] > east) continue;
-        if (tree[at + 2] < south || tree[at + 3] < west) continue;
+        if (!(tree[at] <= north && tree[at + 1] <= east)) continue;
+        if (!(tree[at + 2] >= south && tree[at + 3] >= west)) continue;
         const end = Math.min((open[i] + 1) * FAN_OUT, sizes[level - 1]);
         for (let child = open[i] * FAN_OUT; child < end; child++) next.push(child);
       }

@@ -13,16 +13,24 @@ export const GRAPH_LAYOUT = {
   edgeBend: 'u8',
 } as const;
 
-/** Section `roadShapes`: where it all lies, in millionths of a degree. */
+/** Section `roadShapes`: where it all lies, as latitude then longitude in millionths of a degree. */
 export const SHAPES_LAYOUT = {
-  /** Latitude and longitude of each node. */
-  nodePoints: 'i32',
-  /** Each edge's first value in `steps`, and then their count. */
-  firstStep: 'u32',
-  /** North and east to each point between an edge's two nodes, from the point before it. */
-  steps: 'i16',
-  boxTree: 'i32',
+  /** The low 16 bits of each node's position. */
+  nodeLow: 'u16',
+  /** The high bits, which whole runs of nodes share, and each run's first node. */
+  runHigh: 'i16',
+  runFirstNode: 'u32',
+  /** An edge's first byte in `steps` is its block's start plus its own. One more ends the last. */
+  blockStart: 'u32',
+  edgeStart: 'u16',
+  /** The step to each point between an edge's two nodes from the one before, as zigzag varints. */
+  steps: 'u8',
+  boxTree: 'u16',
 } as const;
+
+export const EDGES_PER_BLOCK = 16;
+/** At up to six bytes a point, this keeps a block of edges within 16 bits. */
+export const MAX_EDGE_POINTS = 640;
 
 /** Section `roadFacts`: what kind of road each edge is. */
 export const FACTS_LAYOUT = {
@@ -32,10 +40,14 @@ export const FACTS_LAYOUT = {
   typeFlags: 'u16',
   typeLevel: 'i8',
   typeLimitKmh: 'u8',
-  /** Each edge's label: an index into the JSON records in the next two columns. */
-  edgeLabel: 'u32',
-  labelStarts: 'u32',
-  labelBytes: 'u8',
+  /** The number of each edge's label, in 24 bits. */
+  edgeLabelLow: 'u16',
+  edgeLabelHigh: 'u8',
+  /** Two records for each label: the road's, then one whose names (27巷, Lane 27) follow on. */
+  labelRecords: 'u32',
+  /** The records, each a `Label` as JSON. */
+  recordStarts: 'u32',
+  recordBytes: 'u8',
 } as const;
 
 const name = z.object({ zh: z.string(), en: z.string() });

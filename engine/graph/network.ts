@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { PackageError, type ByteSource } from '../format/bytes';
+import type { ByteSource } from '../format/bytes';
 import { openColumns } from '../format/columns';
 import { measureLine, nearestOnLine, type Line } from '../geo/line';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../geo/point';
 import { openBoxTree } from './boxTree';
 import { GRAPH_LAYOUT, SHAPES_LAYOUT } from './layout';
+import { openShapes } from './shapes';
 import type { EdgeHit, RoadNetwork } from './types';
 
 /** Enough for a route the length of the island and the roads beside it. */
@@ -23,72 +24,45 @@ export function openNetwork(graphSection: ByteSource, shapesSection: ByteSource)
   const firstArc = graph.firstArc.read();
   const nodeArcs = graph.nodeArcs.read();
   const arcHead = graph.arcHead.read();
-  const nodePoints = shapes.nodePoints.read();
-  const firstStep = shapes.firstStep.read();
-  const steps = shapes.steps.read();
+  const { units, readNode, readEdge } = openShapes(shapes, arcHead);
   const edgesInBox = openBoxTree(shapes.boxTree.read(), edgeCount);
   const lines = new LRUCache<number, Line>({ max: CACHED_LINES });
 
-  function stepsEnd(edge: number): number {
-    const end = firstStep[edge + 1];
-    if (end <= steps.length && end >= firstStep[edge]) return end;
-    throw new PackageError('damaged', 'the map has no such road');
+  const pointAt = (i: number): LatLon => ({
+    lat: units[i] / UNITS_PER_DEGREE,
+    lon: units[i + 1] / UNITS_PER_DEGREE,
+  });
+
+  function nodePoint(node: number): LatLon {
+    readNode(node, 0);
+    return pointAt(0);
   }
 
   function appendShape(arc: number, out: number[]): void {
-    const start = firstStep[arc >> 1];
-    const end = stepsEnd(arc >> 1);
-    const origin = arcHead[arc | 1] * 2;
-    let lat = nodePoints[origin];
-    let lon = nodePoints[origin + 1];
-    if (arc & 1) {
-      for (let i = start; i < end; i += 2) {
-        lat += steps[i];
-        lon += steps[i + 1];
-      }
-      for (let i = end - 2; i >= start; i -= 2) {
-        out.push(lat, lon);
-        lat -= steps[i];
-        lon -= steps[i + 1];
-      }
-    } else {
-      for (let i = start; i < end; i += 2) out.push((lat += steps[i]), (lon += steps[i + 1]));
-    }
-    const head = arcHead[arc] * 2;
-    out.push(nodePoints[head], nodePoints[head + 1]);
-  }
-
-  function nodePoint(node: number): LatLon {
-    return {
-      lat: nodePoints[node * 2] / UNITS_PER_DEGREE,
-      lon: nodePoints[node * 2 + 1] / UNITS_PER_DEGREE,
-    };
+    const count = readEdge(arc >> 1);
+    if (arc & 1) for (let i = count - 4; i >= 0; i -= 2) out.push(units[i], units[i + 1]);
+    else for (let i = 2; i < count; i += 2) out.push(units[i], units[i + 1]);
   }
 
   function line(arc: number): Line {
     const cached = lines.get(arc);
     if (cached) return cached;
-    const units: number[] = [];
-    appendShape(arc, units);
-    const points = [nodePoint(arcHead[arc ^ 1])];
-    for (let i = 0; i < units.length; i += 2) {
-      points.push({ lat: units[i] / UNITS_PER_DEGREE, lon: units[i + 1] / UNITS_PER_DEGREE });
-    }
-    const measured = measureLine(points);
+    const count = readEdge(arc >> 1);
+    const points: LatLon[] = [];
+    for (let i = 0; i < count; i += 2) points.push(pointAt(i));
+    const measured = measureLine(arc & 1 ? points.reverse() : points);
     lines.set(arc, measured);
     return measured;
   }
 
   /** Works on the stored numbers, so that no line is made for the many edges that are too far. */
   function passesWithin(edge: number, lat: number, lon: number, lonScale: number, reach: number) {
-    const end = stepsEnd(edge);
-    const tail = arcHead[edge * 2 + 1] * 2;
-    const head = arcHead[edge * 2] * 2;
-    let y = nodePoints[tail] - lat;
-    let x = (nodePoints[tail + 1] - lon) * lonScale;
-    for (let i = firstStep[edge]; i <= end; i += 2) {
-      const dy = i < end ? steps[i] : nodePoints[head] - lat - y;
-      const dx = i < end ? steps[i + 1] * lonScale : (nodePoints[head + 1] - lon) * lonScale - x;
+    const count = readEdge(edge);
+    let y = units[0] - lat;
+    let x = (units[1] - lon) * lonScale;
+    for (let i = 2; i < count; i += 2) {
+      const dy = units[i] - units[i - 2];
+      const dx = (units[i + 1] - units[i - 1]) * lonScale;
       const along = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
       const share = along < 0 ? 0 : along > 1 ? 1 : along;
       const east = x + dx * share;

@@ -19,17 +19,19 @@ function openGraph(map: RegionMap): RoadGraph {
   const typeFlags = facts.typeFlags.read();
   const typeLevel = facts.typeLevel.read();
   const typeLimitKmh = facts.typeLimitKmh.read();
-  const edgeLabel = facts.edgeLabel.read();
-  const labelStarts = facts.labelStarts.read();
+  const edgeLabelLow = facts.edgeLabelLow.read();
+  const edgeLabelHigh = facts.edgeLabelHigh.read();
+  const labelRecords = facts.labelRecords.read();
+  const recordStarts = facts.recordStarts.read();
   const { interchanges, ...rules } = readJson(
     rulesSchema(network.edgeCount * 2),
     map.section('roadRules')
   );
   const interchangeByNode = new Map(interchanges);
-  const labels = new LRUCache<number, Label>({
+  const records = new LRUCache<number, Label>({
     max: CACHED_ROADS,
     memoMethod(index) {
-      const bytes = facts.labelBytes.read(labelStarts[index], labelStarts[index + 1]);
+      const bytes = facts.recordBytes.read(recordStarts[index], recordStarts[index + 1]);
       return readJson(labelSchema, memorySource(bytes));
     },
   });
@@ -37,16 +39,17 @@ function openGraph(map: RegionMap): RoadGraph {
 
   function road(arc: number): Road {
     const type = edgeType[arc >> 1];
-    const label = edgeLabel[arc >> 1];
+    const label = (edgeLabelHigh[arc >> 1] << 16) | edgeLabelLow[arc >> 1];
     const key = (label * typeClass.length + type) * 2 + (arc & 1);
     const cached = roads.get(key);
     if (cached) return cached;
-    if (!(type < typeClass.length && label + 1 < labelStarts.length)) {
+    if (!(type < typeClass.length && label * 2 < labelRecords.length)) {
       throw new PackageError('damaged', 'the map has no such road');
     }
-    const [zh, en, refs = [], ...directions] = labels.memo(label);
+    const [zh, en, refs = [], ...directions] = records.memo(labelRecords[label * 2]);
+    const [laneZh, laneEn] = records.memo(labelRecords[label * 2 + 1]);
     const made: Road = {
-      name: zh ? { zh, en } : undefined,
+      name: zh || laneZh ? { zh: zh + laneZh, en: en + laneEn } : undefined,
       refs,
       roadClass: typeClass[type] as RoadClass,
       flags: typeFlags[type],

@@ -1,3 +1,4 @@
+import { turnDeg } from '@shunlu/engine/geo/point';
 import { RoadClass, RoadFlag, type RoadNetwork } from '@shunlu/engine/graph/types';
 import type { CutRoads } from './edges';
 import type { Profile } from './tags/profile';
@@ -12,8 +13,22 @@ export interface Draft extends RoadNetwork, CutRoads {
   /** A freeway's own carriageway, not a ramp. */
   isFreeway(arc: number): boolean;
   arcsAfter(arc: number): number[];
+  /** The ramps that a car can take from a node. */
+  rampsFrom(node: number): number[];
+  /** The arcs given, then those that follow within a distance over arcs that pass a test. */
+  reach(starts: number[], test: (arc: number) => boolean, withinM: number): number[];
   lengthM(arc: number): number;
+  /** The heading in which an arc sets off. */
+  headingDeg(arc: number): number;
   edgesWhere(test: (arc: number) => boolean): number[];
+}
+
+const PARALLEL_WITHIN_DEG = 30;
+
+/** Whether two roads run along each other, in either direction. */
+export function isParallel(headingDeg: number, otherDeg: number): boolean {
+  const turn = Math.abs(turnDeg(headingDeg, otherDeg));
+  return Math.min(turn, 180 - turn) <= PARALLEL_WITHIN_DEG;
 }
 
 export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
@@ -21,6 +36,9 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
   const profile = (arc: number) => cut.edges[arc >> 1].way.profile;
   const has = (arc: number, flag: number) => (flags[arc >> 1] & flag) !== 0;
   const isDrivable = (arc: number) => has(arc, 1 << (arc & 1));
+  const exits = (node: number) => [...network.arcsFrom(node)].filter(isDrivable);
+  const arcsAfter = (arc: number) => exits(network.arcHead[arc]).filter((a) => a !== (arc ^ 1));
+  const lengthM = (arc: number) => network.edgeLengthDm[arc >> 1] / 10;
   return {
     ...network,
     ...cut,
@@ -29,11 +47,20 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
     has,
     isDrivable,
     isFreeway: (arc) => !has(arc, RoadFlag.ramp) && profile(arc).roadClass === RoadClass.motorway,
-    arcsAfter: (arc) =>
-      [...network.arcsFrom(network.arcHead[arc])].filter(
-        (next) => next !== (arc ^ 1) && isDrivable(next)
-      ),
-    lengthM: (arc) => network.edgeLengthDm[arc >> 1] / 10,
+    arcsAfter,
+    rampsFrom: (node) => exits(node).filter((arc) => has(arc, RoadFlag.ramp)),
+    reach(starts, test, withinM) {
+      const reachedAtM = new Map(starts.map((arc) => [arc, 0]));
+      for (const [arc, startM] of reachedAtM) {
+        const endM = startM + lengthM(arc);
+        for (const next of endM < withinM ? arcsAfter(arc) : []) {
+          if (test(next) && !reachedAtM.has(next)) reachedAtM.set(next, endM);
+        }
+      }
+      return [...reachedAtM.keys()];
+    },
+    headingDeg: (arc) => (network.arcHeading[arc] / 256) * 360,
+    lengthM,
     edgesWhere: (test) => [...flags.keys()].filter((edge) => test(edge * 2)),
   };
 }

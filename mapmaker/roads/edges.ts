@@ -1,4 +1,5 @@
 import { distanceM } from '@shunlu/engine/geo/point';
+import { MAX_EDGE_POINTS } from '@shunlu/engine/graph/layout';
 import { NodeFlag, RoadClass } from '@shunlu/engine/graph/types';
 import type { OsmNode } from '../osm/feature';
 import { IdIndex } from '../osm/idIndex';
@@ -24,7 +25,8 @@ export interface Edge {
 export interface CutRoads {
   /** In an order that keeps neighbours together, as are the nodes. */
   edges: Edge[];
-  /** Each node's id in OpenStreetMap. */
+  /** A vertex at each node, and the node's id in OpenStreetMap. */
+  nodeVertices: number[];
   nodeIds: number[];
   nodeFlags: number[];
 }
@@ -76,7 +78,7 @@ function cutWay(roads: RoadWays, way: RoadWay, isCut: Uint8Array, edges: Edge[])
   let lengthM = 0;
   for (let vertex = first + 1; vertex <= way.last; vertex++) {
     const stepM = distanceM(roads.point(vertex - 1), roads.point(vertex));
-    if (lengthM + stepM > MAX_EDGE_M) {
+    if (lengthM + stepM > MAX_EDGE_M || vertex - first >= MAX_EDGE_POINTS) {
       add(first, vertex - 1);
       [first, lengthM] = [vertex - 1, 0];
     }
@@ -98,17 +100,17 @@ export function cutRoads(roads: RoadWays, tagged: Map<number, OsmNode>): CutRoad
   for (const way of roads.ways) cutWay(roads, way, isCut, unordered);
 
   const edges = hilbertOrder(unordered, ({ first, last }) => roads.point((first + last) >> 1));
-  const nodeIds: number[] = [];
+  const nodeVertices: number[] = [];
   const nodeFlags: number[] = [];
-  const nodeOfShared = new Int32Array(ids.length).fill(-1);
+  const [nodeOfShared, nodeOfVertex] = [0, 1].map(() => new Int32Array(ids.length).fill(-1));
   const nodeAt = (vertex: number) => {
-    const index = sharedAt[vertex];
-    let node = index < 0 ? -1 : nodeOfShared[index];
-    if (node < 0) {
-      node = nodeIds.push(ids[vertex]) - 1;
+    const isShared = sharedAt[vertex] >= 0;
+    const [nodes, index] = isShared ? [nodeOfShared, sharedAt[vertex]] : [nodeOfVertex, vertex];
+    if (nodes[index] < 0) {
+      nodes[index] = nodeVertices.push(vertex) - 1;
       nodeFlags.push(0);
-      if (index >= 0) nodeOfShared[index] = node;
     }
+    const node = nodes[index];
     nodeFlags[node] |= flags[vertex];
     return node;
   };
@@ -116,5 +118,5 @@ export function cutRoads(roads: RoadWays, tagged: Map<number, OsmNode>): CutRoad
     edge.tail = nodeAt(edge.first);
     edge.head = nodeAt(edge.last);
   }
-  return { edges, nodeIds, nodeFlags };
+  return { edges, nodeVertices, nodeIds: nodeVertices.map((vertex) => ids[vertex]), nodeFlags };
 }

@@ -12,16 +12,27 @@ function numberOf<K>(numbers: Map<K, number>, key: K): number {
   return numbers.get(key) as number;
 }
 
-function labelText({ name, refs, signs }: Profile): string {
-  const label: Label = [name?.zh ?? '', name?.en ?? '', refs, signs[0], signs[1]];
-  while (['[]', '{}'].includes(JSON.stringify(label.at(-1)))) label.pop();
-  return JSON.stringify(label);
+const rowsOf = (numbers: Map<string, number>) =>
+  [...numbers.keys()].map((key) => key.split(',').map(Number));
+
+/** Most names are a lane's, which repeats its road's, so each is kept in two halves. */
+function recordsOf({ name, refs, signs }: Profile): string[] {
+  const [, zh, laneZh] = /^(\D*)(.*)$/s.exec(name?.zh ?? '') as string[];
+  const [, en, laneEn = ''] = /^(.*?)( ?(?:Lane|Alley) \d.*)?$/s.exec(name?.en ?? '') as string[];
+  const road: Label = [zh, en, refs, signs[0], signs[1]];
+  while (['[]', '{}'].includes(JSON.stringify(road.at(-1)))) road.pop();
+  return [JSON.stringify(road), JSON.stringify([laneZh, laneEn])];
 }
 
 export function packFacts(draft: Draft): Uint8Array {
   const types = new Map<string, number>();
   const labels = new Map<string, number>();
+  const records = new Map<string, number>();
   const labelOfProfile = new Map<Profile, number>();
+  const addLabel = (profile: Profile) => {
+    const halves = recordsOf(profile).map((record) => numberOf(records, record));
+    return numberOf(labels, halves.join());
+  };
   const edgeType: number[] = [];
   const edgeLabel: number[] = [];
   draft.edges.forEach(({ way: { profile }, tail, head }, edge) => {
@@ -31,13 +42,13 @@ export function packFacts(draft: Draft): Uint8Array {
     const assumedKmh = assumedLimitKmh({ roadClass, flags, refs }, middle);
     const limits = postedKmh.map((posted) => posted ?? assumedKmh);
     edgeType.push(numberOf(types, [roadClass, flags, level, ...limits].join()));
-    const label = labelOfProfile.get(profile) ?? numberOf(labels, labelText(profile));
+    const label = labelOfProfile.get(profile) ?? addLabel(profile);
     labelOfProfile.set(profile, label);
     edgeLabel.push(label);
   });
 
-  const rows = [...types.keys()].map((key) => key.split(',').map(Number));
-  const { starts, bytes } = packStrings([...labels.keys()]);
+  const rows = rowsOf(types);
+  const { starts, bytes } = packStrings([...records.keys()]);
   return packColumns(FACTS_LAYOUT, {
     nodeFlags: draft.nodeFlags,
     edgeType,
@@ -45,8 +56,10 @@ export function packFacts(draft: Draft): Uint8Array {
     typeFlags: rows.map(([, flags]) => flags),
     typeLevel: rows.map(([, , level]) => level),
     typeLimitKmh: rows.flatMap(([, , , ...limits]) => limits),
-    edgeLabel,
-    labelStarts: starts,
-    labelBytes: bytes,
+    edgeLabelLow: edgeLabel.map((label) => label & 0xffff),
+    edgeLabelHigh: edgeLabel.map((label) => label >> 16),
+    labelRecords: rowsOf(labels).flat(),
+    recordStarts: starts,
+    recordBytes: bytes,
   });
 }

@@ -4,14 +4,22 @@ import { packJson } from '@shunlu/engine/format/json';
 import type { RoadRules } from '@shunlu/engine/graph/layout';
 import { openNetwork } from '@shunlu/engine/graph/network';
 import type { PartFactory, PartOutput } from '../build/part';
+import { readFreewayFolder } from '../sources/freeway';
 import { RoadCollector } from './collector';
 import { startDraft } from './draft';
 import { cutRoads } from './edges';
+import { placeGantries } from './gantries';
+import { nameInterchanges } from './interchanges';
 import { packFacts } from './packFacts';
-import { packNetwork } from './packNetwork';
+import { packGraph } from './packGraph';
+import { boundsOfRoads, packShapes } from './packShapes';
+import { flagMappedPremises, flagNamedRestAreas } from './premises';
 import { listClosures, placeRestrictions } from './restrictions';
+import { flagRoundabouts } from './roundabouts';
+import { flagViaducts } from './viaducts';
 
-export const roadsPart: PartFactory = ({ sourcesDir, dataDate, log }) => {
+export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
+  const bureau = await readFreewayFolder(sourcesDir, log);
   const found = new RoadCollector(dataDate);
   const rejectOsm = (reason: string) => log.reject(path.join(sourcesDir, 'osm'), undefined, reason);
 
@@ -21,14 +29,19 @@ export const roadsPart: PartFactory = ({ sourcesDir, dataDate, log }) => {
       const ways = found.waysIn.get(region);
       const cut = ways && cutRoads(ways, found.nodes);
       if (!ways || !cut?.edges.length) return { sections: {} };
-      const { roadGraph, roadShapes, bounds } = packNetwork(ways, cut);
+      const [roadGraph, roadShapes] = [packGraph(ways, cut), packShapes(ways, cut)];
       const draft = startDraft(openNetwork(memorySource(roadGraph), memorySource(roadShapes)), cut);
 
+      flagViaducts(draft);
+      flagRoundabouts(draft);
+      flagMappedPremises(draft, found.premises);
+      const interchanges = nameInterchanges(draft, found.nodes, bureau.sections);
+      flagNamedRestAreas(draft, interchanges);
       const rules: RoadRules = {
         restrictions: placeRestrictions(draft, found.restrictions, dataDate, rejectOsm),
         closures: listClosures(draft),
-        gantries: [],
-        interchanges: [],
+        gantries: placeGantries(draft, found.nodes.values(), bureau.gantries, log),
+        interchanges: [...interchanges],
       };
       return {
         sections: {
@@ -38,7 +51,7 @@ export const roadsPart: PartFactory = ({ sourcesDir, dataDate, log }) => {
           roadRules: packJson(rules),
         },
         counts: { roadSegments: draft.edgeCount },
-        bounds,
+        bounds: boundsOfRoads(ways),
       };
     },
   };

@@ -43,7 +43,7 @@ function runsVia(draft: Draft, from: number, viaWays: readonly number[]): number
 function meantBy(draft: Draft, value: string, paths: number[][]): number[][] {
   const named = NAMED_TURNS.find(([pattern]) => pattern.test(value))?.[1];
   if (named === undefined) return paths;
-  const heading = (arc: number) => (draft.arcHeading[arc] / 256) * 360;
+  const heading = draft.headingDeg;
   const misfit = (path: number[]) =>
     Math.abs(turnDeg(named, heading(path[path.length - 1]) - heading(path[0] ^ 1) - 180));
   return paths.toSorted((a, b) => a.length - b.length || misfit(a) - misfit(b)).slice(0, 1);

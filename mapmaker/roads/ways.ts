@@ -2,7 +2,7 @@ import { UNITS_PER_DEGREE, between, type LatLon } from '@shunlu/engine/geo/point
 import { NumberList } from '../osm/numberList';
 import type { Profile } from './tags/profile';
 
-/** A step of a stored shape has 16 bits. */
+/** Under 5 km, so that a way can always be cut into edges that are short enough. */
 const MAX_STEP_DEGREES = 0.03;
 
 export interface RoadWay {

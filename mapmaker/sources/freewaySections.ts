@@ -1,5 +1,6 @@
 import type { LatLon } from '@shunlu/engine/geo/point';
 import { z } from 'zod';
+import { dateIn } from '../build/dates';
 import { elementsAt, readXml } from './xml';
 
 /** One carriageway from one interchange to the next, in the transport ministry's standard XML. */
@@ -62,4 +63,9 @@ export function parseSectionShapes(content: string | Uint8Array, name: string) {
     if (points.length > 1) shapes.set(shape.SectionID, points);
   }
   return shapes;
+}
+
+/** The day on which a `SectionList` was last changed, as YYYY-MM-DD. */
+export function sectionsDate(content: string | Uint8Array, name: string): string | undefined {
+  return dateIn(elementsAt(readXml(content, name), name, ['SectionList', 'UpdateTime']).join());
 }

@@ -37,7 +37,7 @@ const ACCESS_BY_NAME: [RegExp, Access][] = [
 /** The least that lets an ordinary car through, in metres. */
 const CAR_NEEDS = { maxwidth: 1.8, maxheight: 1.7 };
 
-const BARRIERS = byValue<Access>({
+const BARRIERS = byValue({
   open: 'no entrance toll_booth border_control cattle_grid height_restrictor sally_port arch kerb',
   endsOnly: 'gate lift_gate swing_gate sliding_gate hampshire_gate sliding_beam checkpoint yes',
 });

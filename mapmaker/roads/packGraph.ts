@@ -1,15 +1,8 @@
 import { packColumns } from '@shunlu/engine/format/columns';
 import { measureLine, pointAlong, type Line } from '@shunlu/engine/geo/line';
-import {
-  UNITS_PER_DEGREE,
-  bearingDeg,
-  boundsOf,
-  turnDeg,
-  type Bounds,
-} from '@shunlu/engine/geo/point';
-import { packBoxTree } from '@shunlu/engine/graph/boxTree';
-import { GRAPH_LAYOUT, SHAPES_LAYOUT } from '@shunlu/engine/graph/layout';
-import type { CutRoads, Edge } from './edges';
+import { bearingDeg, turnDeg } from '@shunlu/engine/geo/point';
+import { GRAPH_LAYOUT } from '@shunlu/engine/graph/layout';
+import type { CutRoads } from './edges';
 import type { RoadWays } from './ways';
 
 /** A heading is taken over this much road, so that a kink at the junction doesn't decide it. */
@@ -36,7 +29,8 @@ function bendOf({ points, offsetsM, lengthM }: Line): number {
   return turned === 0 ? 0 : Math.min(255, Math.round((turned / lengthM) * 100));
 }
 
-function packGraph(roads: RoadWays, edges: readonly Edge[], nodeCount: number): Uint8Array {
+export function packGraph(roads: RoadWays, { edges, nodeVertices }: CutRoads): Uint8Array {
+  const nodeCount = nodeVertices.length;
   const arcHead = new Uint32Array(edges.length * 2);
   const arcHeading = new Uint8Array(edges.length * 2);
   const edgeLengthDm: number[] = [];
@@ -61,35 +55,4 @@ function packGraph(roads: RoadWays, edges: readonly Edge[], nodeCount: number): 
 
   const columns = { firstArc, nodeArcs, arcHead, arcHeading, edgeLengthDm, edgeBend };
   return packColumns(GRAPH_LAYOUT, columns);
-}
-
-function packShapes(roads: RoadWays, edges: readonly Edge[], nodeCount: number) {
-  const [lats, lons] = [roads.lats.values, roads.lons.values];
-  const nodePoints = new Int32Array(nodeCount * 2);
-  const boxes = new Int32Array(edges.length * 4);
-  const firstStep = [0];
-  const steps: number[] = [];
-  edges.forEach(({ first, last, tail, head }, edge) => {
-    nodePoints.set([lats[first], lons[first]], tail * 2);
-    nodePoints.set([lats[last], lons[last]], head * 2);
-    for (let v = first + 1; v < last; v++) steps.push(lats[v] - lats[v - 1], lons[v] - lons[v - 1]);
-    firstStep.push(steps.length);
-    const [west, south, east, north] = boundsOf(roads.points(first, last));
-    const box = [south, west, north, east].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
-    boxes.set(box, edge * 4);
-  });
-  const boxTree = packBoxTree(boxes);
-  const [south, west, north, east] = boxTree.slice(-4).map((units) => units / UNITS_PER_DEGREE);
-  const bounds: Bounds = [west, south, east, north];
-  return {
-    roadShapes: packColumns(SHAPES_LAYOUT, { nodePoints, firstStep, steps, boxTree }),
-    bounds,
-  };
-}
-
-export function packNetwork(roads: RoadWays, { edges, nodeIds }: CutRoads) {
-  return {
-    roadGraph: packGraph(roads, edges, nodeIds.length),
-    ...packShapes(roads, edges, nodeIds.length),
-  };
 }
