@@ -1,0 +1,99 @@
+import type { Branch, CarriagewayScene } from '../scene/types';
+import { LANE_M, Track, clamp, ease, headingOn, stations } from './track';
+
+// Mapped branches all start from one point, so they cannot be drawn as they are. Here they start
+// side by side, follow their real curves, and are held apart. Distances are metres from the eye.
+
+export const START = 12;
+export const SPLIT = 29;
+const FARTHEST = 420;
+/** Real distances are shortened by this much, so that a ramp's curve shows before the horizon. */
+const SHORTENING = 2.2;
+const MAIN_MOST_DEG = 32;
+const RAMP_MOST_DEG = 85;
+/** The painted gore ends, and barriers begin, where branches are this far apart. */
+const NOSE_GAP_M = 2.8;
+
+export interface Roadway extends Branch {
+  track: Track;
+  halfM: number;
+  /** Where it leaves the picture or enters its tunnel. */
+  end: number;
+}
+
+export interface Roadways {
+  list: Roadway[];
+  /** Where the branches become separate roads. */
+  nose: number;
+}
+
+/** The branch that keeps its place, if one is plainly the road itself. */
+function mainIndex(branches: readonly Branch[]): number | undefined {
+  const mains = branches.filter(({ main }) => main);
+  return mains.length === 1 ? branches.indexOf(mains[0]) : undefined;
+}
+
+/** Each branch's heading at one distance, left to right. */
+function headingsAt(branches: readonly Branch[], s: number): number[] {
+  const main = mainIndex(branches);
+  const real = branches.map(({ curve }, index) => {
+    const most = index === main ? MAIN_MOST_DEG : RAMP_MOST_DEG;
+    const heading = headingOn(curve, (s - SPLIT) * SHORTENING);
+    return most * Math.tanh(heading / most) * ease(s, SPLIT - 4, SPLIT + 45);
+  });
+  const apart = 13 * ease(s, SPLIT - 2, SPLIT + 10) - 10 * ease(s, SPLIT + 35, SPLIT + 90);
+  const pivot = main ?? (branches.length - 1) / 2;
+  const middle = (real[Math.floor(pivot)] + real[Math.ceil(pivot)]) / 2;
+  const axis = clamp(middle, -MAIN_MOST_DEG, MAIN_MOST_DEG);
+  return real.map((heading, index) => {
+    const limit = axis + (index - pivot) * apart;
+    // The outer of two branches round a bend must not cut across the inner one.
+    return index < pivot ? Math.min(heading, limit) : Math.max(heading, limit);
+  });
+}
+
+export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
+  const main = mainIndex(scene.branches) ?? 0;
+  const spare = scene.lanes - scene.branches.reduce((sum, { lanes }) => sum + lanes, 0);
+  const branches = scene.branches.map((branch, index) => ({
+    ...branch,
+    lanes: branch.lanes + (index === main ? Math.max(0, spare) : 0),
+  }));
+  const widthM = branches.reduce((sum, { lanes }) => sum + lanes * LANE_M, 0);
+  const distances = stations(START, FARTHEST);
+  const headings = new Map(distances.map((s) => [s, headingsAt(branches, s)]));
+
+  const lay = (nose: number) => {
+    let edge = -widthM / 2;
+    return branches.map((branch, index): Roadway => {
+      const halfM = (branch.lanes * LANE_M) / 2;
+      edge += 2 * halfM;
+      const dropM = scene.deck === 'elevated' ? 7 : 4;
+      const riseM = branch.rise * (branch.rise > 0 ? climbM : dropM);
+      const track = new Track(
+        { x: edge - halfM, y: 0, z: START },
+        distances,
+        (s) => headings.get(s)?.[index] ?? 0,
+        (s) => riseM * ease(s, nose - 4, nose + (branch.rise > 0 ? 62 : dropM * 12))
+      );
+      const { tunnelAtM } = branch;
+      const end = tunnelAtM === undefined ? FARTHEST : nose + clamp(tunnelAtM / SHORTENING, 42, 60);
+      return { ...branch, track, halfM, end };
+    });
+  };
+
+  const level = lay(FARTHEST);
+  const gapAt = (s: number) =>
+    Math.min(
+      ...level.slice(1).map((right, index) => {
+        const [a, b] = [
+          level[index].track.at(s, level[index].halfM),
+          right.track.at(s, -right.halfM),
+        ];
+        return Math.hypot(a.x - b.x, a.z - b.z);
+      })
+    );
+  let nose = SPLIT;
+  while (nose < SPLIT + 40 && gapAt(nose) < NOSE_GAP_M) nose += 0.5;
+  return { list: lay(nose), nose };
+}
