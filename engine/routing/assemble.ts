@@ -118,14 +118,8 @@ export function* assembleRoute(
   const polyline = encodeUnits(shape);
   yield;
   // The engine has no source of chance, so the id comes from what was asked and what was found.
-  const identity = [
-    kind,
-    request.atMs,
-    path.arcs[0],
-    path.arcs.at(-1),
-    path.arcs.length,
-    distanceM,
-  ];
+  const arcsHash = path.arcs.reduce((hash, arc) => (Math.imul(hash, 31) + arc) | 0, 0);
+  const identity = [kind, request.atMs, arcsHash, path.startOffsetM, path.endOffsetM];
   return {
     id: uuidFromName(`shunlu:route/${identity.join('/')}`, uuidFromName.URL),
     destPlaceRef: request.destPlaceRef ?? `${destination.lat},${destination.lon}`,

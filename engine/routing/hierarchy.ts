@@ -2,7 +2,16 @@ import { PackageError } from '../format/bytes';
 import { openColumns, type Layout } from '../format/columns';
 import { perMap } from '../format/regionMap';
 import { graphOf } from '../graph/roadGraph';
-import { MEASURES, METRICS, roadCosts, type Measure, type Metric, type RoadCosts } from './costs';
+import {
+  BARRIER_COST,
+  MEASURES,
+  METRICS,
+  UNREACHABLE,
+  roadCosts,
+  type Measure,
+  type Metric,
+  type RoadCosts,
+} from './costs';
 
 export const HIERARCHY_SECTION = 'hierarchy';
 
@@ -69,19 +78,31 @@ function split<K extends string, T extends Uint16Array | Int32Array | Float32Arr
   return byKey(keys, (_, index) => values.subarray(index * size, (index + 1) * size) as T);
 }
 
+export function damagedHierarchy(): PackageError {
+  return new PackageError('damaged', "the map's routing data is damaged");
+}
+
+/** Seconds a metre. Far beyond any real road, yet too little to overflow a cost. */
+const MAX_PACE = 50;
+
+/** A negative cost or a wild index would keep a search going for ever. */
+function within<T extends ArrayLike<number>>(most: number, values: T): T {
+  for (let i = 0; i < values.length; i++) {
+    if (!(values[i] >= 0 && values[i] <= most)) throw damagedHierarchy();
+  }
+  return values;
+}
+
 export const hierarchyOf = perMap((map): Hierarchy => {
   const graph = graphOf(map);
   const columns = openColumns(HIERARCHY_LAYOUT, map.section(HIERARCHY_SECTION));
-  if (
-    columns.edgeEnds.length !== graph.edgeCount ||
-    columns.firstUp.length !== graph.nodeCount + 1
-  ) {
-    throw new PackageError('damaged', "the map's routing data belongs to other roads");
-  }
+  const fits =
+    columns.edgeEnds.length === graph.edgeCount && columns.firstUp.length === graph.nodeCount + 1;
+  if (!fits) throw damagedHierarchy();
   const edgeEnds = columns.edgeEnds.read();
-  const pace = split(MEASURES, columns.pace.read());
-  const bendPace = split(MEASURES, columns.bendPace.read());
-  const endCost = split(MEASURES, columns.endCost.read());
+  const pace = split(MEASURES, within(MAX_PACE, columns.pace.read()));
+  const bendPace = split(MEASURES, within(MAX_PACE, columns.bendPace.read()));
+  const endCost = split(MEASURES, within(BARRIER_COST, columns.endCost.read()));
   return {
     costs: byKey(MEASURES, (key) =>
       roadCosts(graph, edgeEnds, {
@@ -94,10 +115,10 @@ export const hierarchyOf = perMap((map): Hierarchy => {
     up: columns.up.read(),
     upCost: split(METRICS, columns.upCost.read()),
     longEntry: columns.longEntry.read(),
-    longCost: split(METRICS, columns.longCost.read()),
-    coreFirstIn: columns.coreFirstIn.read(),
+    longCost: split(METRICS, within(UNREACHABLE, columns.longCost.read())),
+    coreFirstIn: within(columns.coreTail.length, columns.coreFirstIn.read()),
     coreTail: columns.coreTail.read(),
-    coreCost: split(METRICS, columns.coreCost.read()),
+    coreCost: split(METRICS, within(UNREACHABLE, columns.coreCost.read())),
     linkLastArc: columns.linkLastArc.read(),
     linkCoreArc: columns.linkCoreArc.read(),
     linkTolls: columns.linkTolls.read(),

@@ -7,7 +7,7 @@ import { estimateTo, type Estimate } from './estimate';
 import type { Network } from './network';
 import { findPocket, type Pocket } from './pockets';
 import { directWay, findWay, type Trip, type Way } from './search';
-import { canBeEntered, snapEnd, snapStart } from './snap';
+import { snapEnd, snapStart } from './snap';
 import type { RouteFailure, RouteKind, RouteRequest } from './types';
 import type { Weights } from './weights';
 
@@ -30,8 +30,7 @@ const lastEstimates = new WeakMap<Weights, { key: string; estimate: Estimate }>(
 function estimateFor(network: Network, weights: Weights, targets: readonly RoadPosition[]) {
   const key = JSON.stringify(targets);
   if (lastEstimates.get(weights)?.key !== key) {
-    const entered = targets.filter((target) => canBeEntered(network.graph, target));
-    lastEstimates.set(weights, { key, estimate: estimateTo(network, weights, entered) });
+    lastEstimates.set(weights, { key, estimate: estimateTo(network, weights, targets) });
   }
   return lastEstimates.get(weights)!.estimate;
 }
@@ -61,7 +60,7 @@ function trimmed({ graph }: Network, way: Way, keepFirst: boolean): Way {
   return { arcs, startOffsetM, endOffsetM, cost: way.cost };
 }
 
-export function reachOn({ map }: Network): number {
+function reachOn({ map }: Network): number {
   return map.header.region === 'taiwan' ? MAIN_ISLAND_REACH_M : SMALL_ISLAND_REACH_M;
 }
 

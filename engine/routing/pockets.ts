@@ -1,4 +1,5 @@
 import type { Job } from '../work/job';
+import { lengthOfM } from './arcs';
 import { BARRIER_COST } from './costs';
 import type { Network } from './network';
 import { FORBIDDEN } from './rules';
@@ -33,20 +34,26 @@ export function* findPocket(
       (arm) => !publicOnly || hierarchy.costs.quick.entry(arm) < BARRIER_COST
     );
 
-  const ahead = new Set(starts.map(({ arc }) => arc));
-  const behind = new Set(targets.map(({ arc }) => arc));
-  const forwards = ahead.values();
-  const backwards = behind.values();
-  for (let count = 1; count <= LARGEST_POCKET_ARCS; count++) {
+  // The spread from the destination goes against the traffic, so it flips each arc.
+  const sides = (
+    [
+      ['destination', targets, 1],
+      ['start', starts, 0],
+    ] as const
+  ).map(([end, positions, flip]) => {
+    const arcs = new Set(positions.map(({ arc }) => arc));
+    return { end, arcs, flip, waiting: arcs.values(), spreadM: 0 };
+  });
+  for (let count = 1; count <= LARGEST_POCKET_ARCS * 2; count++) {
     if (count % ARCS_PER_SLICE === 0) yield;
-    const to = backwards.next().value;
-    if (to === undefined) return { end: 'destination', arcs: behind };
-    for (const arm of armsOf(graph.arcHead[to ^ 1]))
-      if (mayFollow(arm ^ 1, to)) behind.add(arm ^ 1);
-
-    const from = forwards.next().value;
-    if (from === undefined) return { end: 'start', arcs: ahead };
-    for (const arm of armsOf(graph.arcHead[from])) if (mayFollow(from, arm)) ahead.add(arm);
+    const side = sides[sides[0].spreadM <= sides[1].spreadM ? 0 : 1];
+    const { end, arcs, flip } = side;
+    const arc = side.waiting.next().value;
+    if (arc === undefined) return { end, arcs };
+    side.spreadM += lengthOfM(graph, arc);
+    for (const arm of armsOf(graph.arcHead[arc ^ flip])) {
+      if (flip ? mayFollow(arm ^ 1, arc) : mayFollow(arc, arm)) arcs.add(arm ^ flip);
+    }
   }
   return undefined;
 }

@@ -1,6 +1,5 @@
 import { turnDeg, type LatLon } from '../geo/point';
 import {
-  NodeFlag,
   RoadClass,
   RoadFlag,
   type EdgeHit,
@@ -125,9 +124,4 @@ export function snapEnd(
   return (
     (toRoadName && onAddressRoad(foldName(toRoadName))) || nearest(graph, to, limits, handicap)
   );
-}
-
-/** No car comes out from behind a bollard, so an arc that starts at one is never arrived on. */
-export function canBeEntered({ nodeFlags, arcHead }: RoadGraph, { arc }: RoadPosition): boolean {
-  return !(nodeFlags[arcHead[arc ^ 1]] & NodeFlag.blocked);
 }

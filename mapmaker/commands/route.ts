@@ -59,17 +59,19 @@ function answerBatch(atlas: Atlas, { language }: Options) {
   });
 }
 
-function explain({ error, region, acrossWater }: RouteFailure): string {
+export function explain({ error, region, acrossWater }: RouteFailure): string {
   if (error === 'outside-coverage') return 'Outside map coverage';
   if (error === 'region-not-installed') return `these maps have no package for ${region}`;
   return acrossWater ? 'no road connects the two islands' : 'no route joins the two places';
 }
 
+/** Search is loaded only here, since a batch has no use for it. */
 async function findPlace(atlas: Atlas, query: string, near?: Place): Promise<Place> {
-  const [lat, lon] = query.split(',').map(Number);
-  void atlas;
-  void near;
-  return { id: query, name: query, address: '', category: 'coordinates', lat, lon };
+  const { search } = await import('@shunlu/engine/search/search');
+  const answer = search(atlas, { query, near });
+  if ('error' in answer) throw new Error(`${query}: ${explain(answer)}`);
+  if (answer.results.length === 0) throw new Error(`${query}: no such place in these maps`);
+  return answer.results[0];
 }
 
 const kilometres = (metres: number) => `${(metres / 1000).toFixed(1)} km`;
