@@ -1,27 +1,34 @@
-import type { RouteKind } from '@shunlu/engine/routing/types';
 import type { Place } from '@shunlu/engine/search/types';
 import uuid from 'react-native-uuid';
 import { destinationChosen } from '@/modules/search/slice';
 import { settingsChanged } from '@/modules/settings/slice';
 import type { AppThunk } from '@/providers/store';
-import { selectAccess, selectChosenRoute, selectPhone, selectTripUnderWay } from './slice';
+import {
+  selectAccess,
+  selectCanGuide,
+  selectChosenRoute,
+  selectTripUnderWay,
+  selectVoiceNoticeDue,
+} from './slice';
 import { previewOpened, tripEnded, tripStarted } from './state/journey';
 import { isGranted, phoneChanged } from './state/phone';
+import { remembered } from './state/remembered';
 
 /** Shows the routes to a place on the Map tab, in place of any trip under way. */
 export const previewRoute =
-  (destination: Place, kind: RouteKind = 'recommended'): AppThunk =>
+  (destination: Place): AppThunk =>
   (dispatch, getState) => {
     if (selectTripUnderWay(getState())) dispatch(tripEnded());
     dispatch(destinationChosen(destination));
-    dispatch(previewOpened({ destination, kind }));
+    dispatch(previewOpened({ destination, kind: 'recommended' }));
   };
 
 export const startTrip =
   (): AppThunk =>
   (dispatch, getState, { clock }) => {
     const route = selectChosenRoute(getState());
-    if (!route || selectPhone(getState()).missingHardware) return;
+    if (!route || !selectCanGuide(getState())) return;
+    if (selectVoiceNoticeDue(getState())) dispatch(remembered({ voiceExplained: true }));
     dispatch(tripStarted({ id: uuid.v4(), startedAt: clock.now(), route }));
   };
 
@@ -37,10 +44,23 @@ export const requestLocation =
 /** Turns the setting on, and asks for the "always" permission that it needs. */
 export const enableBackgroundNav =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { location }) => {
+  async (dispatch, getState, { location, tripHost }) => {
     dispatch(settingsChanged({ backgroundNav: true }));
     // Both systems offer "always" only to an app that already has the lesser permission.
     if (isGranted(selectAccess(getState())) || (await dispatch(requestLocation()))) {
       dispatch(phoneChanged({ access: await location.requestAlways() }));
+    }
+    await tripHost.requestNotices();
+  };
+
+/** The trip starts only after the system's questions, since those put the app in the background. */
+export const answerBackgroundOffer =
+  (accepted: boolean): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { tripHost }) => {
+    dispatch(remembered({ backgroundOffered: true }));
+    try {
+      await (accepted ? dispatch(enableBackgroundNav()) : tripHost.requestNotices());
+    } finally {
+      dispatch(startTrip());
     }
   };

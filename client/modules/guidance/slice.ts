@@ -1,9 +1,10 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineReducers, createSelector } from '@reduxjs/toolkit';
+import type { RouteStep } from '@shunlu/engine/maneuvers/types';
 import type { Route } from '@shunlu/engine/routing/types';
 import type { RootState } from '@/providers/store';
 import { feedReducer } from './state/feed';
 import { journeyReducer } from './state/journey';
-import { phoneReducer } from './state/phone';
+import { isGranted, phoneReducer } from './state/phone';
 import { rememberedReducer } from './state/remembered';
 
 export const tripReducer = combineReducers({
@@ -47,5 +48,32 @@ export function selectChosenRoute(state: RootState): Route | undefined {
   return plan?.routes.find(stands) ?? plan?.routes[0];
 }
 
+export const selectRoutesOnMap = createSelector(
+  [selectRoute, (state: RootState) => selectJourney(state).plan],
+  (route, plan) => (route ? [route] : (plan?.routes ?? []))
+);
+
+export const selectCanGuide = (state: RootState) =>
+  isGranted(selectAccess(state)) && !selectPhone(state).missingHardware;
+
+export const selectVoiceNoticeDue = (state: RootState) =>
+  state.settings.voiceOn &&
+  !!selectPhone(state).voiceMissing &&
+  !selectRemembered(state).voiceExplained;
+
 export const selectBackgroundAllowed = (state: RootState) =>
   state.settings.backgroundNav && selectAccess(state) === 'always';
+
+/** Off the route, its turns and pictures are no longer true. */
+function selectProgressOnRoute(state: RootState) {
+  return selectView(state).state === 'rerouting' ? undefined : selectProgress(state);
+}
+
+const stepAt = (state: RootState, index = -1): RouteStep | undefined =>
+  selectRoute(state)?.steps[index];
+
+export const selectNextStep = (state: RootState) =>
+  stepAt(state, selectProgressOnRoute(state)?.stepIndex);
+export const selectThenStep = (state: RootState) =>
+  stepAt(state, selectProgressOnRoute(state)?.thenStepIndex);
+export const selectJunction = (state: RootState) => selectProgressOnRoute(state)?.junction;

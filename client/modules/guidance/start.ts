@@ -1,7 +1,8 @@
-import { PackageError } from '@shunlu/engine/format/bytes';
+import { distanceM } from '@shunlu/engine/geo/point';
 import type { GuidanceEvent } from '@shunlu/engine/guidance/types';
 import { spokenNotice, type Notice } from '@shunlu/engine/text/spoken';
 import { appLanguage, i18n } from '@/locales';
+import { reportMapError } from '@/modules/packages/actions';
 import { showToast } from '@/modules/toasts/slice';
 import type { AppStore } from '@/providers/store';
 import { watch } from '@/providers/watch';
@@ -12,12 +13,14 @@ import { selectPaused, startPositioning } from './host/positioning';
 import { createSoundQueue } from './host/soundQueue';
 import { keepTripAlive } from './host/survival';
 import { refreshLiveFeed, selectLiveFeed } from './liveFeed';
-import { selectGuiding, selectRoute, selectStage } from './slice';
+import { selectCar, selectGuiding, selectRoute, selectStage } from './slice';
 import { tripArrived, tripEnded } from './state/journey';
 import { phoneChanged } from './state/phone';
 
 const FEED_PERIOD_MS = 2 * 60_000;
 const NOTICE_LIFE_MS = 20_000;
+/** A driver this far past the destination needs the Map's gauges back, not the arrival's summary. */
+const DRIVEN_ON_M = 300;
 
 /** Runs the drive, with or without a screen: fixes go into the engine, state and sound come out. */
 export async function startGuidance(store: AppStore, services: Services): Promise<void> {
@@ -37,7 +40,7 @@ export async function startGuidance(store: AppStore, services: Services): Promis
         dispatch(tripEnded());
         dispatch(showToast(i18n.t('guidance.stopped')));
       }
-      reportDamage(error);
+      dispatch(reportMapError(error));
     },
   });
 
@@ -48,12 +51,8 @@ export async function startGuidance(store: AppStore, services: Services): Promis
       announce({ type: 'fasterRoute', savedS });
       dispatch(showToast(i18n.t('guidance.fasterRoute', { minutes: Math.round(savedS / 60) })));
     },
-    onError: reportDamage,
+    onError: (error) => dispatch(reportMapError(error)),
   });
-
-  function reportDamage(error: unknown): void {
-    if (error instanceof PackageError) dispatch(showToast(error.message));
-  }
 
   function announce(notice: Notice): void {
     if (!getState().settings.voiceOn) return;
@@ -80,6 +79,9 @@ export async function startGuidance(store: AppStore, services: Services): Promis
     if ((stage === 'preview' || stage === 'guidance') && sinceMs >= FEED_PERIOD_MS) {
       void dispatch(refreshLiveFeed());
     }
+    const [car, end] = [selectCar(getState()), selectRoute(getState())?.steps.at(-1)];
+    if (stage === 'arrival' && car && end && distanceM(car, end) > DRIVEN_ON_M)
+      dispatch(tripEnded());
   }
 
   watch(store, selectStage, (stage, before) => {

@@ -126,6 +126,7 @@ export function startPlanner(store: AppStore, services: Services, listeners: Pla
     cancel();
     router = services.routerFor(atlas);
     placed = shown = NO_RECORDS;
+    if (stage() === 'preview') plan();
   });
 
   watch(store, selectStage, (now) => {

@@ -3,7 +3,8 @@ import { flushStored } from '@/providers/persisted';
 import type { AppStore } from '@/providers/store';
 import { watch } from '@/providers/watch';
 import type { Services } from '@/services';
-import { selectGuiding, selectJourney, selectRemembered } from '../slice';
+import { startTrip } from '../actions';
+import { selectChosenRoute, selectGuiding, selectJourney, selectRemembered } from '../slice';
 import { remembered } from '../state/remembered';
 import { selectPaused } from './positioning';
 import { whileTrue } from './whileTrue';
@@ -24,6 +25,10 @@ export function keepTripAlive(store: AppStore, { clock, tripHost }: Services): v
       guiding && destination ? { destination, kind, startedAt: clock.now() } : null;
     store.dispatch(remembered({ unfinished }));
     store.dispatch(flushStored());
+  });
+
+  watch(store, selectChosenRoute, (route) => {
+    if (route && selectJourney(store.getState()).resuming) store.dispatch(startTrip());
   });
 
   whileTrue(store, selectGuiding, async () => {

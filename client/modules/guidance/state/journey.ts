@@ -29,6 +29,8 @@ interface JourneyState {
   failure?: PlanFailure;
   /** The driver's choice, which holds through new plans and reroutes. */
   kind: RouteKind;
+  /** The trip starts as soon as it is planned, with no press of Start. */
+  resuming?: boolean;
   /** From Start on. */
   session?: Session;
   route?: Route;
@@ -45,7 +47,7 @@ const slice = createSlice({
     },
     previewOpened: (
       { view },
-      { payload }: PayloadAction<{ destination: Place; kind: RouteKind }>
+      { payload }: PayloadAction<{ destination: Place; kind: RouteKind; resuming?: boolean }>
     ) => ({
       view,
       ...payload,

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Label } from '@/components/ui/Label';
+import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useLandscape } from '@/hooks/useLandscape';
+import { useAppSelector } from '@/hooks/useStore';
+import { themed } from '@/hooks/useTheme';
+import { selectView } from '../slice';
+import { GAUGE_HEIGHT } from './SpeedGauge';
+
+/** The countdown to a camera ahead, or else the running average in a zone that measures it. */
+export function CameraGauge() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const camera = useAppSelector((state) => selectView(state).camera, shallowEqual);
+  const zone = useAppSelector((state) => selectView(state).averageZone, shallowEqual);
+
+  if (camera) {
+    const limit = camera.limitKmh ? ` ${camera.limitKmh}` : '';
+    return (
+      <Gauge
+        icon="cctv"
+        label={`${t(`guidance.camera.${camera.type}`)}${limit}, ${format.distance(camera.distanceM)}`}
+        {...format.distanceParts(camera.distanceM)}
+        caption={t(`guidance.camera.${camera.type}Short`) + limit}
+      />
+    );
+  }
+  if (!zone) return null;
+  const figures = { kmh: Math.round(zone.averageKmh), distance: format.distance(zone.remainingM) };
+  return (
+    <Gauge
+      icon="camera-timer"
+      label={t('guidance.camera.zone', figures)}
+      value={String(figures.kmh)}
+      unit={t('guidance.camera.zoneAverage')}
+      caption={t('guidance.camera.zoneLeft', figures)}
+      alarming={zone.overLimit}
+    />
+  );
+}
+
+interface GaugeProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  unit: string;
+  caption: string;
+  alarming?: boolean;
+}
+
+function Gauge({ icon, label, value, unit, caption, alarming }: GaugeProps) {
+  const styles = useStyles();
+  const landscape = useLandscape();
+  const ink = alarming ? 'onAccent' : undefined;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.gauge, landscape && styles.leading, alarming && styles.alarming]}>
+      <Icon name={icon} size={28} tone={ink ?? 'danger'} />
+      <View>
+        <Label type="road" tone={ink} allowFontScaling={false} style={styles.figures}>
+          {value}
+          <Label type="caption" tone={ink} allowFontScaling={false}>{` ${unit}`}</Label>
+        </Label>
+        <Label type="caption" tone={ink ?? 'muted'} allowFontScaling={false}>
+          {caption}
+        </Label>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    gauge: {
+      height: GAUGE_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.s,
+      paddingHorizontal: SPACE.m,
+      borderRadius: RADIUS.sheet,
+      borderWidth: 3,
+      borderColor: colors.danger,
+      backgroundColor: colors.surface,
+      boxShadow: SHADOW,
+    },
+    leading: { alignSelf: 'flex-start' },
+    alarming: { backgroundColor: colors.danger },
+    figures: { lineHeight: 30, fontVariant: ['tabular-nums'] },
+  })
+);

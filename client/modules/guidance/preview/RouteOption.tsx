@@ -1,0 +1,106 @@
+import type { Route } from '@shunlu/engine/routing/types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Label } from '@/components/ui/Label';
+import { Touch } from '@/components/ui/Touch';
+import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { themed } from '@/hooks/useTheme';
+import { useArrivalTime } from '../useArrivalTime';
+
+interface RouteOptionProps {
+  route: Route;
+  chosen: boolean;
+  /** Without live traffic, no congestion does not mean a clear road. */
+  live: boolean;
+  onPress(): void;
+}
+
+export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const arrival = useArrivalTime(() => route.durationS);
+
+  const jams = route.congestion.filter(({ level }) => level === 'jam').length;
+  const slow = route.congestion.length - jams;
+  const tolls = route.tolls
+    ? t('guidance.preview.tolls', { count: route.tolls })
+    : t('guidance.preview.noTolls');
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onPress()}
+      style={[styles.card, chosen && styles.chosen]}>
+      <View style={styles.line}>
+        <Label type="strong">
+          {t(`guidance.preview.kinds.${route.kind}`)}
+          {route.alsoKinds.includes('fastest') && (
+            <Label type="caption" tone="muted">{`  ${t('guidance.preview.alsoFastest')}`}</Label>
+          )}
+        </Label>
+        <Label type="heading">{format.duration(route.durationS)}</Label>
+      </View>
+      <View style={styles.line}>
+        <Label type="caption" tone="muted">
+          {[format.distance(route.distanceM), arrival, tolls].join(' · ')}
+        </Label>
+        <View style={styles.line}>
+          {jams > 0 && (
+            <Flag tone="dangerText" text={t('guidance.preview.jams', { count: jams })} />
+          )}
+          {slow > 0 && (
+            <Flag tone="warningText" text={t('guidance.preview.slow', { count: slow })} />
+          )}
+          {live && jams + slow === 0 && (
+            <Flag tone="successText" text={t('guidance.preview.clear')} />
+          )}
+        </View>
+      </View>
+      {route.tollsUnavoidable && (
+        <Label type="caption" tone="warningText">
+          {t('guidance.preview.tollsUnavoidable')}
+        </Label>
+      )}
+    </Touch>
+  );
+}
+
+function Flag({ tone, text }: { tone: Tone; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.flag}>
+      <Icon name="circle" size={11} tone={tone} />
+      <Label type="tiny" tone={tone} style={styles.flagText}>
+        {text}
+      </Label>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    card: {
+      paddingHorizontal: SPACE.m,
+      paddingTop: SPACE.s,
+      paddingBottom: 10,
+      gap: 2,
+      borderRadius: RADIUS.card,
+      borderWidth: 2,
+      borderColor: colors.card,
+      backgroundColor: colors.card,
+    },
+    chosen: { borderColor: colors.accentMark, backgroundColor: colors.accentTint },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACE.s,
+    },
+    flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+    flagText: { fontWeight: '700' },
+  })
+);

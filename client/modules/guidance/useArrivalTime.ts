@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import type { RootState } from '@/providers/store';
+
+/** "Arrive 10:26". The store changes every second, so it keeps up with the clock. */
+export function useArrivalTime(selectRemainingS: (state: RootState) => number): string {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { clockTime } = useFormat();
+  const time = useAppSelector((state) => clockTime(clock.now() + selectRemainingS(state) * 1000));
+  return t('guidance.arriveAt', { time });
+}
