@@ -9,7 +9,7 @@ import { IconDisc } from './IconDisc';
 import { Label } from './Label';
 import { PillButton, type PillButtonProps } from './PillButton';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   icon?: IconName;
   message?: string;

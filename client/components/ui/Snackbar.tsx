@@ -15,7 +15,7 @@ export function Snackbar({ text, action }: SnackbarProps) {
   const styles = useStyles();
   useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View role="status" style={styles.bar}>
+    <View role="status" style={[styles.bar, !action && styles.untouchable]}>
       <Label tone="onToast" style={styles.text}>
         {text}
       </Label>
@@ -38,6 +38,7 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.toast,
       boxShadow: SHADOW,
     },
+    untouchable: { pointerEvents: 'none' },
     text: { flex: 1, paddingVertical: 14 },
   })
 );

@@ -24,11 +24,7 @@ export const savedPlaceSchema = pointSchema.extend({
   updatedAt: z.iso.datetime(),
 });
 
-/** What the user types. */
-export const placeEditSchema = savedPlaceSchema.pick({ name: true, note: true, category: true });
-
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
-export type PlaceEdit = z.infer<typeof placeEditSchema>;
 export type SavedCategory = SavedPlace['category'];
 
 export function asDestination({ id, name, address, lat, lon }: SavedPlace): Place {

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { persisted } from '@/providers/persisted';
 import type { RootState } from '@/providers/store';
@@ -9,7 +9,10 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 
 const storedSchema = z.object({ saved: z.array(savedPlaceSchema), order: z.enum(SORT_ORDERS) });
 
-type PlacesState = z.infer<typeof storedSchema>;
+interface PlacesState extends z.infer<typeof storedSchema> {
+  /** Deleted in the last few seconds, oldest first. */
+  undoable: SavedPlace[];
+}
 
 // Reads go through `original`, so that a long list isn't wrapped in a draft place by place.
 const without = (state: PlacesState, id: string) =>
@@ -17,17 +20,22 @@ const without = (state: PlacesState, id: string) =>
 
 const slice = createSlice({
   name: 'places',
-  initialState: { saved: [], order: 'name' } as PlacesState,
+  initialState: { saved: [], order: 'name', undoable: [] } as PlacesState,
   reducers: {
     /** Adds a place, or replaces the one with its id. */
     placeSaved(state, { payload }: PayloadAction<SavedPlace>) {
       state.saved = [...without(state, payload.id), payload];
     },
-    placeDeleted(state, { payload }: PayloadAction<string>) {
-      state.saved = without(state, payload);
+    placeDeleted(state, { payload }: PayloadAction<SavedPlace>) {
+      state.saved = without(state, payload.id);
+      state.undoable.push(payload);
+    },
+    undoClosed(state, { payload }: PayloadAction<string>) {
+      state.undoable = state.undoable.filter(({ id }) => id !== payload);
     },
     listReplaced(state, { payload }: PayloadAction<SavedPlace[]>) {
       state.saved = payload;
+      state.undoable = [];
     },
     orderChosen(state, { payload }: PayloadAction<SortOrder>) {
       state.order = payload;
@@ -35,7 +43,20 @@ const slice = createSlice({
   },
 });
 
-export const { placeSaved, placeDeleted, listReplaced, orderChosen } = slice.actions;
+export const { placeSaved, placeDeleted, undoClosed, listReplaced, orderChosen } = slice.actions;
 export const placesReducer = persisted('places', storedSchema, slice.reducer);
 
 export const selectSavedPlaces = (state: RootState) => state.places.saved;
+
+const collator = new Intl.Collator('zh-Hant-TW', { numeric: true });
+
+const COMPARE: Record<SortOrder, (a: SavedPlace, b: SavedPlace) => number> = {
+  name: (a, b) => collator.compare(a.name, b.name),
+  // Stored times are all in one ISO form, so they sort as text.
+  date: (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt),
+};
+
+export const selectSortedPlaces = createSelector(
+  [selectSavedPlaces, (state: RootState) => state.places.order],
+  (saved, order) => [...saved].sort(COMPARE[order])
+);

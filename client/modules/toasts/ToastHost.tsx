@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Snackbar } from '@/components/ui/Snackbar';
@@ -8,7 +8,8 @@ import { toastExpired } from './slice';
 
 const SHOWN_MS = 4000;
 
-export function ToastHost() {
+/** The place above the tab bar where the toast shows, over any other snackbars given. */
+export function ToastHost({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const { text, serial } = useAppSelector((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -19,14 +20,20 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [dispatch, text, serial]);
 
-  if (!text) return null;
   return (
     <View style={[styles.host, { bottom: insets.bottom + SIZE.tabBar + SPACE.m }]}>
-      <Snackbar text={text} />
+      {!!text && <Snackbar text={text} />}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: SPACE.l, right: SPACE.l, pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    left: SPACE.l,
+    right: SPACE.l,
+    gap: SPACE.s,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,0 +1,33 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { SIZE, TYPE } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { maxTextScale } from './Label';
+
+interface TextEntryProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextEntry({ style, ...props }: TextEntryProps) {
+  const { night, colors } = useTheme();
+  return (
+    <TextInput
+      disableFullscreenUI
+      keyboardAppearance={night ? 'dark' : 'light'}
+      maxFontSizeMultiplier={maxTextScale(TYPE.body.fontSize)}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accentText}
+      style={[styles.entry, { color: colors.text }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    minHeight: SIZE.touch,
+    fontSize: TYPE.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
