@@ -10,7 +10,7 @@ import type { Road, RoadClass, RoadGraph } from './types';
 /** A long route meets a few hundred different roads. */
 const CACHED_ROADS = 2048;
 
-function openGraph(map: RegionMap): RoadGraph {
+export function openGraph(map: Pick<RegionMap, 'section'>): RoadGraph {
   const network = openNetwork(map.section('roadGraph'), map.section('roadShapes'));
   const { firstArc, nodeArcs, arcHead } = network;
   const facts = openColumns(FACTS_LAYOUT, map.section('roadFacts'));
@@ -93,4 +93,4 @@ function openGraph(map: RegionMap): RoadGraph {
   };
 }
 
-export const graphOf = perMap(openGraph);
+export const graphOf = perMap<RoadGraph>(openGraph);

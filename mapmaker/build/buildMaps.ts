@@ -1,18 +1,17 @@
 import { hash } from 'node:crypto';
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import { mapVersionSchema, type SourceCredit } from '@shunlu/engine/format/header';
 import type { Atlas } from '@shunlu/engine/format/regionMap';
 import { REGIONS } from '@shunlu/engine/geo/coverage';
-import { readOsm } from '../osm/readOsm';
-import { noExtractError, openExtracts, type Extracts } from '../osm/sources';
-import { openMaps } from '../packages/open';
+import { noExtractError, openExtracts, readEditedOsm, type Extracts } from '../osm/sources';
 import { dateIn } from './dates';
+import { findLosses } from './guard';
 import { checkOutDir, hasPackages, writePackages } from './output';
 import type { BuildContext, PackagePart } from './part';
 import { PARTS, PART_NAMES, type PartName } from './parts';
 import { RegionPackage } from './regionPackage';
-import { Rejections } from './rejections';
+import { Rejections, type RejectedRows } from './rejections';
+import { openVerifiedMaps } from './verify';
 
 export interface BuildOptions {
   sourcesDir: string;
@@ -31,7 +30,9 @@ export interface BuildOptions {
 
 export interface BuildResult {
   mapVersion: string;
-  rejections: Rejections;
+  rejected: RejectedRows[];
+  /** What was lost since the build before. Only a forced build ends with any. */
+  losses: string[];
 }
 
 interface Started {
@@ -58,10 +59,8 @@ async function startParts(
 
   const collecting = started.filter(({ part }) => part.collect);
   if (collecting.length === 0) return started;
-  if (extracts.files.length === 0) throw noExtractError(context.sourcesDir);
-  log.progress(`reading ${extracts.files.map(({ file }) => path.basename(file)).join(', ')}`);
   for (const { sources } of collecting) sources.unshift(extracts.credit);
-  readOsm(extracts.files, (feature) => {
+  readEditedOsm(context.sourcesDir, extracts, log, (feature) => {
     for (const { part } of collecting) part.collect?.(feature);
   });
   return started;
@@ -80,6 +79,17 @@ async function makePart(
     made.put(name, { sections: {}, sources: [] });
     const output = await part.make({ region, map: made.open(UNFINISHED), previous: before });
     made.put(name, { ...output, sources });
+  }
+}
+
+/** The other parts refer to roads by their numbers, which change whenever the roads do. */
+function refuseStaleParts(packages: readonly RegionPackage[], remade: readonly PartName[]): void {
+  const present = packages.flatMap((made) => made.partNames());
+  const stale = [...new Set(present)].filter(
+    (name) => name !== 'terrain' && !remade.includes(name)
+  );
+  if (stale.length > 0) {
+    throw new Error(`the roads have changed, so --only must also name ${stale.join(',')}`);
   }
 }
 
@@ -110,8 +120,8 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   const names = only ?? PART_NAMES;
   const extracts = openExtracts(sourcesDir);
   if (names.includes('roads') && extracts.files.length === 0) throw noExtractError(sourcesDir);
-  const previous = options.previous ? openMaps(options.previous) : [];
-  const kept = only && hasPackages(outDir) ? openMaps(outDir) : [];
+  const kept = only && hasPackages(outDir) ? openVerifiedMaps(outDir) : [];
+  const previous = options.previous ? openVerifiedMaps(options.previous) : kept;
 
   const rejections = new Rejections(sourcesDir);
   const dataDate = extracts.credit.date ?? dateIn(options.mapVersion ?? '') ?? extracts.savedOn;
@@ -125,8 +135,12 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   });
   // Each part leaves the queue when its turn comes, so that what it collected can be freed.
   for (let next = queue.shift(); next; next = queue.shift()) {
+    const before = packages.map((made) => made.checksumOf('roads')).join();
     await makePart(next, packages, previous, progress);
     if (next.name !== 'roads') continue;
+    if (before !== packages.map((made) => made.checksumOf('roads')).join()) {
+      refuseStaleParts(packages, names);
+    }
     packages = packages.filter((made) => made.partNames().includes('roads'));
     if (packages.length === 0) {
       const files = extracts.files.map(({ file }) => file).join(', ');
@@ -136,6 +150,12 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
 
   const mapVersion = options.mapVersion ?? defaultVersion(packages);
   const edition = { mapVersion, label: options.label ?? kept[0]?.header.label };
+  const built = packages.map((made) => made.open(edition));
+  const losses = previous.length > 0 ? findLosses(built, previous, dataDate) : [];
+  if (losses.length > 0 && !options.force) {
+    const since = `since the build in ${options.previous ?? outDir}`;
+    throw new Error(`${since}, ${losses.join('; ')}. Check the sources, or pass --force`);
+  }
   await writePackages(outDir, new Map(packages.map((made) => [made.region, made.pack(edition)])));
-  return { mapVersion, rejections };
+  return { mapVersion, rejected: rejections.list(), losses };
 }

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { packPackage } from '../packages/pack';
 import type { PartOutput } from './part';
 import { PART_NAMES, type PartName } from './parts';
+import { distinctSources } from './report';
 
 const NO_COUNTS: Counts = {
   roadSegments: 0,
@@ -100,9 +101,7 @@ export class RegionPackage {
   }
 
   sources(): SourceCredit[] {
-    const all = this.inOrder().flatMap((part) => part.sources);
-    const key = ({ kind, credit, date }: SourceCredit) => [kind, credit, date].join();
-    return [...new Map(all.map((source) => [key(source), source])).values()];
+    return distinctSources(this.inOrder().flatMap((part) => part.sources));
   }
 
   private header(edition: Edition) {

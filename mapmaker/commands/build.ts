@@ -1,12 +1,20 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { getHeapStatistics } from 'node:v8';
 import { InvalidArgumentError, type Command } from 'commander';
 import { buildMaps, type BuildOptions } from '../build/buildMaps';
 import { PART_NAMES, type PartName } from '../build/parts';
+import { formatReport, inspectMaps } from '../build/report';
 
 /** Node allows itself 2 to 4 GB of heap, and the limit can be raised only as it starts. */
 const HEAP_MB = 8192;
+/** Room for a whole block of an extract to be read and dropped between two collections. */
+const YOUNG_HEAP_MB = 64;
+
+/** Of each list in the report, on the terminal. */
+const LINES_SHOWN = 5;
 
 type Options = Pick<BuildOptions, 'mapVersion' | 'previous' | 'label' | 'only' | 'force'>;
 
@@ -17,7 +25,11 @@ function parseParts(text: string): PartName[] {
 }
 
 async function rerunWithMoreHeap(): Promise<void> {
-  const execArgv = [...process.execArgv, `--max-old-space-size=${HEAP_MB}`];
+  const execArgv = [
+    ...process.execArgv,
+    `--max-old-space-size=${HEAP_MB}`,
+    `--max-semi-space-size=${YOUNG_HEAP_MB}`,
+  ];
   const child = fork(process.argv[1], process.argv.slice(2), { execArgv });
   const [code, signal] = await once(child, 'exit');
   if (signal) throw new Error(`the build was stopped by ${signal}; it may have run out of memory`);
@@ -31,7 +43,13 @@ async function build(sourcesDir: string, { out, ...options }: Options & { out: s
 
   const onProgress = (message: string) =>
     console.error(`${Math.round(process.uptime())} s`.padStart(6), message);
-  await buildMaps({ ...options, sourcesDir, outDir: out, onProgress });
+  const { rejected, losses } = await buildMaps({ ...options, sourcesDir, outDir: out, onProgress });
+  const info = inspectMaps(out);
+  const reportFile = path.join(out, 'report.txt');
+  writeFileSync(reportFile, formatReport(info, rejected));
+  console.log(formatReport(info, rejected, LINES_SHOWN));
+  for (const loss of losses) console.log(`Forced, although ${loss}.`);
+  console.log(`The whole report is in ${reportFile}.`);
 }
 
 export function define(command: Command): void {

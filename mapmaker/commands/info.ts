@@ -1,5 +1,12 @@
 import type { Command } from 'commander';
+import { formatReport, inspectMaps } from '../build/report';
 
 export function define(command: Command): void {
-  void command; // STARTER: the owner replaces this file
+  command
+    .argument('<maps>', 'a folder of packages, whose checksums are checked')
+    .option('--json', 'print one JSON object')
+    .action((mapsDir: string, { json }: { json?: boolean }) => {
+      const info = inspectMaps(mapsDir);
+      process.stdout.write(json ? JSON.stringify(info) + '\n' : formatReport(info));
+    });
 }

@@ -1,7 +1,9 @@
 import { turnDeg } from '@shunlu/engine/geo/point';
+import { lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadNetwork } from '@shunlu/engine/graph/types';
 import type { CutRoads } from './edges';
 import type { Profile } from './tags/profile';
+import type { RoadWay } from './ways';
 
 /** A region's finished network, while what is known of each edge is still being added to. */
 export interface Draft extends RoadNetwork, CutRoads {
@@ -17,10 +19,9 @@ export interface Draft extends RoadNetwork, CutRoads {
   rampsFrom(node: number): number[];
   /** The arcs given, then those that follow within a distance over arcs that pass a test. */
   reach(starts: number[], test: (arc: number) => boolean, withinM: number): number[];
-  lengthM(arc: number): number;
-  /** The heading in which an arc sets off. */
-  headingDeg(arc: number): number;
   edgesWhere(test: (arc: number) => boolean): number[];
+  /** The same edges, gathered by way and in its order. */
+  waysWhere(test: (arc: number) => boolean): number[][];
 }
 
 const PARALLEL_WITHIN_DEG = 30;
@@ -38,7 +39,8 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
   const isDrivable = (arc: number) => has(arc, 1 << (arc & 1));
   const exits = (node: number) => [...network.arcsFrom(node)].filter(isDrivable);
   const arcsAfter = (arc: number) => exits(network.arcHead[arc]).filter((a) => a !== (arc ^ 1));
-  const lengthM = (arc: number) => network.edgeLengthDm[arc >> 1] / 10;
+  const edgesWhere = (test: (arc: number) => boolean) =>
+    [...flags.keys()].filter((edge) => test(edge * 2));
   return {
     ...network,
     ...cut,
@@ -52,15 +54,21 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
     reach(starts, test, withinM) {
       const reachedAtM = new Map(starts.map((arc) => [arc, 0]));
       for (const [arc, startM] of reachedAtM) {
-        const endM = startM + lengthM(arc);
+        const endM = startM + lengthOfM(network, arc);
         for (const next of endM < withinM ? arcsAfter(arc) : []) {
           if (test(next) && !reachedAtM.has(next)) reachedAtM.set(next, endM);
         }
       }
       return [...reachedAtM.keys()];
     },
-    headingDeg: (arc) => (network.arcHeading[arc] / 256) * 360,
-    lengthM,
-    edgesWhere: (test) => [...flags.keys()].filter((edge) => test(edge * 2)),
+    edgesWhere,
+    waysWhere(test) {
+      const edgesOfWay = new Map<RoadWay, number[]>();
+      for (const edge of edgesWhere(test).sort((a, b) => cut.edges[a].first - cut.edges[b].first)) {
+        const { way } = cut.edges[edge];
+        edgesOfWay.set(way, [...(edgesOfWay.get(way) ?? []), edge]);
+      }
+      return [...edgesOfWay.values()];
+    },
   };
 }

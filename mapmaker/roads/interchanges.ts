@@ -1,5 +1,6 @@
 import { nearestOnLine } from '@shunlu/engine/geo/line';
 import { distanceM, turnDeg } from '@shunlu/engine/geo/point';
+import { endHeadingDeg } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type Interchange } from '@shunlu/engine/graph/types';
 import type { OsmNode, Tags } from '../osm/feature';
 import type { ShapedSection } from '../sources/freeway';
@@ -33,7 +34,7 @@ function isSameRoad({ roadName }: ShapedSection, draft: Draft, arc: number): boo
 /** The interchange that the Bureau's sections put nearest to the end of an arc. */
 function fromSections(draft: Draft, arc: number, sections: readonly ShapedSection[]) {
   const point = draft.nodePoint(draft.arcHead[arc]);
-  const heading = draft.headingDeg(arc ^ 1) + 180;
+  const heading = endHeadingDeg(draft, arc);
   const ends = sections.flatMap((section) => {
     const { line } = section;
     const isNear = distanceM(point, line.points[0]) <= line.lengthM + SECTION_REACH.metres;

@@ -3,13 +3,16 @@ import { memorySource } from '@shunlu/engine/format/bytes';
 import { packJson } from '@shunlu/engine/format/json';
 import type { RoadRules } from '@shunlu/engine/graph/layout';
 import { openNetwork } from '@shunlu/engine/graph/network';
+import { openGraph } from '@shunlu/engine/graph/roadGraph';
 import type { PartFactory, PartOutput } from '../build/part';
 import { readFreewayFolder } from '../sources/freeway';
 import { RoadCollector } from './collector';
 import { startDraft } from './draft';
 import { cutRoads } from './edges';
+import { settleFlow } from './flow';
 import { placeGantries } from './gantries';
 import { nameInterchanges } from './interchanges';
+import { listNewRoads } from './opened/newRoads';
 import { packFacts } from './packFacts';
 import { packGraph } from './packGraph';
 import { boundsOfRoads, packShapes } from './packShapes';
@@ -25,13 +28,14 @@ export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
 
   return {
     collect: (feature) => found.collect(feature),
-    make({ region }): PartOutput {
+    make({ region, previous }): PartOutput {
       const ways = found.waysIn.get(region);
       const cut = ways && cutRoads(ways, found.nodes);
       if (!ways || !cut?.edges.length) return { sections: {} };
       const [roadGraph, roadShapes] = [packGraph(ways, cut), packShapes(ways, cut)];
       const draft = startDraft(openNetwork(memorySource(roadGraph), memorySource(roadShapes)), cut);
 
+      settleFlow(draft);
       flagViaducts(draft);
       flagRoundabouts(draft);
       flagMappedPremises(draft, found.premises);
@@ -43,13 +47,18 @@ export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
         gantries: placeGantries(draft, found.nodes.values(), bureau.gantries, log),
         interchanges: [...interchanges],
       };
+      const sections: PartOutput['sections'] = {
+        roadGraph,
+        roadShapes,
+        roadFacts: packFacts(draft),
+        roadRules: packJson(rules),
+      };
+      const section = (name: string) => memorySource(sections[name]);
+      const opened = previous?.has('roadGraph')
+        ? listNewRoads(openGraph({ section }), previous, dataDate)
+        : [];
       return {
-        sections: {
-          roadGraph,
-          roadShapes,
-          roadFacts: packFacts(draft),
-          roadRules: packJson(rules),
-        },
+        sections: { ...sections, newRoads: packJson(opened) },
         counts: { roadSegments: draft.edgeCount },
         bounds: boundsOfRoads(ways),
       };

@@ -1,4 +1,5 @@
 import { turnDeg } from '@shunlu/engine/geo/point';
+import { endHeadingDeg, startHeadingDeg } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, type Closure, type Restriction } from '@shunlu/engine/graph/types';
 import type { RestrictionRelation } from './collector';
 import type { Draft } from './draft';
@@ -43,9 +44,10 @@ function runsVia(draft: Draft, from: number, viaWays: readonly number[]): number
 function meantBy(draft: Draft, value: string, paths: number[][]): number[][] {
   const named = NAMED_TURNS.find(([pattern]) => pattern.test(value))?.[1];
   if (named === undefined) return paths;
-  const heading = draft.headingDeg;
   const misfit = (path: number[]) =>
-    Math.abs(turnDeg(named, heading(path[path.length - 1]) - heading(path[0] ^ 1) - 180));
+    Math.abs(
+      turnDeg(named, startHeadingDeg(draft, path[path.length - 1]) - endHeadingDeg(draft, path[0]))
+    );
   return paths.toSorted((a, b) => a.length - b.length || misfit(a) - misfit(b)).slice(0, 1);
 }
 

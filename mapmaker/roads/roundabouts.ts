@@ -1,4 +1,5 @@
 import { METRES_PER_DEGREE_LAT, metresPerDegreeLon, turnDeg } from '@shunlu/engine/geo/point';
+import { endHeadingDeg, lengthOfM, startHeadingDeg } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag } from '@shunlu/engine/graph/types';
 import type { Draft } from './draft';
 
@@ -14,8 +15,8 @@ function ringFrom(draft: Draft, first: number, isOneWay: (arc: number) => boolea
   const ring = [first];
   let lengthM = 0;
   for (const arc of ring) {
-    lengthM += draft.lengthM(arc);
-    const turn = (next: number) => turnDeg(draft.headingDeg(arc ^ 1) + 180, draft.headingDeg(next));
+    lengthM += lengthOfM(draft, arc);
+    const turn = (next: number) => turnDeg(endHeadingDeg(draft, arc), startHeadingDeg(draft, next));
     const [next] = draft
       .arcsAfter(arc)
       .filter(isOneWay)

@@ -1,7 +1,7 @@
 import { pointAlong } from '@shunlu/engine/geo/line';
+import { lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag } from '@shunlu/engine/graph/types';
 import { isParallel, type Draft } from './draft';
-import type { RoadWay } from './ways';
 
 const SAMPLE_M = 25;
 /** A surface road runs under a viaduct's edge or just beside its piers. */
@@ -31,13 +31,8 @@ function metresOverRoads(draft: Draft, edge: number): number {
 export function flagViaducts(draft: Draft): void {
   const isPlainBridge = (arc: number) =>
     draft.has(arc, RoadFlag.bridge) && !draft.has(arc, RoadFlag.viaduct);
-  const edgesOfWay = new Map<RoadWay, number[]>();
-  for (const edge of draft.edgesWhere(isPlainBridge)) {
-    const { way } = draft.edges[edge];
-    edgesOfWay.set(way, [...(edgesOfWay.get(way) ?? []), edge]);
-  }
-  for (const edges of edgesOfWay.values()) {
-    const lengthM = edges.reduce((sum, edge) => sum + draft.lengthM(edge * 2), 0);
+  for (const edges of draft.waysWhere(isPlainBridge)) {
+    const lengthM = edges.reduce((sum, edge) => sum + lengthOfM(draft, edge * 2), 0);
     if (lengthM < ALONG.metres) continue;
     const overM = edges.reduce((sum, edge) => sum + metresOverRoads(draft, edge), 0);
     if (overM < Math.max(ALONG.metres, lengthM * ALONG.share)) continue;

@@ -1,10 +1,12 @@
 import chardet from 'chardet';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import iconv from 'iconv-lite';
 import { z, type ZodType } from 'zod';
 
 /** A document is held whole, at many times its size. The largest public one is a few megabytes. */
 const MAX_XML_MB = 64;
+
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Big5'];
+const SNIFFED_BYTES = 32 * 1024;
 
 const parser = new XMLParser({
   removeNSPrefix: true,
@@ -19,9 +21,13 @@ const parser = new XMLParser({
 function decode(content: string | Uint8Array, name: string): string {
   if (content.length > MAX_XML_MB * 2 ** 20) throw new Error(`${name}: over ${MAX_XML_MB} MB`);
   if (typeof content === 'string') return content;
-  const encoding = String(chardet.detect(content));
-  if (!iconv.encodingExists(encoding)) throw new Error(`${name}: not an XML file`);
-  return iconv.decode(Buffer.from(content), encoding);
+  const guesses = chardet.analyse(content.subarray(0, SNIFFED_BYTES));
+  const encoding = guesses.find((guess) => ENCODINGS.includes(guess.name))?.name;
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(content);
+  } catch (cause) {
+    throw new Error(`${name}: not XML in UTF-8, UTF-16 or Big5`, { cause });
+  }
 }
 
 /**
@@ -51,7 +57,8 @@ export function repeated<T>(element: ZodType<T>): ZodType<T[]> {
 
 /** The elements at a path from the root, such as `SectionList`, `Sections`, `Section`. */
 export function elementsAt(document: Record<string, unknown>, name: string, path: string[]) {
-  if (!(path[0] in document)) throw new Error(`${name}: not a ${path[0]} document`);
+  if (!(path[0] in document))
+    throw new Error(`${name}: not the expected XML: it has no <${path[0]}>`);
   return path.reduce<unknown[]>(
     (parents, key) => parents.flatMap((parent) => (parent as Record<string, unknown>)[key] ?? []),
     [document]

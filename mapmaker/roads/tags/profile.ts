@@ -18,6 +18,8 @@ export interface Profile {
   postedKmh: (number | undefined)[];
   signs: Signs[];
   closed: (Schedule | undefined)[];
+  /** A freeway or a fast road's ramp that has no `oneway` tag. */
+  isFlowUnsaid: boolean;
 }
 
 const CLASS_OF_HIGHWAY = new Map<string | undefined, RoadClass>([
@@ -150,6 +152,8 @@ export function profileOf(tags: Tags, dataDate: string): Profile | undefined {
     name,
     refs,
     postedKmh,
+    isFlowUnsaid:
+      !tags.oneway && !tags.junction && /^(motorway|trunk_link)/.test(tags.highway ?? ''),
     signs: DIRECTIONS.map((direction, side) => (isOpen[side] ? signsOf(tags, direction) : {})),
     closed: access.map(({ open }) =>
       open === NEVER || open === ALWAYS ? undefined : toSchedule(outside(open))
