@@ -81,3 +81,6 @@ export const TYPE = {
   caption: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
   tiny: { fontSize: 12, lineHeight: 15, fontWeight: '500' },
 } as const;
+
+/** Text follows the system's size setting up to this much. Type that is already large grows less. */
+export const maxTextScale = (fontSize: number) => (fontSize > TYPE.strong.fontSize ? 1.2 : 1.5);

@@ -1,8 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { SIZE, TYPE } from '@/constants/theme';
+import { SIZE, TYPE, maxTextScale } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { maxTextScale } from './Label';
 
 interface TextEntryProps extends TextInputProps {
   ref?: Ref<TextInput>;
