@@ -1,6 +1,6 @@
 import { perMap, type RegionMap } from '../format/regionMap';
+import { isMainLine } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
-import { isHighway } from '../maneuvers/arcs';
 import type { Route } from '../routing/types';
 import { gantryViewpoint, junctionId, passageOf, viewpointId } from './approach';
 import { branchesOf } from './fork';
@@ -33,7 +33,7 @@ export function junctionsAlong(
       const isPassed = atM >= 0 && atM <= arcEndM[arcs.length - 1];
       if (isPassed) found.push({ id, kind: 'toll', atM, inArc, outArc: inArc });
     }
-    if (!isHighway(graph, inArc) || manoeuvres.has(i + 1)) return;
+    if (!isMainLine(graph, inArc) || manoeuvres.has(i + 1)) return;
     const outArc = arcs[i + 1];
     const isFork = junctionsOf(map).approachOf(inArc)?.kind === 'ramp';
     if (isFork && branchesOf(graph, inArc).includes(outArc)) {

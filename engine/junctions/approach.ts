@@ -1,9 +1,9 @@
 import type { RegionMap } from '../format/regionMap';
 import { pointAlong } from '../geo/line';
 import type { LatLon } from '../geo/point';
+import { endHeadingDeg } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../graph/types';
-import { endHeadingDeg } from '../maneuvers/arcs';
 import type { RouteStep } from '../maneuvers/types';
 import type { RoutePath } from '../routing/types';
 import { branchesOf } from './fork';

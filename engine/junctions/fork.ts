@@ -1,6 +1,8 @@
+import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { classOf, has, isRamp, lengthOf, turnBetween } from '../maneuvers/arcs';
+import { has, isRamp, turnBetween } from '../maneuvers/arcs';
 import { compareBranches } from '../maneuvers/choice';
+import { writtenRoad } from '../text/written';
 
 /** A way that leaves at more than this is turned into, and is no branch. */
 const BRANCH_DEG = 50;
@@ -31,7 +33,7 @@ export function roadsReached(graph: RoadGraph, arc: number): number[] {
       reached.push(next.arc);
       continue;
     }
-    const goneM = next.goneM + lengthOf(graph, next.arc);
+    const goneM = next.goneM + lengthOfM(graph, next.arc);
     const after = graph.arcsAfter(next.arc);
     // A ramp ends at the first real road, even if another ramp starts across it.
     const roads = after.filter(
@@ -45,4 +47,12 @@ export function roadsReached(graph: RoadGraph, arc: number): number[] {
     open.sort((a, b) => b.goneM - a.goneM);
   }
   return reached;
+}
+
+/** The same for a branch, but for the main line that an exit's collector road runs back into. */
+export function roadsOff(graph: RoadGraph, approach: number, branch: number): number[] {
+  const reached = roadsReached(graph, branch);
+  if (!isMainLine(graph, approach) || !isRamp(graph, branch)) return reached;
+  const own = writtenRoad(graph.road(approach));
+  return reached.filter((arc) => !isMainLine(graph, arc) || writtenRoad(graph.road(arc)) !== own);
 }

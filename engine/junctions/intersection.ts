@@ -1,6 +1,7 @@
 import { distanceM } from '../geo/point';
+import { classOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
-import { classOf, isOneWay, lengthOf, turnBetween } from '../maneuvers/arcs';
+import { isOneWay, turnBetween } from '../maneuvers/arcs';
 import { UTURN_DEG } from '../maneuvers/collapse';
 
 /** The nodes of one intersection lie within this distance of the first that a car reaches. */
@@ -20,10 +21,9 @@ export interface Arm {
 
 /** Whether an arc only crosses a median, to another carriageway of the same intersection. */
 export function crossesMedian(graph: RoadGraph, arc: number): boolean {
-  const lengthM = lengthOf(graph, arc);
+  const lengthM = lengthOfM(graph, arc);
   if (lengthM <= SAME_SPOT_M || lengthM > INTERSECTION_M) return lengthM <= SAME_SPOT_M;
-  const node = graph.arcHead[arc];
-  return graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]).some((next) => {
+  return graph.arcsFrom(graph.arcHead[arc]).some((next) => {
     const angle = Math.abs(turnBetween(graph, arc, next));
     return (
       angle > 40 &&
@@ -40,7 +40,7 @@ export function armsOf(graph: RoadGraph, approach: number): Arm[] {
   const nodes = new Set([graph.arcHead[approach]]);
   const leaving: number[] = [];
   for (const node of nodes) {
-    for (const arc of graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1])) {
+    for (const arc of graph.arcsFrom(node)) {
       if (arc === (approach ^ 1)) continue;
       const head = graph.arcHead[arc];
       const isInside =
@@ -55,7 +55,7 @@ export function armsOf(graph: RoadGraph, approach: number): Arm[] {
   };
   const arms: Arm[] = [];
   for (const arc of leaving.sort((a, b) => angleOf(a) - angleOf(b))) {
-    if (nodes.has(graph.arcHead[arc]) && lengthOf(graph, arc) <= INTERSECTION_M) continue;
+    if (nodes.has(graph.arcHead[arc]) && lengthOfM(graph, arc) <= INTERSECTION_M) continue;
     const arm = arms.at(-1);
     if (arm && angleOf(arc) - arm.angleDeg < ARM_DEG) {
       arm.angleDeg += (angleOf(arc) - arm.angleDeg) / arm.arcs.push(arc);

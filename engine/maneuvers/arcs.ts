@@ -1,33 +1,17 @@
+import { flagsOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 
 // Questions about arcs. All but `isSameRoad` read only the graph's typed arrays.
 
 const DEGREES_PER_UNIT = 360 / 256;
 
-export const classOf = (graph: RoadGraph, arc: number) => graph.typeClass[graph.edgeType[arc >> 1]];
-export const levelOf = (graph: RoadGraph, arc: number) => graph.typeLevel[graph.edgeType[arc >> 1]];
-export const lengthOf = (graph: RoadGraph, arc: number) => graph.edgeLengthDm[arc >> 1] / 10;
-
 /** Whether the arc has any of these `RoadFlag`s. */
 export function has(graph: RoadGraph, arc: number, flags: number): boolean {
-  return (graph.typeFlags[graph.edgeType[arc >> 1]] & flags) !== 0;
+  return (flagsOf(graph, arc) & flags) !== 0;
 }
 
 export const isRamp = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.ramp);
 export const isOneWay = (graph: RoadGraph, arc: number) => !graph.isDrivable(arc ^ 1);
-
-/** The main line of a freeway or an expressway. */
-export function isHighway(graph: RoadGraph, arc: number): boolean {
-  return classOf(graph, arc) <= RoadClass.trunk && !isRamp(graph, arc);
-}
-
-export function startHeadingDeg(graph: RoadGraph, arc: number): number {
-  return graph.arcHeading[arc] * DEGREES_PER_UNIT;
-}
-
-export function endHeadingDeg(graph: RoadGraph, arc: number): number {
-  return ((graph.arcHeading[arc ^ 1] + 128) & 255) * DEGREES_PER_UNIT;
-}
 
 /** From the end of one arc to the start of another: -180 (left) up to 180 (right). */
 export function turnBetween({ arcHeading }: RoadGraph, from: number, to: number): number {
@@ -61,7 +45,7 @@ export function isSameRoad(graph: RoadGraph, arc: number, other: number): boolea
 /** The arcs of a car that sets off on `arc` and goes as straight as it can for `reachM`. */
 export function straightOn(graph: RoadGraph, arc: number, reachM: number): number[] {
   const arcs = [arc];
-  for (let goneM = lengthOf(graph, arc); goneM < reachM; goneM += lengthOf(graph, arc)) {
+  for (let goneM = lengthOfM(graph, arc); goneM < reachM; goneM += lengthOfM(graph, arc)) {
     let next = -1;
     let least = 60;
     for (const option of graph.arcsAfter(arc)) {

@@ -1,7 +1,8 @@
 import { pointAlong } from '../geo/line';
 import { bearingDeg, turnDeg } from '../geo/point';
+import { isMainLine, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { isHighway, isRamp, isSameRoad, lengthOf, startHeadingDeg, turnBetween } from './arcs';
+import { isRamp, isSameRoad, turnBetween } from './arcs';
 import type { Side } from './types';
 
 // Whether a driver needs telling at one node. Each way on has a reluctance, in degrees: its angle,
@@ -55,7 +56,7 @@ export function compareBranches(graph: RoadGraph, arc: number, other: number): n
   const apart = turnDeg(startHeadingDeg(graph, other), startHeadingDeg(graph, arc));
   if (Math.abs(apart) > 5) return apart;
   // Stored headings are too coarse for a ramp that peels off by a degree or two.
-  const reachM = Math.min(60, lengthOf(graph, arc), lengthOf(graph, other));
+  const reachM = Math.min(60, lengthOfM(graph, arc), lengthOfM(graph, other));
   const bearing = (branch: number) => {
     const line = graph.line(branch);
     return bearingDeg(line.points[0], pointAlong(line, reachM));
@@ -89,7 +90,7 @@ export function choiceAt(graph: RoadGraph, from: number, to: number): Choice | u
   if (end - firstArc[node] < 3) return undefined;
 
   const own = reluctance(graph, from, to);
-  const onMainLine = isHighway(graph, from) && isHighway(graph, to);
+  const onMainLine = isMainLine(graph, from) && isMainLine(graph, to);
   let close: number[] | undefined;
   for (let i = firstArc[node]; i < end; i++) {
     const arc = nodeArcs[i];

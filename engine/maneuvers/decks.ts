@@ -1,19 +1,14 @@
+import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import {
-  classOf,
-  has,
-  isHighway,
-  isOneWay,
-  isRamp,
-  lengthOf,
-  straightOn,
-  turnBetween,
-} from './arcs';
+import { has, isOneWay, isRamp, straightOn, turnBetween } from './arcs';
 
 /** A ramp or an approach leaves the ground within this distance of its fork. */
 export const CLIMB_M = 350;
 /** A way that parts by less than this runs alongside. */
 const ALONGSIDE_DEG = 25;
+
+/** A shorter bridge or tunnel is crossed on the level, often unnoticed. */
+const LEAST_SPAN_M = 60;
 
 const OFF_GROUND = RoadFlag.viaduct | RoadFlag.bridge | RoadFlag.tunnel;
 
@@ -27,10 +22,11 @@ export function structureOn(
   end = arcs.length
 ): Structure | undefined {
   let found: Structure | undefined;
-  for (let i = first, goneM = 0; i < end && goneM < CLIMB_M; goneM += lengthOf(graph, arcs[i++])) {
+  let spanM = 0;
+  for (let i = first, goneM = 0; i < end && goneM < CLIMB_M; goneM += lengthOfM(graph, arcs[i++])) {
+    spanM = has(graph, arcs[i], OFF_GROUND) ? spanM + lengthOfM(graph, arcs[i]) : 0;
     if (has(graph, arcs[i], RoadFlag.viaduct)) return 'up';
-    if (has(graph, arcs[i], RoadFlag.tunnel)) return found ?? 'under';
-    if (has(graph, arcs[i], RoadFlag.bridge)) found = 'bridge';
+    if (spanM >= LEAST_SPAN_M) found ??= has(graph, arcs[i], RoadFlag.tunnel) ? 'under' : 'bridge';
   }
   return found;
 }
@@ -46,7 +42,7 @@ export function structureAfter(graph: RoadGraph, arc: number): Structure | undef
 export function climbingRival(graph: RoadGraph, arcs: readonly number[], i: number) {
   const from = arcs[i - 1];
   const to = arcs[i];
-  if (classOf(graph, from) > RoadClass.tertiary || isHighway(graph, from)) return undefined;
+  if (classOf(graph, from) > RoadClass.tertiary || isMainLine(graph, from)) return undefined;
   if (has(graph, from, OFF_GROUND) || isRamp(graph, from)) return undefined;
   const node = graph.arcHead[from];
   const turn = turnBetween(graph, from, to);

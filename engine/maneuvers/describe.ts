@@ -1,9 +1,10 @@
 import type { RegionMap } from '../format/regionMap';
+import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import { RoadClass, RoadFlag, type Interchange, type RoadGraph } from '../graph/types';
 import { junctionsOf } from '../junctions/section';
 import { labelOf, type RoadLabel } from '../text/roadNames';
-import { classOf, has, isHighway, isOneWay, isRamp, isSameRoad, lengthOf, turnOver } from './arcs';
+import { has, isOneWay, isRamp, isSameRoad, turnOver } from './arcs';
 import { TURN_DEG } from './choice';
 import { UTURN_DEG } from './collapse';
 import { structureAfter, structureOn } from './decks';
@@ -28,7 +29,7 @@ export function labelAlong(graph: RoadGraph, arcs: readonly number[], first: num
     const next = labelOf(graph.road(arcs[i]));
     if (next.written && !/(橋|迴轉道|圓環)$/.test(next.written)) return next;
     if (!label?.written) label = next;
-    goneM += lengthOf(graph, arcs[i]);
+    goneM += lengthOfM(graph, arcs[i]);
   }
   return label ?? { written: '' };
 }
@@ -71,7 +72,7 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   if (form !== 'enter' && form !== 'exit' && !isRamp(graph, from) && label.written) {
     if (label.written === labelOf(graph.road(from)).written) step.staysOnRoad = true;
   }
-  if (isHighway(graph, from) && form !== 'turn')
+  if (isMainLine(graph, from) && form !== 'turn')
     step.interchange = interchangeOf(graph, arcs[first]);
   if (step.deck === 'down' && step.interchange?.name?.zh.endsWith('交流道')) step.deck = undefined;
 
@@ -102,12 +103,12 @@ function deckOf(graph: RoadGraph, arcs: readonly number[], move: Move, end: numb
 
   if (form === 'merge' || isRamp(graph, from)) return undefined;
   if (isElevated(from)) {
-    return form === 'exit' && !isElevated(reached) && !isHighway(graph, reached)
+    return form === 'exit' && !isElevated(reached) && !isMainLine(graph, reached)
       ? 'down'
       : undefined;
   }
   if (
-    isHighway(graph, reached) &&
+    isMainLine(graph, reached) &&
     (form === 'enter' || classOf(graph, from) === RoadClass.motorway)
   ) {
     const isSystem = form === 'exit' && !isSameRoad(graph, from, reached);

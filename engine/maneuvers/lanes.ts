@@ -1,5 +1,6 @@
+import { classOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, type LaneArrow, type Road, type RoadGraph } from '../graph/types';
-import { classOf, isOneWay, lengthOf, turnBetween } from './arcs';
+import { isOneWay, turnBetween } from './arcs';
 import type { Move } from './moves';
 import type { Lane, RouteStep, Side } from './types';
 
@@ -32,7 +33,7 @@ function taggedLanes(
 ): LaneGuidance | undefined {
   const from = arcs[first - 1];
   let tagged = graph.road(from).lanes;
-  if (!tagged && first > 1 && lengthOf(graph, from) < INSIDE_JUNCTION_M) {
+  if (!tagged && first > 1 && lengthOfM(graph, from) < INSIDE_JUNCTION_M) {
     const before = arcs[first - 2];
     if (Math.abs(turnBetween(graph, before, from)) < 20) tagged = graph.road(before).lanes;
   }

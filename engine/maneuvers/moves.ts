@@ -1,5 +1,6 @@
+import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { classOf, has, isHighway, isOneWay, isRamp, lengthOf, turnBetween, turnOver } from './arcs';
+import { has, isOneWay, isRamp, turnBetween, turnOver } from './arcs';
 import { TURN_DEG, choiceAmong, choiceAt, sideOfTurn, type Choice } from './choice';
 import { climbingRival } from './decks';
 import type { RouteStep } from './types';
@@ -85,11 +86,12 @@ function rampFormAt(graph: RoadGraph, arcs: readonly number[], i: number) {
   const from = arcs[i - 1];
   if (isRamp(graph, from)) return undefined;
   if (!isRamp(graph, arcs[i])) {
-    const startsFreeway = classOf(graph, arcs[i]) === RoadClass.motorway && !isHighway(graph, from);
+    const startsFreeway =
+      classOf(graph, arcs[i]) === RoadClass.motorway && !isMainLine(graph, from);
     return startsFreeway ? ('enter' as const) : undefined;
   }
-  if (isHighway(graph, from) || has(graph, from, RoadFlag.viaduct)) return 'exit' as const;
-  return isHighway(graph, arcs[pastRamps(graph, arcs, i)]) ? ('enter' as const) : undefined;
+  if (isMainLine(graph, from) || has(graph, from, RoadFlag.viaduct)) return 'exit' as const;
+  return isMainLine(graph, arcs[pastRamps(graph, arcs, i)]) ? ('enter' as const) : undefined;
 }
 
 /** A short link that ends up round a corner is one turn, said where the link begins. */
@@ -104,7 +106,7 @@ function slipTurnAt(graph: RoadGraph, arcs: readonly number[], first: number, mo
   const mostM = !move || move.peels ? SLIP_ROAD_M : SLIP_ROAD_M / 2;
   let last = first;
   for (let goneM = 0; isLink(arcs[last]);) {
-    goneM += lengthOf(graph, arcs[last]);
+    goneM += lengthOfM(graph, arcs[last]);
     if (goneM > mostM || ++last === arcs.length) return undefined;
   }
   if (last === first || isGradeSeparated(graph, arcs[last])) return undefined;
@@ -132,11 +134,11 @@ function roundaboutAt(graph: RoadGraph, arcs: readonly number[], first: number):
 }
 
 function mergeAt(graph: RoadGraph, arcs: readonly number[], i: number, toldAt: number) {
-  if (!isRamp(graph, arcs[i - 1]) || !isHighway(graph, arcs[i])) return undefined;
+  if (!isRamp(graph, arcs[i - 1]) || !isMainLine(graph, arcs[i])) return undefined;
   const node = graph.arcHead[arcs[i - 1]];
   if (graph.firstArc[node + 1] - graph.firstArc[node] < 3) return undefined;
   let rampM = 0;
-  for (let back = i - 1; back >= toldAt; back--) rampM += lengthOf(graph, arcs[back]);
+  for (let back = i - 1; back >= toldAt; back--) rampM += lengthOfM(graph, arcs[back]);
   const merge: Move = { form: 'merge', first: i, last: i, peels: false };
   return toldAt === 0 || rampM > LONG_RAMP_M ? merge : undefined;
 }

@@ -1,15 +1,16 @@
+import { classOf, isMainLine } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { branchesOf, roadsReached } from '@shunlu/engine/junctions/fork';
+import { branchesOf, roadsOff, roadsReached } from '@shunlu/engine/junctions/fork';
 import { armsOf, crossesMedian } from '@shunlu/engine/junctions/intersection';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { classOf, has, isHighway, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { has, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
 import { structureAfter } from '@shunlu/engine/maneuvers/decks';
+import { interchangeOf } from '@shunlu/engine/maneuvers/describe';
 
 /** Whether the junction at an arc's end deserves a picture, and of which kind. */
 export function pictureKindOf(graph: RoadGraph, arc: number): Approach['kind'] | undefined {
   if (classOf(graph, arc) > RoadClass.tertiary || !graph.isDrivable(arc)) return undefined;
-  const node = graph.arcHead[arc];
-  const around = graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]);
+  const around = graph.arcsFrom(graph.arcHead[arc]);
   if (around.length < 3 || around.some((way) => has(graph, way, RoadFlag.roundabout)))
     return undefined;
   if (isPicturedFork(graph, arc)) return 'ramp';
@@ -20,9 +21,13 @@ export function pictureKindOf(graph: RoadGraph, arc: number): Approach['kind'] |
 function isPicturedFork(graph: RoadGraph, arc: number): boolean {
   const branches = branchesOf(graph, arc);
   if (branches.length < 2 || !branches.some((branch) => isOneWay(graph, branch))) return false;
+  // A weigh station or a lay-by leads nowhere.
+  const isWay = (branch: number) =>
+    roadsOff(graph, arc, branch).length > 0 || interchangeOf(graph, branch);
+  if (branches.filter(isWay).length < 2) return false;
   if (classOf(graph, arc) <= RoadClass.trunk || has(graph, arc, RoadFlag.viaduct)) return true;
   const entersHighway = (branch: number) =>
-    roadsReached(graph, branch).some((road) => isHighway(graph, road));
+    roadsReached(graph, branch).some((road) => isMainLine(graph, road));
   const structures = new Set(branches.map((branch) => structureAfter(graph, branch)));
   return structures.size > 1 || branches.some(entersHighway);
 }

@@ -1,14 +1,8 @@
+import { classOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { PLACES_PER_COURSE } from '@shunlu/engine/junctions/section';
 import type { Course } from '@shunlu/engine/junctions/types';
-import {
-  classOf,
-  isHighway,
-  isRamp,
-  isSameRoad,
-  lengthOf,
-  turnBetween,
-} from '@shunlu/engine/maneuvers/arcs';
+import { isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
 import type { Compass, Shield } from '@shunlu/engine/maneuvers/types';
 import type { Name } from '@shunlu/engine/text/language';
 import { labelOf, shortInterchange } from '@shunlu/engine/text/roadNames';
@@ -54,7 +48,7 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
       const angle = (way: number) => Math.abs(turnBetween(graph, arc, way));
       const ways = graph
         .arcsAfter(arc)
-        .filter((way) => !isRamp(graph, way) && isHighway(graph, way) === isHighway(graph, arc))
+        .filter((way) => !isRamp(graph, way) && isMainLine(graph, way) === isMainLine(graph, arc))
         .sort((a, b) => angle(a) - angle(b));
       nextArcs.set(
         arc,
@@ -71,7 +65,7 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
     for (let arc: number | undefined = start; arc !== undefined; arc = nextOnRoad(arc)) {
       if (goneM >= reachM || arcs.has(arc)) break;
       arcs.add(arc);
-      goneM += lengthOf(graph, arc);
+      goneM += lengthOfM(graph, arc);
     }
     return [...arcs];
   }
@@ -84,7 +78,7 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
       const district = districtAt(graph.arcHead[arc]);
       if (!district || district === home) continue;
       const name = nameOf(district);
-      stays.set(name.zh, { name, stayM: (stays.get(name.zh)?.stayM ?? 0) + lengthOf(graph, arc) });
+      stays.set(name.zh, { name, stayM: (stays.get(name.zh)?.stayM ?? 0) + lengthOfM(graph, arc) });
     }
     if (home) stays.delete(nameOf(home).zh);
     return [...stays.values()].filter(({ stayM }) => stayM >= STAY_M).map(({ name }) => name);
@@ -126,7 +120,7 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
   }
 
   return (arc) => {
-    if (isHighway(graph, arc)) return highwayCourse(arc);
+    if (isMainLine(graph, arc)) return highwayCourse(arc);
     // City streets are signed by name. Only a numbered road points to the next town.
     const isNumbered = labelOf(graph.road(arc)).shield !== undefined;
     return { places: isNumbered ? placesAlong(follow(arc, ROAD_REACH_M), townOf).slice(0, 1) : [] };

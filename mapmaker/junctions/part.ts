@@ -1,4 +1,5 @@
 import { regionAt } from '@shunlu/engine/geo/coverage';
+import { isMainLine } from '@shunlu/engine/graph/arcs';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import { allJunctions } from '@shunlu/engine/junctions/catalogue';
@@ -6,7 +7,7 @@ import { IMAGES_SECTION, packImages } from '@shunlu/engine/junctions/images';
 import { armsOf } from '@shunlu/engine/junctions/intersection';
 import { JUNCTIONS_SECTION, packJunctions } from '@shunlu/engine/junctions/section';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { isHighway, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { isRamp } from '@shunlu/engine/maneuvers/arcs';
 import type { PartFactory } from '../build/part';
 import { loadDistricts } from '../sources/districts';
 import { pictureKindOf } from './approaches';
@@ -59,14 +60,12 @@ function signedArcs(graph: RoadGraph, approaches: readonly Approach[]): number[]
   for (let arc = 0; arc < graph.edgeCount * 2; arc++) {
     if (!graph.isDrivable(arc)) continue;
     if (isRamp(graph, arc)) graph.arcsAfter(arc).forEach((next) => arcs.add(next));
-    else if (isHighway(graph, arc) && !follows(graph, arc)) arcs.add(arc);
+    else if (isMainLine(graph, arc) && !follows(graph, arc)) arcs.add(arc);
   }
   return [...arcs].filter((arc) => graph.isDrivable(arc) && !isRamp(graph, arc));
 }
 
 /** Whether nothing but a main line meets an arc's start. */
 function follows(graph: RoadGraph, arc: number): boolean {
-  const node = graph.arcHead[arc ^ 1];
-  const around = graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]);
-  return around.every((other) => isHighway(graph, other));
+  return graph.arcsFrom(graph.arcHead[arc ^ 1]).every((other) => isMainLine(graph, other));
 }

@@ -1,7 +1,8 @@
 import type { LatLon } from '@shunlu/engine/geo/point';
+import { lengthOfM } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import type { Setting } from '@shunlu/engine/junctions/types';
-import { isRamp, lengthOf } from '@shunlu/engine/maneuvers/arcs';
+import { isRamp } from '@shunlu/engine/maneuvers/arcs';
 
 // Buildings are mapped in few places, but the roads around a point tell what kind of place it is:
 // close together in a town, and winding in the hills.
@@ -9,8 +10,8 @@ import { isRamp, lengthOf } from '@shunlu/engine/maneuvers/arcs';
 /** About 270 m. */
 const CELL_DEGREES = 0.0025;
 /** Road segments in the nine cells around a point. */
-const TOWN_SEGMENTS = 130;
-const CITY_SEGMENTS = 300;
+const TOWN_SEGMENTS = 75;
+const CITY_SEGMENTS = 220;
 /** Degrees turned in each 100 m, over all the roads within about a kilometre. */
 const HILL_BEND = 42;
 
@@ -29,8 +30,8 @@ export function settingFinder(graph: RoadGraph): (point: LatLon) => Setting {
     const key = keyOf(graph.nodePoint(graph.arcHead[edge * 2]));
     const cell = cells.get(key) ?? { segments: 0, lengthM: 0, bendM: 0 };
     cell.segments++;
-    cell.lengthM += lengthOf(graph, edge * 2);
-    cell.bendM += lengthOf(graph, edge * 2) * graph.edgeBend[edge];
+    cell.lengthM += lengthOfM(graph, edge * 2);
+    cell.bendM += lengthOfM(graph, edge * 2) * graph.edgeBend[edge];
     cells.set(key, cell);
   }
 
@@ -44,9 +45,11 @@ export function settingFinder(graph: RoadGraph): (point: LatLon) => Setting {
   }
 
   return (point) => {
-    const segments = total(point, 1, 'segments');
+    // An interchange clears the land around it, so the wider neighbourhood counts as well.
+    const segments = Math.max(total(point, 1, 'segments'), total(point, 4, 'segments') / 9);
     if (segments >= CITY_SEGMENTS) return 'city';
-    if (total(point, 4, 'bendM') > HILL_BEND * total(point, 4, 'lengthM')) return 'hills';
-    return segments >= TOWN_SEGMENTS ? 'town' : 'plain';
+    const isHilly = total(point, 4, 'bendM') > HILL_BEND * total(point, 4, 'lengthM');
+    if (segments >= TOWN_SEGMENTS * (isHilly ? 1.5 : 1)) return 'town';
+    return isHilly ? 'hills' : 'plain';
   };
 }

@@ -42,12 +42,11 @@ export function turnArrow(angleDeg: number, halfWidth = 0.1): Point[] {
       [-0.2, 0],
     ];
   } else if (Math.abs(angleDeg) > 60) {
-    const corner: Point = [-0.36 * side, -0.16 - y * 0.4];
-    const out = (length: number): Point => [corner[0] + x * length, corner[1] + y * length];
+    const stem = -0.36 * side;
     line = [
-      [corner[0], 0.5],
-      ...bend([corner[0], corner[1] + 0.32], corner, out(0.32)),
-      out(0.45 + y * 0.2),
+      [stem, 0.5],
+      ...bend([stem, 0.16], [stem, -0.16], [-0.04 * side, -0.16]),
+      [0.09 * side, -0.16],
     ];
   }
   return arrowAlong(line, () => halfWidth, 0.33 / halfWidth);
@@ -55,13 +54,14 @@ export function turnArrow(angleDeg: number, halfWidth = 0.1): Point[] {
 
 /** True perspective would flatten the head to a sliver. This much keeps it on the road, and bold. */
 const FLATTENING = 0.6;
-const HALF_WIDTH_M = 0.95;
+const HALF_WIDTH_M = 0.62;
 
 /** The route, from the foot of the picture along a line on the road. */
 export function drawRouteArrow({ canvas, palette }: Stage, course: readonly Spot[]): void {
   const line = course.map(canvas.project).map(([x, y]): Point => [x, y / FLATTENING]);
-  const halfWidthAt = (i: number) =>
-    WIDTH * 0.006 + HALF_WIDTH_M * 0.85 * canvas.scaleAt(course[i].z);
+  // A low eye sees the road from so close that the arrow would fill it.
+  const halfM = Math.min(HALF_WIDTH_M, canvas.eye.y * 0.13);
+  const halfWidthAt = (i: number) => WIDTH * 0.008 + halfM * canvas.scaleAt(course[i].z);
   const shape = arrowAlong(line, halfWidthAt, 2.5).map(([x, y]): Point => [x, y * FLATTENING]);
   const top = Math.min(...shape.map(([, y]) => y));
   canvas.fill([shape.map(([x, y]) => [x + 12, y + 38])], palette.shadow, 0.35);

@@ -33,6 +33,8 @@ export interface Framing {
   eyeX: number;
   /** How far the vanishing point lies right of the middle, as a share of the width. */
   pan?: number;
+  /** The horizon's place from the top, as a share of the height, for a view that looks up. */
+  horizon?: number;
 }
 
 /** Anything nearer than this is far outside the picture. */
@@ -96,17 +98,17 @@ export class Canvas {
   readonly nearM: number;
   readonly labels: PictureLabel[] = [];
   private readonly focal: number;
-  private readonly pan: number;
+  private readonly vanishingX: number;
   private readonly gradients: string[] = [];
   private readonly paths: string[] = [];
 
-  constructor(aspect: number, { nearM, acrossM, eyeX, pan = 0 }: Framing) {
+  constructor(aspect: number, { nearM, acrossM, eyeX, pan = 0, horizon }: Framing) {
     this.height = Math.round(WIDTH / aspect);
     // The signs take the same room in any box, and the road gets most of the rest.
-    this.horizon = Math.round(Math.min(this.height * 0.43, WIDTH * 0.1 + this.height * 0.27));
+    this.horizon = Math.round(this.height * (horizon ?? Math.min(0.42, 0.24 + aspect * 0.1)));
     this.focal = (WIDTH / acrossM) * nearM;
     this.nearM = nearM;
-    this.pan = pan * WIDTH;
+    this.vanishingX = (0.5 + pan) * WIDTH;
     // A taller box is filled by looking from higher up, not by cropping the sides.
     this.eye = { x: eyeX, y: ((this.height - this.horizon) * nearM) / this.focal, z: 0 };
   }
@@ -117,10 +119,8 @@ export class Canvas {
   }
 
   readonly project = ({ x, y, z }: Spot): Point => {
-    const depth = Math.max(z, NEAREST_M);
-    const scale = this.focal / depth;
-    const middle = WIDTH / 2 + this.pan * (1 - this.nearM / depth);
-    return [middle + (x - this.eye.x) * scale, this.horizon + (this.eye.y - y) * scale];
+    const scale = this.focal / (z > NEAREST_M ? z : NEAREST_M);
+    return [this.vanishingX + (x - this.eye.x) * scale, this.horizon + (this.eye.y - y) * scale];
   };
 
   /** A fill that runs through its colours from one height in the picture to another. */

@@ -1,13 +1,14 @@
 import type { CarriagewayScene } from '../scene/types';
 import { drawRouteArrow } from './arrows';
 import { drawBackdrop } from './backdrop';
-import { WIDTH, box, type Spot } from './canvas';
+import { WIDTH, box, type Framing, type Spot } from './canvas';
 import { mix } from './palette';
 import { drawLamps } from './props';
 import { SPLIT, START, layRoadways, type Roadway, type Roadways } from './roadways';
 import { drawAmongScenery } from './scenery';
 import { stageFor, type PictureOptions, type Stage } from './stage';
 import {
+  HEADROOM_M,
   drawBarrier,
   drawNose,
   drawPortal,
@@ -16,7 +17,7 @@ import {
   drawTrench,
 } from './structures';
 import type { Barrier, Span } from './structures';
-import { LANE_M, clamp, ease, stations } from './track';
+import { LANE_M, clamp, stations } from './track';
 
 const NEAR_M = 19;
 const DECK_HEIGHT_M = 7;
@@ -25,15 +26,13 @@ const MEDIAN_M = 2.4;
 
 /** A fork, a ramp or a toll gantry, without its signs. */
 export function drawCarriageway(scene: CarriagewayScene, options: PictureOptions): Stage {
-  const flat = layRoadways(scene, 0);
-  const widthM = flat.list.reduce((sum, { halfM }) => sum + 2 * halfM, 0);
-  const acrossM = Math.max(17, widthM + 9);
-  // Look toward the middle of the branches, so that none leaves the picture at once.
-  const ahead = flat.list.map(({ track }) => track.at(flat.nose + 35));
-  const bearing = ahead.reduce((sum, { x, z }) => sum + x / z, 0) / ahead.length;
-  const pan = clamp((-bearing * NEAR_M) / acrossM, -0.25, 0.25);
-  const groundY = scene.deck === 'elevated' ? -DECK_HEIGHT_M : 0;
-  const stage = stageFor(scene, options, { nearM: NEAR_M, acrossM, eyeX: 0, pan }, groundY);
+  const takenAt = scene.branches.findIndex(({ taken }) => taken);
+  const level = layRoadways(scene, 0).list;
+  const { halfM, lanes } = level[takenAt];
+  const middles = Array.from({ length: lanes }, (_, lane) => (lane + 0.5) * LANE_M - halfM);
+  const lane = middles[takenAt === 0 ? (lanes - 1) >> 1 : lanes >> 1];
+  const framing = framingOf(scene, level, level[takenAt].track.at(START, lane).x);
+  const stage = stageFor(scene, options, framing, scene.deck === 'elevated' ? -DECK_HEIGHT_M : 0);
 
   // A ramp stays below the eye, so that its surface and the arrow on it can be seen.
   const roadways = layRoadways(scene, Math.min(6.5, stage.canvas.eye.y * 0.8));
@@ -43,26 +42,43 @@ export function drawCarriageway(scene: CarriagewayScene, options: PictureOptions
     drawRoads(stage, scene, roadways);
   } else {
     drawBackdrop(stage);
-    const corridors = list.map((roadway, index) => {
-      const span = spanOf(scene, list, index, SPLIT, roadway.end);
+    const corridors = list.map(({ track, end, rise }, index) => {
+      // Nothing is built over an underpass.
+      const span = spanOf(scene, list, index, SPLIT, rise < 0 ? track.end : end);
       const left = index === 0 ? (oncomingOf(scene, list)?.left ?? span.left) : span.left;
       const vergeM = scene.highway ? 2.5 : 0;
-      return { ...span, left: left - vergeM, right: span.right + vergeM, clearTo: nose + 65 };
+      return { ...span, left: left - vergeM, right: span.right + vergeM, clearTo: nose + 45 };
     });
     drawAmongScenery(stage, corridors, () => drawRoads(stage, scene, roadways));
   }
 
-  const takenAt = list.findIndex(({ taken }) => taken);
-  const { track, halfM, lanes, end } = list[takenAt];
-  const middles = Array.from({ length: lanes }, (_, lane) => (lane + 0.5) * LANE_M - halfM);
-  const lane = middles[takenAt === 0 ? (lanes - 1) >> 1 : lanes >> 1];
-  const tip = scene.kind === 'toll' ? GANTRY_AT + 4 : Math.min(nose + 12, end - 25);
+  const { track, end } = list[takenAt];
+  const tip = scene.kind === 'toll' ? GANTRY_AT + 8 : Math.min(nose + 17, end - 26);
   drawRouteArrow(
     stage,
-    stations(START + 3, tip, 2).map((s) => track.at(s, lane * (1 - 0.4 * ease(s, SPLIT, tip + 30))))
+    stations(START + 3, tip, 2).map((s) => track.at(s, lane))
   );
   if (scene.kind === 'toll') drawTollGantry(stage, spanOf(scene, list, 0, GANTRY_AT, end), middles);
   return stage;
+}
+
+/** The eye is over the route's lane, so that the arrow runs straight up until it parts. */
+function framingOf(scene: CarriagewayScene, list: Roadway[], eyeX: number): Framing {
+  const widthM = list.reduce((sum, { halfM }) => sum + 2 * halfM, 0);
+  if (scene.kind === 'toll') {
+    const acrossM = widthM * 0.8 + 4.5;
+    return { nearM: NEAR_M, acrossM, eyeX: 0.5, horizon: 0.68 };
+  }
+  if (scene.deck === 'tunnel') return { nearM: NEAR_M, acrossM: widthM + 3, eyeX: eyeX / 3 };
+  const acrossM = Math.max(18, widthM + 9);
+  const ahead = list.map(({ track }) => track.at(SPLIT + 30));
+  const bearing = ahead.reduce((sum, { x, z }) => sum + (x - eyeX) / z, 0) / ahead.length;
+  return {
+    nearM: NEAR_M,
+    acrossM,
+    eyeX,
+    pan: clamp((eyeX * 0.3 - bearing * NEAR_M) / acrossM, -0.2, 0.2),
+  };
 }
 
 function spanOf(
@@ -86,7 +102,7 @@ function oncomingOf(
 ): (Span & { lanes: number }) | undefined {
   const [{ main, rise, lanes, end, tunnelAtM }] = list;
   if (scene.oncoming === 'none' || scene.deck === 'tunnel') return undefined;
-  if (!main || rise !== 0 || tunnelAtM !== undefined) return undefined;
+  if (!main || list[1]?.main || rise !== 0 || tunnelAtM !== undefined) return undefined;
   const own = spanOf(scene, list, 0, START, end);
   const right = own.left - (scene.oncoming === 'divided' ? MEDIAN_M : -0.4);
   return { ...own, left: right - lanes * LANE_M - 1.2, right, lanes };
@@ -106,6 +122,8 @@ function drawRoads(stage: Stage, scene: CarriagewayScene, { list, nose }: Roadwa
   const drawEdge = (span: Span, index: number, side: 'left' | 'right') => {
     const isMedian = index === 0 && side === 'left';
     if (isMedian && oncoming && scene.oncoming === 'beside') return;
+    // Between two bores only the point of the wall shows.
+    if (scene.deck === 'tunnel' && index !== (side === 'left' ? 0 : list.length - 1)) return;
     const leavesGround = list[index].rise !== 0 && (span.from >= nose || scene.highway);
     drawBarrier(stage, span, span[side], leavesGround ? 'parapet' : barrierOf(scene, isMedian));
   };
@@ -134,7 +152,7 @@ function drawRoads(stage: Stage, scene: CarriagewayScene, { list, nose }: Roadwa
   list.forEach((roadway, index) => {
     const edgesFrom: [number, number] = [index > 0 ? SPLIT : START, index < last ? SPLIT : START];
     drawMarkings(stage, roadway, START, nose + 0.4, edgesFrom, index === 0);
-    if (index > 0) drawGore(stage, list[index - 1], roadway, nose);
+    if (index > 0) drawGore(stage, list[index - 1], roadway, nose, scene.deck === 'tunnel');
   });
   drawEdge(near[0], 0, 'left');
   drawEdge(near[last], last, 'right');
@@ -164,7 +182,13 @@ function drawMarkings(
 }
 
 /** The short dashes before two branches part, and the chevrons between them. */
-function drawGore(stage: Stage, left: Roadway, right: Roadway, nose: number): void {
+function drawGore(
+  stage: Stage,
+  left: Roadway,
+  right: Roadway,
+  nose: number,
+  inTunnel: boolean
+): void {
   const edges = (s: number) => [left.track.at(s, left.halfM), right.track.at(s, -right.halfM)];
   const middle = (s: number): Spot => {
     const [a, b] = edges(s);
@@ -188,7 +212,7 @@ function drawGore(stage: Stage, left: Roadway, right: Roadway, nose: number): vo
     [...chevrons, ...right.track.dashes(START, SPLIT, -right.halfM, 2.4, 0.36)],
     stage.palette.paint
   );
-  drawNose(stage, middle(nose));
+  drawNose(stage, middle(nose), inTunnel);
 }
 
 function drawOncoming(stage: Stage, scene: CarriagewayScene, span: Span & { lanes: number }): void {
@@ -237,7 +261,9 @@ function drawVault({ canvas, palette }: Stage, list: Roadway[]): void {
   ] as const;
   canvas.fill([box(0, 0, WIDTH, canvas.height)], canvas.gradient(0, canvas.horizon, roof));
   const lights = list.flatMap(({ track }) =>
-    track.every(START, 200, 6).flatMap((s) => track.flat(s, s + 3, -0.25, 0.25, canvas.eye.y + 2.5))
+    track
+      .every(START, 200, 6)
+      .flatMap((s) => track.flat(s, s + 3, -0.25, 0.25, canvas.eye.y + HEADROOM_M))
   );
   canvas.faces(lights, palette.lamp);
 }

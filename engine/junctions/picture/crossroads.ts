@@ -2,7 +2,7 @@ import type { LaneArrow } from '../../graph/types';
 import type { IntersectionScene, Street } from '../scene/types';
 import { drawRouteArrow, turnArrow } from './arrows';
 import { drawBackdrop } from './backdrop';
-import { bend, box, ellipse, rounded, type Point, type Spot } from './canvas';
+import { WIDTH, bend, box, ellipse, rounded, type Point, type Spot } from './canvas';
 import { drawLamps } from './props';
 import { drawAmongScenery } from './scenery';
 import { stageFor, type PictureOptions, type Stage } from './stage';
@@ -66,11 +66,13 @@ export function drawCrossroads(scene: IntersectionScene, options: PictureOptions
   const legs = layLegs(scene.streets);
   const [approach] = legs;
   const exit = legs.find(({ taken }) => taken) ?? approach;
+  const course = courseThrough(approach, exit, scene.laneArrows);
+  const acrossM = Math.max(22, approach.halfM * 2 + 6);
   const stage = stageFor(scene, options, {
     nearM: NEAR_M,
-    acrossM: Math.max(24, approach.halfM * 2 + 9),
-    eyeX: (approach.halfM - approach.centre) * 0.2,
-    pan: -0.07 * Math.sin(exit.angleDeg * RADIANS),
+    acrossM,
+    eyeX: course[0].x * 0.8,
+    pan: (course[0].x * 0.4) / acrossM - 0.05 * Math.sin(exit.angleDeg * RADIANS),
   });
   drawBackdrop(stage);
   const corridors = legs.map(({ track, halfM, mouth }) => ({
@@ -85,14 +87,15 @@ export function drawCrossroads(scene: IntersectionScene, options: PictureOptions
     drawSurface(stage, legs, PAVEMENT_M, stage.palette.pavement);
     drawSurface(stage, legs, 0.3, stage.palette.concreteLit);
     drawSurface(stage, legs, 0, stage.asphalt);
-    for (const leg of legs) drawMarkings(stage, leg);
+    for (const leg of legs) drawMarkings(stage, leg, scene.signals);
     drawLaneArrows(stage, approach, scene.laneArrows ?? []);
     for (const { track, mouth, halfM, angleDeg } of legs) {
       if (Math.abs(angleDeg) < 45) drawLamps(stage, track, mouth + 10, track.end, halfM + 0.6);
     }
   });
-  drawSignal(stage, legs);
-  drawRouteArrow(stage, courseThrough(approach, exit, scene.laneArrows));
+  if (scene.viaductDeg !== undefined) drawViaduct(stage, legs, scene.viaductDeg);
+  if (scene.signals) drawSignal(stage, legs);
+  drawRouteArrow(stage, course);
   return stage;
 }
 
@@ -125,13 +128,13 @@ function laneMiddle({ centre, medianM }: Leg, lane: number): number {
   return centre + Math.sign(lane) * (medianM / 2 - LANE_M / 2) + lane * LANE_M;
 }
 
-function drawMarkings({ canvas, palette }: Stage, leg: Leg): void {
+function drawMarkings({ canvas, palette }: Stage, leg: Leg, hasZebra: boolean): void {
   const { track, halfM, centre, medianM, mouth, lanesIn, lanesOut } = leg;
   const stop = mouth + ZEBRA_M + 1.2;
   const white = [-1, 1].flatMap((side) =>
     track.line(stop, track.end, side * (halfM - GUTTER_M), 0.15)
   );
-  for (let x = -halfM + 0.9; x < halfM - 0.6; x += 1.1)
+  for (let x = -halfM + 0.9; hasZebra && x < halfM - 0.6; x += 1.1)
     white.push(...track.line(mouth, mouth + ZEBRA_M, x, 0.55));
   if (lanesIn > 0)
     white.push(...track.flat(stop, stop + 0.5, GUTTER_M - halfM, centre - medianM / 2));
@@ -197,8 +200,9 @@ function drawSignal({ canvas, palette }: Stage, legs: Leg[]): void {
     (isTee && approach.track.at(-farM, -approach.halfM));
   if (!foot) return;
   const [x, ground] = canvas.project(foot);
-  const scale = canvas.scaleAt(foot.z);
-  const armM = clamp((ahead ?? approach).halfM * 0.8, 4, 7);
+  // Larger than life across a wide road, where it would be a speck.
+  const scale = Math.max(canvas.scaleAt(foot.z), WIDTH / 58);
+  const armM = clamp((ahead ?? approach).halfM * 0.6, 3.6, 5.5);
   const part = (leftM: number, topM: number, widthM: number, heightM: number) =>
     box(x + leftM * scale, ground - topM * scale, widthM * scale, heightM * scale);
   canvas.fill([part(-0.15, 6.9, 0.3, 6.9), part(-armM, 6.4, armM, 0.2)], palette.steel);
@@ -209,6 +213,44 @@ function drawSignal({ canvas, palette }: Stage, legs: Leg[]): void {
       color
     )
   );
+}
+
+function isInLane({ track, halfM, centre, medianM }: Leg, { x, z }: Spot): boolean {
+  const middle = track.at(0);
+  const offM = (across: number) => {
+    const spot = track.at(Math.hypot(x - middle.x, z - middle.z), across);
+    return Math.hypot(x - spot.x, z - spot.z);
+  };
+  return offM(0) < halfM && offM(centre) > medianM / 2;
+}
+
+/** A viaduct over the intersection, just above the eye, with its piers clear of the streets. */
+function drawViaduct({ canvas, palette }: Stage, legs: Leg[], angleDeg: number): void {
+  const heading = Math.abs(angleDeg) > 90 ? angleDeg - 180 * Math.sign(angleDeg) : angleDeg;
+  const middle = legs[0].track.at(0);
+  const backM = Math.min(120, (middle.z - 12) / Math.cos(heading * RADIANS));
+  const start = new Track(middle, [0, 1], () => heading).at(-backM);
+  const track = new Track(start, stations(0, 420, 12), () => heading);
+  const soffit = canvas.eye.y + 1.2;
+  const clearM = Math.max(...legs.map(({ mouth }) => mouth)) + ZEBRA_M + 4;
+  const piers = [-2, -1, 1, 2, 3, 4, 5]
+    .map((n) => track.at(backM + Math.sign(n) * (clearM - 26) + n * 26))
+    .filter((pier) => pier.z > middle.z - 10 && !legs.some((leg) => isInLane(leg, pier)))
+    .sort((a, b) => b.z - a.z);
+  canvas.faces(
+    [-5, 5].flatMap((x) => track.wall(0, track.end, x, soffit, soffit + 2.2)),
+    palette.concreteLit
+  );
+  canvas.faces(track.flat(0, track.end, -5, 5, soffit), palette.concreteShade);
+  canvas.faces(track.flat(0, track.end, -5, 5), palette.shadow, 0.16);
+  for (const pier of piers) {
+    const upright = new Track(pier, [0, 1], () => 0);
+    canvas.faces(
+      [upright.board(0, -0.9, 0.9, 0, soffit), upright.board(0, -2.4, 2.4, soffit - 1, soffit)],
+      palette.concrete
+    );
+    canvas.faces([upright.board(0, 0.45, 0.9, 0, soffit - 1)], palette.concreteShade);
+  }
 }
 
 function courseThrough(approach: Leg, exit: Leg, laneArrows: LaneArrow[][] = []): Spot[] {

@@ -2,7 +2,7 @@ import type { Scene } from '../scene/types';
 import { WIDTH, type PictureLabel } from './canvas';
 import { drawCarriageway } from './carriageway';
 import { drawCrossroads } from './crossroads';
-import { drawSignboards } from './signboards';
+import { drawGantrySign, drawSignboards } from './signboards';
 import type { PictureOptions } from './stage';
 
 export interface Picture {
@@ -20,7 +20,8 @@ export function drawPicture(scene: Scene, options: PictureOptions): Picture {
     scene.kind === 'intersection'
       ? drawCrossroads(scene, options)
       : drawCarriageway(scene, options);
-  drawSignboards(stage, scene.signs);
+  if (scene.kind === 'toll') drawGantrySign(stage, scene.signs[0]);
+  else drawSignboards(stage, scene.signs);
   const { canvas } = stage;
   return { svg: canvas.toSvg(), width: WIDTH, height: canvas.height, labels: canvas.labels };
 }

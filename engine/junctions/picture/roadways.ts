@@ -9,8 +9,10 @@ export const SPLIT = 29;
 const FARTHEST = 420;
 /** Real distances are shortened by this much, so that a ramp's curve shows before the horizon. */
 const SHORTENING = 2.2;
-const MAIN_MOST_DEG = 32;
+const MAIN_MOST_DEG = 26;
 const RAMP_MOST_DEG = 85;
+/** A tunnel's mouth has to face the eye. */
+const TUNNEL_MOST_DEG = 10;
 /** The painted gore ends, and barriers begin, where branches are this far apart. */
 const NOSE_GAP_M = 2.8;
 
@@ -34,21 +36,27 @@ function mainIndex(branches: readonly Branch[]): number | undefined {
 }
 
 /** Each branch's heading at one distance, left to right. */
-function headingsAt(branches: readonly Branch[], s: number): number[] {
+function headingsAt(branches: readonly Branch[], inTunnel: boolean, s: number): number[] {
   const main = mainIndex(branches);
-  const real = branches.map(({ curve }, index) => {
-    const most = index === main ? MAIN_MOST_DEG : RAMP_MOST_DEG;
+  const real = branches.map(({ curve, tunnelAtM }, index) => {
+    const isBored = inTunnel || tunnelAtM !== undefined;
+    const most = isBored ? TUNNEL_MOST_DEG : index === main ? MAIN_MOST_DEG : RAMP_MOST_DEG;
     const heading = headingOn(curve, (s - SPLIT) * SHORTENING);
-    return most * Math.tanh(heading / most) * ease(s, SPLIT - 4, SPLIT + 45);
+    return most * Math.tanh(heading / most) * ease(s, SPLIT, SPLIT + (index === main ? 80 : 55));
   });
   const apart = 13 * ease(s, SPLIT - 2, SPLIT + 10) - 10 * ease(s, SPLIT + 35, SPLIT + 90);
-  const pivot = main ?? (branches.length - 1) / 2;
+  const pivot = inTunnel || main === undefined ? (branches.length - 1) / 2 : main;
   const middle = (real[Math.floor(pivot)] + real[Math.ceil(pivot)]) / 2;
   const axis = clamp(middle, -MAIN_MOST_DEG, MAIN_MOST_DEG);
+  // The arrow has to point to the side that the driver is told, even where both branches bend away.
+  const outward = 14 * ease(s, SPLIT - 2, SPLIT + 14) - 50 * ease(s, SPLIT + 40, SPLIT + 150);
   return real.map((heading, index) => {
-    const limit = axis + (index - pivot) * apart;
+    const side = Math.sign(index - pivot);
     // The outer of two branches round a bend must not cut across the inner one.
-    return index < pivot ? Math.min(heading, limit) : Math.max(heading, limit);
+    const limits = [heading * side, (axis + (index - pivot) * apart) * side];
+    return side
+      ? side * Math.max(...limits, branches[index].taken && !inTunnel ? outward : -Infinity)
+      : heading;
   });
 }
 
@@ -61,7 +69,9 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
   }));
   const widthM = branches.reduce((sum, { lanes }) => sum + lanes * LANE_M, 0);
   const distances = stations(START, FARTHEST);
-  const headings = new Map(distances.map((s) => [s, headingsAt(branches, s)]));
+  const headings = new Map(
+    distances.map((s) => [s, headingsAt(branches, scene.deck === 'tunnel', s)])
+  );
 
   const lay = (nose: number) => {
     let edge = -widthM / 2;
@@ -74,10 +84,13 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
         { x: edge - halfM, y: 0, z: START },
         distances,
         (s) => headings.get(s)?.[index] ?? 0,
-        (s) => riseM * ease(s, nose - 4, nose + (branch.rise > 0 ? 62 : dropM * 12))
+        (s) => riseM * ease(s, nose - 4, nose + (branch.rise > 0 ? 62 : dropM * dropM * 1.6))
       );
       const { tunnelAtM } = branch;
-      const end = tunnelAtM === undefined ? FARTHEST : nose + clamp(tunnelAtM / SHORTENING, 42, 60);
+      const end =
+        tunnelAtM === undefined
+          ? FARTHEST
+          : nose + (branch.rise < 0 ? 30 : clamp(tunnelAtM / SHORTENING, 45, 65));
       return { ...branch, track, halfM, end };
     });
   };

@@ -60,6 +60,9 @@ function propsBeside(stage: Stage, { track, from, to, left, right }: Corridor): 
     for (let s = from + random(0, 6); isBuiltUp && s < end;) {
       const lengthM = random(12, 20) + s / 10;
       props.push(building(stage, track, s, lengthM, edge + outward * random(4.5, 6.5)));
+      // From a viaduct, the blocks behind the first row show too.
+      if (groundY < 0 && s < 130)
+        props.push(building(stage, track, s + 8, lengthM, edge + outward * random(24, 30)));
       s += lengthM + (setting === 'city' ? random(0.5, 3) : random(1, 14));
     }
   }

@@ -18,7 +18,7 @@ const MARGIN = WIDTH * 0.018;
 /** A sign for another way is this much smaller, and is dropped before it gets too small to read. */
 const OTHER_WAY = 0.84;
 const LEAST_HEIGHT = WIDTH * 0.125;
-/** Longer lines are set smaller, and cut at twice this. */
+/** Longer lines are set smaller, and very long ones are cut. */
 const TITLE_EMS = 5.6;
 const CAPTION_EMS = 8;
 
@@ -58,9 +58,7 @@ function measure(sign: Sign) {
 /** The green signs on their gantry, across the top of the picture. */
 export function drawSignboards(stage: Stage, signs: readonly Sign[]): void {
   const { canvas } = stage;
-  let boards = signs
-    .filter(({ title, caption, shield }) => title || caption || shield)
-    .map(measure);
+  let boards = signs.filter(({ title, shield, taken }) => title || shield || taken).map(measure);
   if (boards.length === 0) return;
   const span = () => boards.reduce((sum, { width, size }) => sum + width * size, 0);
   const fitting = () => (WIDTH - MARGIN * (boards.length + 1)) / span();
@@ -68,7 +66,7 @@ export function drawSignboards(stage: Stage, signs: readonly Sign[]): void {
     const takenAt = boards.findIndex(({ sign }) => sign.taken);
     boards = takenAt >= boards.length / 2 ? boards.slice(1) : boards.slice(0, -1);
   }
-  const height = Math.min(fitting(), canvas.horizon * 0.76, WIDTH * 0.19);
+  const height = Math.min(fitting(), canvas.horizon * 0.76, WIDTH * 0.175);
   const top = Math.min(MARGIN * 1.6, (canvas.horizon - height) * 0.28);
 
   drawTruss(stage, top + height * 0.26, height * 0.34);
@@ -80,6 +78,14 @@ export function drawSignboards(stage: Stage, signs: readonly Sign[]): void {
     drawBoard(stage, board, left, top + (height - unit) * 0.4, unit);
     left += board.width * unit + gap;
   }
+}
+
+/** A toll gantry's own sign, which stands on its truss. */
+export function drawGantrySign(stage: Stage, sign: Sign): void {
+  const board = measure(sign);
+  const foot = stage.canvas.horizon * 0.64 - WIDTH * 0.04;
+  const height = Math.min(foot - MARGIN * 0.7, WIDTH * 0.17);
+  drawBoard(stage, board, (WIDTH - board.width * height) / 2, foot - height, height);
 }
 
 function drawTruss({ canvas, palette }: Stage, top: number, depth: number): void {

@@ -32,7 +32,9 @@ export function stageFor(
 ): Stage {
   const canvas = new Canvas(options.aspect, framing);
   const palette = PALETTES[options.night ? 'night' : 'day'];
-  const land = scene.setting === 'city' ? palette.paving : palette.grass;
+  const isPaved =
+    scene.setting === 'city' || (scene.setting === 'town' && scene.kind === 'intersection');
+  const land = isPaved ? palette.paving : palette.grass;
   let draws = scene.seed % 100_000;
   const random = (least = 0, most = 1) =>
     least + (most - least) * (Math.abs(Math.sin(++draws) * 43_758.5) % 1);

@@ -16,7 +16,9 @@ export interface Span {
 export type Barrier = 'parapet' | 'guardrail' | 'kerb' | 'wall';
 
 const GIRDER_M = 1.3;
-export const TUNNEL_M = 6.2;
+const TUNNEL_M = 6.2;
+/** From the eye up to the roof, inside a tunnel. */
+export const HEADROOM_M = 2.5;
 
 export function drawBarrier(
   stage: Stage,
@@ -39,8 +41,15 @@ export function drawBarrier(
     );
     canvas.faces(track.wall(from, to, out(0.12), 0.42, 0.86), palette.steelLit);
     canvas.faces(track.wall(from, Math.min(to, 120), out(0.12), 0.59, 0.69), palette.steel);
+  } else if (barrier === 'wall') {
+    for (const face of track.wall(from, to, across, 0, canvas.eye.y + HEADROOM_M).reverse()) {
+      canvas.faces(
+        [face],
+        mix(palette.concrete, palette.shadow, 1 - 0.9 * Math.exp(-face[0].z / 70))
+      );
+    }
   } else {
-    const heightM = barrier === 'wall' ? canvas.eye.y + 2.5 : 1;
+    const heightM = 1;
     const joints = track
       .every(from, Math.min(to, 90), 5)
       .flatMap((s) => track.wall(s, s + 0.12, across, 0, heightM));
@@ -152,9 +161,22 @@ export function drawPortal(stage: Stage, { track, to, left, right }: Span, inHil
 }
 
 /** The striped cushion at the point of a gore. */
-export function drawNose({ canvas, palette }: Stage, { x, y, z }: Spot): void {
+export function drawNose({ canvas, palette }: Stage, { x, y, z }: Spot, inTunnel: boolean): void {
   const face = (corners: number[][]) =>
     corners.map(([across, up]) => ({ x: x + across, y: y + up, z }));
+  const roof = canvas.eye.y + HEADROOM_M;
+  if (inTunnel)
+    canvas.faces(
+      [
+        face([
+          [-0.9, 0],
+          [0.9, 0],
+          [0.9, roof],
+          [-0.9, roof],
+        ]),
+      ],
+      palette.concreteShade
+    );
   canvas.faces(
     [
       face([
@@ -186,7 +208,7 @@ export function drawTollGantry(
   laneMiddles: number[]
 ): void {
   const { canvas, palette } = stage;
-  const foot = canvas.eye.y * 0.66;
+  const foot = canvas.eye.y + (canvas.horizon * 0.36) / canvas.scaleAt(from);
   const top = foot + 1.35;
   for (const s of [from + 3.5, from]) {
     const bar = (x1: number, x2: number, y1: number, y2: number) => track.board(s, x1, x2, y1, y2);

@@ -1,17 +1,10 @@
 import { PackageError } from '../../format/bytes';
 import type { RegionMap } from '../../format/regionMap';
 import { turnDeg } from '../../geo/point';
+import { classOf, lengthOfM, levelOf } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
-import { RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
-import {
-  classOf,
-  has,
-  isOneWay,
-  isRamp,
-  lengthOf,
-  levelOf,
-  straightOn,
-} from '../../maneuvers/arcs';
+import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
+import { has, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
 import { standingOf } from '../../maneuvers/choice';
 import { CLIMB_M, structureAfter } from '../../maneuvers/decks';
 import { approachViewpoint, gantryViewpoint, type Viewpoint } from '../approach';
@@ -20,7 +13,7 @@ import { armsOf, type Arm } from '../intersection';
 import { junctionsOf } from '../section';
 import type { RouteJunction } from '../types';
 import { curveOf, lanesOf } from './roads';
-import { branchSign, gantrySign, streetSign } from './signs';
+import { forkSigns, gantrySign, streetSign } from './signs';
 import { CURVE_STEP_M } from './types';
 import type { Branch, CarriagewayScene, IntersectionScene, Scene, Street } from './types';
 
@@ -53,7 +46,7 @@ function surroundingsOf(map: RegionMap, arc: number) {
 function carriagewayOf(graph: RoadGraph, arc: number) {
   const isElevated =
     has(graph, arc, RoadFlag.viaduct) ||
-    (has(graph, arc, RoadFlag.bridge) && lengthOf(graph, arc) >= LONG_BRIDGE_M);
+    (has(graph, arc, RoadFlag.bridge) && lengthOfM(graph, arc) >= LONG_BRIDGE_M);
   return {
     highway: classOf(graph, arc) <= RoadClass.trunk || isElevated,
     deck: has(graph, arc, RoadFlag.tunnel) ? 'tunnel' : isElevated ? 'elevated' : 'ground',
@@ -69,9 +62,9 @@ function riseOf(graph: RoadGraph, approach: number, branch: number): Branch['ris
     const isFast = classOf(graph, branch) <= RoadClass.trunk;
     // A main line crosses its rivers, and a freeway enters its hills, on the level.
     if (structure === 'under') return isFast ? 0 : -1;
-    const isMainLine =
+    const isThrough =
       isFast && !isRamp(graph, branch) && classOf(graph, approach) <= RoadClass.trunk;
-    return structure === 'up' || (structure && !isMainLine) ? 1 : 0;
+    return structure === 'up' || (structure && !isThrough) ? 1 : 0;
   }
   const ahead = straightOn(graph, branch, BRANCH_M);
   const lands = ahead.some((arc) => !has(graph, arc, RoadFlag.viaduct | RoadFlag.bridge));
@@ -83,7 +76,7 @@ function tunnelAlong(graph: RoadGraph, branch: number): number | undefined {
   let atM = 0;
   for (const arc of straightOn(graph, branch, CLIMB_M)) {
     if (has(graph, arc, RoadFlag.tunnel)) return atM;
-    atM += lengthOf(graph, arc);
+    atM += lengthOfM(graph, arc);
   }
   return undefined;
 }
@@ -111,13 +104,16 @@ function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene
     tunnelAtM: carriageway.deck === 'tunnel' ? undefined : tunnelAlong(graph, arc),
   }));
 
+  const headings = branches.map(({ curve }) => curve[Math.min(6, curve.length - 1)]);
+  const runsAlongside = Math.max(...headings) - Math.min(...headings) < 30;
   const mains = branches.filter(({ main }) => main);
   const ahead = mains.length === 1 ? branches.indexOf(mains[0]) : (arcs.length - 1) / 2;
-  const signs = arcs.map((arc, index) => {
-    const text = branchSign(map, inArc, arc);
-    if (partsInHeight && !carriageway.highway) {
+  const signs = forkSigns(map, inArc, arcs).map((text, index) => {
+    const arc = arcs[index];
+    if (partsInHeight && !carriageway.highway && runsAlongside) {
       const deck = DECK_CAPTIONS[(rises[index] && structureAfter(graph, arc)) || 'ground'];
-      if (!text.title.includes(deck)) text.caption = `${deck} ${text.caption}`.trim();
+      if (!text.title) text.title = deck;
+      else if (!text.title.includes(deck)) text.caption = `${deck} ${text.caption}`.trim();
     }
     return { ...text, arrowDeg: 45 * Math.sign(index - ahead), taken: arc === outArc };
   });
@@ -183,6 +179,7 @@ function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): Intersec
     .slice(0, MOST_SIGNS)
     .sort((a, b) => a.arrowDeg - b.arrowDeg);
 
+  const isSignalled = (graph.nodeFlags[graph.arcHead[inArc]] & NodeFlag.signal) !== 0;
   const overhead = graph
     .edgesNear(viewpoint, 30)
     .find(
@@ -195,6 +192,7 @@ function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): Intersec
     setting,
     signs,
     streets,
+    signals: isSignalled || streets.length > 3 || setting === 'town' || setting === 'city',
     laneArrows: graph.road(inArc).lanes?.map(({ arrows, forCars }) => (forCars ? [...arrows] : [])),
     viaductDeg: overhead && turnDeg(viewpoint.headingDeg, overhead.headingDeg),
   };

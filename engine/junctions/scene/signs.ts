@@ -1,11 +1,12 @@
 import type { RegionMap } from '../../format/regionMap';
+import { classOf, isMainLine } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../../graph/types';
-import { classOf, isHighway, isRamp, straightOn } from '../../maneuvers/arcs';
+import { isRamp, straightOn } from '../../maneuvers/arcs';
 import { interchangeOf } from '../../maneuvers/describe';
 import { PHRASES } from '../../text/phrases';
 import { labelOf, shortInterchange, withoutRemark, type RoadLabel } from '../../text/roadNames';
-import { roadsReached } from '../fork';
+import { roadsOff, roadsReached } from '../fork';
 import { junctionsOf } from '../section';
 import type { Sign } from './types';
 
@@ -19,13 +20,14 @@ const MOST_PLACES = 2;
 
 function labelAhead(graph: RoadGraph, arc: number): RoadLabel {
   const labels = straightOn(graph, arc, NAME_REACH_M).map((next) => labelOf(graph.road(next)));
-  return labels.find(({ written }) => written) ?? labels[0];
+  const named = labels.filter(({ written }) => written);
+  return named.find(({ written }) => !written.endsWith('橋')) ?? named[0] ?? labels[0];
 }
 
 /** The roads that a way leads onto, as one label and one direction. */
-function leadOf(map: RegionMap, way: number) {
+function leadOf(map: RegionMap, way: number, roads = roadsReached(graphOf(map), way)) {
   const graph = graphOf(map);
-  const reached = roadsReached(graph, way).sort((a, b) => classOf(graph, a) - classOf(graph, b));
+  const reached = [...roads].sort((a, b) => classOf(graph, a) - classOf(graph, b));
   const [best = way] = reached;
   const label = labelAhead(graph, best);
   const courses = reached
@@ -38,7 +40,7 @@ function leadOf(map: RegionMap, way: number) {
   const derived = courses.flatMap(({ places }) => (courses.length > 1 ? places.slice(-1) : places));
   return {
     label,
-    onHighway: isHighway(graph, best),
+    onHighway: isMainLine(graph, best),
     bound: bound && bounds.size === 1 ? PHRASES.zh.compass[bound] : undefined,
     places: (tagged.length > 0 ? tagged : derived).map((name) => withoutRemark(name).zh),
     tagged: tagged.length > 0,
@@ -50,19 +52,32 @@ const listed = (places: string[]) => [...new Set(places)].slice(0, MOST_PLACES).
 const besideShield = ({ written, shield }: RoadLabel) =>
   shield && written.includes(shield.ref) ? '' : written;
 
-/** The sign over one branch of a fork. */
-export function branchSign(map: RegionMap, approach: number, branch: number): SignText {
+/** The signs over the branches of a fork. */
+export function forkSigns(map: RegionMap, approach: number, branches: number[]): SignText[] {
   const graph = graphOf(map);
-  const { label, onHighway, bound, places, tagged } = leadOf(map, branch);
-  const exit = isHighway(graph, approach) && isRamp(graph, branch) && interchangeOf(graph, branch);
+  const leads = branches.map((branch) => leadOf(map, branch, roadsOff(graph, approach, branch)));
+  return leads.map((lead, index) => {
+    // A place that every branch leads to does not help to choose one.
+    const places = lead.places.filter(
+      (place) => !leads.every((other) => other.places.includes(place))
+    );
+    return branchSign(graph, approach, branches[index], { ...lead, places });
+  });
+}
+
+type Lead = ReturnType<typeof leadOf>;
+
+function branchSign(graph: RoadGraph, approach: number, branch: number, lead: Lead): SignText {
+  const { label, onHighway, bound, places, tagged } = lead;
+  const exit = isMainLine(graph, approach) && isRamp(graph, branch) && interchangeOf(graph, branch);
   const { name, exitNumber = '' } = exit || {};
   const interchange = name ? shortInterchange(name).zh : '';
 
   // A local interchange is named after the place that it serves.
   const title = listed(interchange && !onHighway && !tagged ? [interchange, ...places] : places);
-  const isLocal = !onHighway && !isHighway(graph, approach) && !isRamp(graph, approach);
-  if (isLocal && !tagged) return streetSign(map, branch);
-  const road = title ? besideShield(label) : '';
+  const isLocal = !onHighway && !isMainLine(graph, approach) && !isRamp(graph, approach);
+  if (isLocal && !tagged) return roadSign(lead);
+  const road = title && !label.written.startsWith(title) ? besideShield(label) : '';
   const caption = interchange && !title.includes(interchange) ? interchange : road;
   return {
     shield: label.shield,
@@ -74,7 +89,10 @@ export function branchSign(map: RegionMap, approach: number, branch: number): Si
 
 /** The sign for one road out of an intersection. */
 export function streetSign(map: RegionMap, way: number): SignText {
-  const { label, bound, places } = leadOf(map, way);
+  return roadSign(leadOf(map, way));
+}
+
+function roadSign({ label, bound, places }: Lead): SignText {
   const { shield } = label;
   const title = besideShield(label);
   if (!title) return { shield, bound, title: listed(places) || label.written, caption: '' };

@@ -67,6 +67,8 @@ export interface IntersectionScene extends SceneBase {
   streets: Street[];
   /** The arrows painted on the approach, where they are tagged. A bus lane has none. */
   laneArrows?: LaneArrow[][];
+  /** Signals and zebra crossings: mapped, or sure to be there in a town or at a crossroads. */
+  signals: boolean;
   /** The angle at which a viaduct passes overhead. */
   viaductDeg?: number;
 }
