@@ -1,4 +1,4 @@
-import type { RoadGraph } from '../graph/types';
+import { RoadFlag, type RoadGraph } from '../graph/types';
 
 // The one formula for what a road costs, used by both the hierarchy's builder and the search. Its
 // figures travel in the package, so the two can never disagree. Costs are whole tenths of a second.
@@ -58,4 +58,9 @@ export function roadCosts(graph: RoadGraph, edgeEnds: Uint8Array, table: CostTab
     entry: (arc) => endCost[(edgeEnds[arc >> 1] >> ((arc & 1) * 4)) & 15],
     whole: (arc) => drive(arc) + bothEnds[edgeEnds[arc >> 1]],
   };
+}
+
+/** Gantries stand over the main line, so a ramp by itself costs nothing whatever its tags say. */
+export function isTolled(flags: number): boolean {
+  return (flags & (RoadFlag.tolled | RoadFlag.ramp)) === RoadFlag.tolled;
 }

@@ -32,7 +32,7 @@ export function estimateTo(
   const descents = new Map<number, number>();
   const queue = new FlatQueue<number>();
   const descendFrom = (node: number, cost: number) => {
-    if (cost >= (descents.get(node) ?? UNREACHABLE)) return;
+    if (!(cost < (descents.get(node) ?? UNREACHABLE))) return;
     descents.set(node, cost);
     queue.push(node, cost);
   };

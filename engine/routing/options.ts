@@ -1,6 +1,6 @@
+import { lengthOfM } from '../graph/arcs';
 import type { RoadGraph } from '../graph/types';
 import type { Job } from '../work/job';
-import { lengthOfM } from './arcs';
 import { assembleRoute, takesTolledRoad } from './assemble';
 import type { Conditions } from './conditions';
 import { planWay } from './plan';

@@ -1,7 +1,7 @@
 import { distanceM } from '../geo/point';
+import { lengthOfM } from '../graph/arcs';
 import type { RoadPosition } from '../graph/types';
 import type { Job } from '../work/job';
-import { lengthOfM } from './arcs';
 import type { Conditions } from './conditions';
 import { estimateTo, type Estimate } from './estimate';
 import type { Network } from './network';

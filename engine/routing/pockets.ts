@@ -1,5 +1,5 @@
+import { lengthOfM } from '../graph/arcs';
 import type { Job } from '../work/job';
-import { lengthOfM } from './arcs';
 import { BARRIER_COST } from './costs';
 import type { Network } from './network';
 import { FORBIDDEN } from './rules';

@@ -1,4 +1,5 @@
 import { turnDeg, type LatLon } from '../geo/point';
+import { classOf, flagsOf } from '../graph/arcs';
 import {
   RoadClass,
   RoadFlag,
@@ -6,7 +7,6 @@ import {
   type RoadGraph,
   type RoadPosition,
 } from '../graph/types';
-import { classOf, flagsOf } from './arcs';
 import type { Network } from './network';
 import type { RouteRequest } from './types';
 

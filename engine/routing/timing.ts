@@ -1,5 +1,5 @@
+import { lengthOfM } from '../graph/arcs';
 import type { Slowdowns } from '../traffic/slowdowns';
-import { lengthOfM } from './arcs';
 import { COST_PER_SECOND } from './costs';
 import type { Network } from './network';
 import { TURN_COSTS } from './turns';

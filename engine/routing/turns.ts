@@ -1,5 +1,5 @@
+import { classOf, flagsOf } from '../graph/arcs';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { classOf, flagsOf } from './arcs';
 import { COST_PER_SECOND, type Measure } from './costs';
 
 export const Turn = {

@@ -1,8 +1,8 @@
 import { lastAtMost } from '../geo/line';
+import { flagsOf, lengthOfM } from '../graph/arcs';
 import { RoadFlag, type RoadPosition } from '../graph/types';
 import type { Slowdown, Slowdowns } from '../traffic/slowdowns';
-import { flagsOf, isTolled, lengthOfM } from './arcs';
-import { COST_PER_SECOND, TOLL_COST, type Metric } from './costs';
+import { COST_PER_SECOND, TOLL_COST, UNREACHABLE, isTolled, type Metric } from './costs';
 import { corePlace } from './hierarchy';
 import type { Network } from './network';
 import { TURN_COSTS } from './turns';
@@ -98,7 +98,9 @@ export function weightsFor(network: Network, kind: RouteKind, slowdowns: Slowdow
     delays.set(arc, kind === 'fastest' ? liveDelay(network, arc, slowdown) : discomfort);
   }
   const core = hierarchy.coreCost[metric].slice();
-  hierarchy.linkCoreArc.forEach((arc, link) => (core[arc] += hierarchy.linkTolls[link] * toll));
+  hierarchy.linkCoreArc.forEach((arc, link) => {
+    core[arc] = Math.min(UNREACHABLE, core[arc] + hierarchy.linkTolls[link] * toll);
+  });
   addDelays(network, core, delays);
 
   const along = (arc: number, metres: number) => {

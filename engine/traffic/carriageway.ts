@@ -1,7 +1,7 @@
 import { nearestOnLine } from '../geo/line';
 import { bearingDeg, distanceM, turnDeg, type LatLon } from '../geo/point';
+import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
-import { classOf, isMainLine, lengthOfM } from '../routing/arcs';
 import type { CameraStatus } from './cameraStatus';
 
 /** A camera stands beside its road, but a feed may round its position to two decimals. */

@@ -1,7 +1,7 @@
 import { packColumns } from '@shunlu/engine/format/columns';
+import { flagsOf } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { flagsOf, isTolled } from '@shunlu/engine/routing/arcs';
-import { MEASURES, METRICS, UNREACHABLE, roadCosts } from '@shunlu/engine/routing/costs';
+import { MEASURES, METRICS, UNREACHABLE, roadCosts, isTolled } from '@shunlu/engine/routing/costs';
 import { HIERARCHY_LAYOUT } from '@shunlu/engine/routing/hierarchy';
 import { coreColumns, upColumns, type Link } from './columns';
 import { Place, contract } from './contract';

@@ -1,5 +1,5 @@
+import { flagsOf } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { flagsOf } from '@shunlu/engine/routing/arcs';
 
 /** A network of public roads this large stands on its own, as a small island's does. */
 const TOWN_EDGES = 500;

@@ -1,5 +1,5 @@
+import { classOf, flagsOf, isMainLine } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { classOf, flagsOf, isMainLine } from '@shunlu/engine/routing/arcs';
 import { findEnclaves } from './enclaves';
 
 /** What a car meets at one end of an edge. */

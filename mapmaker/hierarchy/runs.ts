@@ -1,5 +1,6 @@
+import { flagsOf, isMainLine } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { flagsOf, isMainLine, isTolled } from '@shunlu/engine/routing/arcs';
+import { isTolled } from '@shunlu/engine/routing/costs';
 import { Place } from './contract';
 
 /** Whether an arc's cost can differ from one request to the next. */

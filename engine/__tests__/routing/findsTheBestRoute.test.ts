@@ -4,7 +4,7 @@ import { seededRandom } from '../../../dev/random';
 import { plainDijkstra } from '../../../dev/routing/plainDijkstra';
 import { PackageError, memorySource } from '../../format/bytes';
 import type { RegionMap } from '../../format/regionMap';
-import { isMainLine, lengthOfM } from '../../routing/arcs';
+import { isMainLine, lengthOfM } from '../../graph/arcs';
 import { conditionsOf } from '../../routing/conditions';
 import { TOLL_COST } from '../../routing/costs';
 import { estimateTo } from '../../routing/estimate';
