@@ -1,0 +1,107 @@
+import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
+import { TERRAIN } from '@shunlu/engine/tiles/schema';
+import { fromFile, type GeoTIFFImage } from 'geotiff';
+import { fromGrid, toGrid, type Grid } from '../sources/projection';
+import { latOfY, lonOfX } from '../tiles/mercator';
+import { isHeight, tilesOf, type HeightGrid, type HeightSource } from './heightGrid';
+
+const SIZE = TERRAIN.tileSize;
+const GEOGRAPHIC_MODEL = 2;
+/** By EPSG code, or by central meridian: the ministry's own files name no code. */
+const GRIDS: Record<number, Grid | undefined> = { 3825: 3825, 3826: 3826, 119: 3825, 121: 3826 };
+
+type Pixel = [column: number, row: number];
+
+/** Converts between places and the picture's pixels, whose centres are whole numbers. */
+function georeference(image: GeoTIFFImage) {
+  const keys = image.getGeoKeys() ?? {};
+  const grid = GRIDS[keys.ProjectedCSTypeGeoKey] ?? GRIDS[keys.ProjNatOriginLongGeoKey];
+  if (!grid && keys.GTModelTypeGeoKey !== GEOGRAPHIC_MODEL) {
+    throw new Error('it is in neither TWD97 (EPSG:3825 or 3826) nor degrees');
+  }
+  const [stepX, stepY] = image.getResolution();
+  const toCentre = image.pixelIsArea() ? 0.5 : 0;
+  const firstX = image.getOrigin()[0] + toCentre * stepX;
+  const firstY = image.getOrigin()[1] + toCentre * stepY;
+  return {
+    pixelAt(point: LatLon): Pixel {
+      const { x, y } = grid ? toGrid(grid, point) : { x: point.lon, y: point.lat };
+      return [(x - firstX) / stepX, (y - firstY) / stepY];
+    },
+    placeOf([column, row]: Pixel): LatLon {
+      const [x, y] = [firstX + column * stepX, firstY + row * stepY];
+      return grid ? fromGrid(grid, x, y) : { lon: x, lat: y };
+    },
+  };
+}
+
+/** Each of our pixels takes the mean of the picture's pixels under it. */
+async function paintTile(grid: HeightGrid, image: GeoTIFFImage, x: number, y: number) {
+  const { pixelAt } = georeference(image);
+  const corner = (east: number, south: number) =>
+    pixelAt({
+      lon: lonOfX((x + east) / 2 ** grid.zoom),
+      lat: latOfY((y + south) / 2 ** grid.zoom),
+    });
+  // Over one tile the two projections differ from a straight blend of its corners by about 3 m.
+  const [nw, ne, sw, se] = [corner(0, 0), corner(1, 0), corner(0, 1), corner(1, 1)];
+  const blend = (axis: 0 | 1, u: number, v: number) =>
+    (nw[axis] * (1 - u) + ne[axis] * u) * (1 - v) + (sw[axis] * (1 - u) + se[axis] * u) * v;
+
+  const left = Math.max(Math.floor(Math.min(nw[0], sw[0])), 0);
+  const top = Math.max(Math.floor(Math.min(nw[1], ne[1])), 0);
+  const right = Math.min(Math.ceil(Math.max(ne[0], se[0])) + 1, image.getWidth());
+  const bottom = Math.min(Math.ceil(Math.max(sw[1], se[1])) + 1, image.getHeight());
+  if (left >= right || top >= bottom) return;
+
+  const window = [left, top, right, bottom];
+  const values = await image.readRasters({ window, samples: [0], interleave: true });
+  const noData = image.getGDALNoData();
+  const reach = Math.max((ne[0] - nw[0]) / SIZE, 1) / 2;
+  for (let at = 0; at < SIZE * SIZE; at++) {
+    const [east, south] = [at % SIZE, Math.floor(at / SIZE)];
+    const column = blend(0, (east + 0.5) / SIZE, (south + 0.5) / SIZE);
+    const row = blend(1, (east + 0.5) / SIZE, (south + 0.5) / SIZE);
+    let sum = 0;
+    let count = 0;
+    for (let r = Math.max(Math.ceil(row - reach), top); r < Math.min(row + reach, bottom); r++) {
+      const end = Math.min(column + reach, right);
+      for (let c = Math.max(Math.ceil(column - reach), left); c < end; c++) {
+        const value = values[(r - top) * (right - left) + c - left];
+        if (value === noData || !isHeight(value)) continue;
+        sum += value;
+        count++;
+      }
+    }
+    const target = (y * SIZE + south - grid.top) * grid.width + x * SIZE + east - grid.left;
+    if (count > 0) grid.metres[target] = sum / count;
+  }
+}
+
+async function withImage<T>(file: string, work: (image: GeoTIFFImage) => T | Promise<T>) {
+  let tiff;
+  try {
+    tiff = await fromFile(file);
+    return await work(await tiff.getImage());
+  } catch (cause) {
+    const reason = cause instanceof Error ? cause.message : String(cause);
+    throw new Error(`${file}: not a usable GeoTIFF of heights (${reason})`, { cause });
+  } finally {
+    await tiff?.close();
+  }
+}
+
+/** Reads a tile's worth at a time, since the whole island at 20 m is 760 MB. */
+export async function openGeoTiff(file: string): Promise<HeightSource> {
+  const bounds = await withImage(file, (image) => {
+    const corners = [0, image.getWidth()].flatMap((column) =>
+      [0, image.getHeight()].map((row): Pixel => [column, row])
+    );
+    return boundsOf(corners.map(georeference(image).placeOf));
+  });
+  const paint = (grid: HeightGrid) =>
+    withImage(file, async (image) => {
+      for (const { x, y } of tilesOf(grid)) await paintTile(grid, image, x, y);
+    });
+  return { bounds, paint };
+}

@@ -1,0 +1,73 @@
+import { measureLine, pointAlong } from '@shunlu/engine/geo/line';
+import { between, distanceM, type LatLon } from '@shunlu/engine/geo/point';
+import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import type { Shield } from '@shunlu/engine/maneuvers/types';
+import { shieldOf } from '@shunlu/engine/text/shields';
+import type { Drawing } from './drawing';
+import { strokesOf } from './strokes';
+import { thin, type Candidate } from './thin';
+
+const FIRST_ZOOM: Record<Shield['kind'], number> = {
+  freeway: 6,
+  expressway: 8,
+  provincial: 8,
+  county: 10,
+};
+/** A route's shield repeats about once on a phone's screen. */
+const SHIELD_SPACING_POINTS = 240;
+const LAST_SHIELD_ZOOM = 15;
+const SHIELD_STEP_M = 300;
+/** Exits with one name that lie this close belong to the same interchange. */
+const INTERCHANGE_LENGTH_M = 4000;
+const INTERCHANGE_ZOOM = 12;
+
+function shieldsOn(graph: RoadGraph, edge: number): Shield[] | undefined {
+  const type = graph.edgeType[edge];
+  if (graph.typeClass[type] > RoadClass.secondary || graph.typeFlags[type] & RoadFlag.ramp) return;
+  const { roadClass, refs } = graph.road(edge * 2);
+  return refs.flatMap((ref) => shieldOf(roadClass, ref) ?? []);
+}
+
+/** Shields are points, spaced route by route, so that a divided road doesn't get two side by side. */
+export function drawShields(drawing: Drawing, graph: RoadGraph): void {
+  const routes = new Map<string, (Candidate & Shield)[]>();
+  const strokes = [...strokesOf(graph, (edge) => shieldsOn(graph, edge))]
+    .map(({ points, look }) => ({ line: measureLine(points), shields: look }))
+    .sort((a, b) => b.line.lengthM - a.line.lengthM);
+  for (const { line, shields } of strokes) {
+    const count = shields.length > 0 ? Math.round(line.lengthM / SHIELD_STEP_M) : 0;
+    for (let step = 0; step < count; step++) {
+      // Routes that share a road take turns, and start from its middle, away from junctions.
+      const shield = shields[step % shields.length];
+      const { lat, lon } = pointAlong(line, (((step + count / 2) % count) / count) * line.lengthM);
+      const key = shield.kind + shield.ref;
+      if (!routes.has(key)) routes.set(key, []);
+      routes.get(key)!.push({ ...shield, lat, lon, zoom: FIRST_ZOOM[shield.kind] });
+    }
+  }
+  for (const candidates of routes.values()) {
+    const spaced = thin(candidates, () => SHIELD_SPACING_POINTS, LAST_SHIELD_ZOOM);
+    for (const { lat, lon, ...sign } of spaced) {
+      drawing.add('shield', [[{ lat, lon }]], sign, sign.zoom);
+    }
+  }
+}
+
+/** One name for each interchange, midway between its exits. */
+export function drawInterchanges(drawing: Drawing, graph: RoadGraph): void {
+  const found: { name: string; middle: LatLon; exits: number }[] = [];
+  for (let node = 0; node < graph.nodeCount; node++) {
+    const name = graph.interchangeAt(node)?.name?.zh;
+    if (!name) continue;
+    const exit = graph.nodePoint(node);
+    const same = found.find(
+      (other) => other.name === name && distanceM(other.middle, exit) < INTERCHANGE_LENGTH_M
+    );
+    if (same) same.middle = between(same.middle, exit, 1 / ++same.exits);
+    else found.push({ name, middle: exit, exits: 1 });
+  }
+  for (const { name, middle } of found) {
+    const label = { kind: 'interchange', name, zoom: INTERCHANGE_ZOOM } as const;
+    drawing.add('label', [[middle]], label, label.zoom);
+  }
+}
