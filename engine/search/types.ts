@@ -23,8 +23,21 @@ export const GUIDE_CATEGORIES = [
 ] as const satisfies readonly PlaceCategory[];
 export type GuideCategory = (typeof GUIDE_CATEGORIES)[number];
 
+/** One door. Each part keeps its ending: 信義路五段, 150巷, 3弄, 7號. */
+export interface AddressPoint extends LatLon {
+  id: string;
+  city: string;
+  district: string;
+  /** The hamlet or village, where there is no road. */
+  road: string;
+  lane?: string;
+  alley?: string;
+  number: string;
+}
+
 /** Anything that a driver can go to. Plain JSON. */
 export interface Place extends LatLon {
+  /** Made of its position and name, so that it means the same place after a map update. */
   id: string;
   name: string;
   address: string;
@@ -32,7 +45,7 @@ export interface Place extends LatLon {
   /** The house number asked for is not in the map, and this is its nearest neighbour. */
   approximate?: boolean;
   isAttraction?: boolean;
-  /** The road of its address, for the route to end on. */
+  /** The road of its address with any lane and alley, for the route to end on. */
   roadName?: string;
 }
 
@@ -43,6 +56,13 @@ export interface SearchResult extends Place {
   matched: [start: number, end: number][];
   /** For a part of an address: the text that the field should hold to go on to the next part. */
   completion?: string;
+  door?: AddressPoint;
+}
+
+export interface SearchAnswer {
+  results: SearchResult[];
+  /** The text names a part of this region, which is not installed and may have better results. */
+  missingRegion?: Region;
 }
 
 export interface SearchFailure {

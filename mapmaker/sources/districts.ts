@@ -34,6 +34,7 @@ export interface Districts {
 
 /** Bridges and harbours lie up to about 5 km outside the simplified shoreline. */
 const OFFSHORE_DEGREES = 0.05;
+const CELL_DEGREES = 0.002;
 
 const propertiesSchema = z.object({
   TOWNCODE: z.string().length(8),
@@ -93,7 +94,7 @@ function locator(all: District[]): Districts['at'] {
   for (const { from, to } of borders) index.add(...boundsOf([from, to]));
   index.finish();
 
-  return ({ lat, lon }) => {
+  function cast({ lat, lon }: LatLon): District | undefined {
     const crossedOddly = new Set<District>();
     for (const at of index.search(lon, lat, index.maxX, lat)) {
       const { district, from, to } = borders[at];
@@ -101,8 +102,26 @@ function locator(all: District[]): Districts['at'] {
       const crossing = from.lon + ((lat - from.lat) / (to.lat - from.lat)) * (to.lon - from.lon);
       if (crossing > lon && !crossedOddly.delete(district)) crossedOddly.add(district);
     }
-    const [holder] = crossedOddly;
-    return holder ?? borders[index.neighbors(lon, lat, 1, OFFSHORE_DEGREES)[0]]?.district;
+    return [...crossedOddly][0];
+  }
+
+  // Millions of points are looked up, and most lie in a cell that no border crosses.
+  const wholeCells = new Map<number, District | undefined>();
+  return (point) => {
+    const [row, column] = [point.lat, point.lon].map((degrees) =>
+      Math.floor(degrees / CELL_DEGREES)
+    );
+    const cell = row * 0x10000 + column;
+    if (!wholeCells.has(cell)) {
+      const [south, west] = [row * CELL_DEGREES, column * CELL_DEGREES];
+      const crossing = index.search(west, south, west + CELL_DEGREES, south + CELL_DEGREES);
+      wholeCells.set(cell, crossing.length === 0 ? cast(point) : undefined);
+    }
+    return (
+      wholeCells.get(cell) ??
+      cast(point) ??
+      borders[index.neighbors(point.lon, point.lat, 1, OFFSHORE_DEGREES)[0]]?.district
+    );
   };
 }
 

@@ -21,7 +21,7 @@ function loadDictionaries() {
 let dictionaries: ReturnType<typeof loadDictionaries> | undefined;
 
 /** Toneless pinyin for each character of a run of Chinese characters, as Taiwan reads it. */
-export function syllablesOf(run: string): string[] {
+function syllablesOf(run: string): string[] {
   const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
   const read = pinyin(simplify(run), { type: 'array', toneType: 'none', v: true });
   const syllables = [...run].map((character, at) => CHARACTER_READINGS[character] ?? read[at]);
@@ -32,6 +32,17 @@ export function syllablesOf(run: string): string[] {
   return syllables.map((syllable = '') =>
     /^[a-z]+$/.test(syllable) ? syllable.replace('v', 'u') : ''
   );
+}
+
+/** Every way to read one character, with v for ü. Taiwan's usual reading is first. */
+export function readingsOf(character: string): string[] {
+  const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
+  const options = { type: 'array', toneType: 'none', v: true, multiple: true } as const;
+  const [usual, ...rare] = pinyin(simplify(character.normalize('NFKC')), options);
+  const inWords = Object.entries(WORD_READINGS).flatMap(
+    ([word, reading]) => reading.split(' ')[word.indexOf(character)] ?? []
+  );
+  return [...new Set([CHARACTER_READINGS[character] ?? usual, ...inWords, usual, ...rare])];
 }
 
 /** Words that end a name, and that signs translate. */

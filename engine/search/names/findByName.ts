@@ -1,0 +1,126 @@
+import type { Atlas } from '../../format/regionMap';
+import type { LatLon } from '../../geo/point';
+import { areaNamesOf, leadingAreas, trailingAreas, type AreaNames } from '../areas';
+import { placesOf } from '../places';
+import { MAX_RESULTS } from '../ranking';
+import { foldWords, isHan, isLetter, withoutSpaces } from '../text/fold';
+import { allWords, mostCharacters, ofKind } from './matchers';
+import { patternsOf, soundAlikePattern } from './patterns';
+import { Shortlist, type Ranked, type Scope } from './shortlist';
+import { kindNamed, withChineseWords } from './vocabulary';
+
+/** How sure each reading of the text is, beside taking all of it as one name. */
+const Trust = {
+  separateWords: 1,
+  /** 中油加油站 as 中油 among filling stations. */
+  nameAndKind: 0.8,
+  /** 全家 礁溪, or 礁溪鄉全家. */
+  statedArea: 0.85,
+  /** 礁溪全家, which has the same form as the chain 永和豆漿. */
+  joinedArea: 0.55,
+  soundAlike: 0.6,
+} as const;
+
+/** 台北101 停車場 means within a walk or a short drive of it. */
+const AROUND_M = 2000;
+/** A best score below this is a scrap of a name, far away. */
+const POOR_SCORE = 0;
+const LONGEST_KIND = 16;
+const NEARBY = /^(最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
+const LINKING_WORDS = /附近的?| (near|in|at) /g;
+const BRANCH_ENDING = /(分?店|门市|分行)$/;
+
+/** The places where folded words can be cut in two: anywhere but inside an English word. */
+function* cuts(words: string): Iterable<[string, string]> {
+  for (let at = 1; at < words.length; at++) {
+    const isInWord = isLetter(words.charCodeAt(at - 1)) && isLetter(words.charCodeAt(at));
+    if (!isInWord && words[at] !== ' ') yield [words.slice(0, at).trimEnd(), words.slice(at)];
+  }
+}
+
+function gatherName(list: Shortlist, words: string, scope: Scope): void {
+  list.gather(allWords([patternsOf(withoutSpaces(words))]), scope);
+}
+
+function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
+  const word = withoutSpaces(words);
+  const kind = kindNamed(word);
+  if (kind) list.gather(ofKind(kind, patternsOf(word)[0]), scope);
+  // Below the places of that kind, those that only have it in their names.
+  gatherName(list, words, kind ? { ...scope, trust: scope.trust / 2 } : scope);
+  if (kind) return;
+
+  if (word !== words) {
+    const trust = scope.trust * Trust.separateWords;
+    list.gather(allWords(words.split(' ').map(patternsOf)), { ...scope, trust });
+  }
+  for (const [name, last] of cuts(words)) {
+    const categories = last.length <= LONGEST_KIND && kindNamed(withoutSpaces(last));
+    if (!categories || name.length < 2) continue;
+    gatherName(list, name, { ...scope, categories, trust: scope.trust * Trust.nameAndKind });
+  }
+}
+
+function gatherInAreas(list: Shortlist, areaNames: AreaNames, words: string, origin?: LatLon) {
+  const splits = [
+    ...leadingAreas(areaNames, words),
+    ...trailingAreas(areaNames, words.replace(BRANCH_ENDING, '')),
+  ];
+  for (const { area, rest } of splits) {
+    const isStated = area.isFormal || words.endsWith(` ${rest}`) || words.startsWith(`${rest} `);
+    if (rest.length < (isStated ? 1 : 2)) continue;
+    const trust = isStated ? Trust.statedArea : Trust.joinedArea;
+    gatherSubject(list, rest, { origin, area, trust });
+  }
+}
+
+/** Reads the text as a known place and something to find around it: 九份 停車場. */
+function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
+  let best: { anchor: Ranked; subject: string } | undefined;
+  const importanceOf = ({ places, entry }: Ranked) => places.importance[entry];
+  for (const halves of cuts(words.replace(BRANCH_ENDING, ''))) {
+    if (halves.some((half) => half.length < 2)) continue;
+    for (const [name, subject] of [halves, [halves[1], halves[0]]]) {
+      if (kindNamed(withoutSpaces(name))) continue;
+      const anchors = new Shortlist(list.regions, 1);
+      gatherName(anchors, name, { origin: near, trust: 1 });
+      const [anchor] = anchors.ranked;
+      if (!anchor?.isWhole || (best && importanceOf(best.anchor) >= importanceOf(anchor))) continue;
+      best = { anchor, subject };
+    }
+  }
+  if (!best) return;
+  const origin = best.anchor.places.point(best.anchor.entry);
+  gatherSubject(list, best.subject, { origin, radiusM: AROUND_M, trust: Trust.joinedArea });
+}
+
+/** For a name that is in the map, but not as typed. */
+export function gatherNearMisses(list: Shortlist, word: string, scope: Scope): void {
+  if (word.length < 2 || !word.split('').some((unit) => isHan(unit.charCodeAt(0)))) return;
+  const soundsAlike = allWords([[soundAlikePattern(list.regions[0], word)]]);
+  list.gather(soundsAlike, { ...scope, trust: Trust.soundAlike });
+  list.gather(mostCharacters(word), scope);
+}
+
+/** The entries that best match a text. `isLastResort` allows guesses when little else does. */
+export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastResort = true) {
+  const list = new Shortlist(atlas.map(placesOf), MAX_RESULTS);
+  const typed = foldWords(text);
+  if (!typed) return list;
+  const scope = { origin: near, trust: 1 };
+  const plain = typed.replace(NEARBY, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
+  const phrasings = [...new Set([typed, plain, withChineseWords(plain)])].filter(Boolean);
+  for (const words of phrasings) {
+    gatherSubject(list, words, scope);
+    gatherInAreas(list, areaNamesOf(atlas[0]), words, near);
+  }
+
+  const [best] = list.ranked;
+  if (!isLastResort || best?.isWhole) return list;
+  const words = phrasings[phrasings.length - 1];
+  if (!best || words.includes(' ')) gatherAround(list, plain, near);
+  if (!best || list.ranked[0].score < POOR_SCORE) {
+    gatherNearMisses(list, withoutSpaces(words), scope);
+  }
+  return list;
+}

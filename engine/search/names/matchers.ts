@@ -1,0 +1,96 @@
+import type { Places } from '../places';
+import { Match } from '../ranking';
+import type { PlaceCategory } from '../types';
+import { ASCII_END, bucketOf } from './grams';
+import { NO_MATCH, matchLoosely, matchPattern, type Marks } from './match';
+import { rarestBucket, type Pattern } from './patterns';
+
+/** One way of matching typed text against entries. */
+export interface Matcher {
+  /** Visits every entry that may match. */
+  candidates(places: Places, visit: (entry: number) => void): void;
+  points(places: Places, entry: number, marks?: Marks): number;
+  mostPoints: number;
+}
+
+function visitBuckets(places: Places, buckets: number[], visit: (entry: number) => void): void {
+  for (const bucket of new Set(buckets)) {
+    if (places.postingBytes(bucket) === 0) continue;
+    const steps = places.postings(bucket);
+    let entry = 0;
+    let shift = 0;
+    for (let at = 0; at < steps.length; at++) {
+      const byte = steps[at];
+      entry += (byte & 0x7f) << shift;
+      shift = byte < 0x80 ? 0 : shift + 7;
+      if (shift === 0) visit(entry);
+    }
+  }
+}
+
+/** Every word is in one of the entry's names, in any order. A word has one or more patterns. */
+export function allWords(words: Pattern[][]): Matcher {
+  return {
+    mostPoints: Match.whole,
+    candidates(places, visit) {
+      const size = (buckets: number[]) =>
+        buckets.reduce((sum, bucket) => sum + places.postingBytes(bucket), 0);
+      const rarest = words
+        .map((patterns) => patterns.map((pattern) => rarestBucket(places, pattern)))
+        .reduce((least, buckets) => (size(buckets) < size(least) ? buckets : least));
+      visitBuckets(places, rarest, visit);
+    },
+    points(places, entry, marks) {
+      let sum = 0;
+      for (let word = 0; word < words.length && sum > NO_MATCH; word++) {
+        const patterns = words[word];
+        let best = NO_MATCH;
+        for (let at = 0; at < patterns.length; at++) {
+          const points = matchPattern(places, entry, patterns[at], marks);
+          if (points > best) best = points;
+        }
+        sum += best;
+      }
+      return sum / words.length;
+    },
+  };
+}
+
+/** Loose matching keeps one bit for each typed character. */
+const LONGEST_LOOSE_WORD = 30;
+/** A name that holds most of a word almost surely holds one of its three rarest characters. */
+const RAREST_CHARACTERS = 3;
+
+export function mostCharacters(typed: string): Matcher {
+  const word = typed.slice(0, LONGEST_LOOSE_WORD);
+  const units = word.split('').map((character) => character.charCodeAt(0));
+  return {
+    mostPoints: Match.start,
+    candidates(places, visit) {
+      const buckets = units
+        .filter((unit) => unit >= ASCII_END)
+        .map((unit) => bucketOf(places.bucketCount, unit))
+        .sort((a, b) => places.postingBytes(a) - places.postingBytes(b));
+      // A name must hold all of three characters, and three of four.
+      const needed = Math.max(1, Math.min(word.length - 2, RAREST_CHARACTERS));
+      visitBuckets(places, buckets.slice(0, needed), visit);
+    },
+    points: (places, entry, marks) => matchLoosely(places, entry, word, marks),
+  };
+}
+
+/** Every place of a kind. `word` is only for marking the names that hold it. */
+export function ofKind(categories: readonly PlaceCategory[], word: Pattern): Matcher {
+  return {
+    mostPoints: Match.kind,
+    candidates(places, visit) {
+      for (const [first, end] of categories.map(places.ofCategory)) {
+        for (let entry = first; entry < end; entry++) visit(entry);
+      }
+    },
+    points(places, entry, marks) {
+      if (marks) matchPattern(places, entry, word, marks);
+      return Match.kind;
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import {
+  METRES_PER_DEGREE_LAT,
+  UNITS_PER_DEGREE,
+  metresPerDegreeLon,
+  type LatLon,
+} from '../../geo/point';
+import type { Area } from '../areas';
+import type { Places } from '../places';
+import { Match, distancePoints, importancePoints, type Hit } from '../ranking';
+import type { PlaceCategory } from '../types';
+import { joinMarks, type Marks } from './match';
+import type { Matcher } from './matchers';
+
+/** Where a matcher looks, and what its matches are worth. */
+export interface Scope {
+  origin?: LatLon;
+  radiusM?: number;
+  area?: Area;
+  categories?: readonly PlaceCategory[];
+  /** From 0 to 1: how sure it is that the text was meant this way. */
+  trust: number;
+}
+
+export interface Ranked {
+  places: Places;
+  entry: number;
+  score: number;
+  isWhole: boolean;
+  matcher: Matcher;
+}
+
+const WHOLE_POINTS = Match.whole + Match.bySound;
+
+/** The best entries so far, over all regions and all ways of reading the text. */
+export class Shortlist {
+  /** Best first. */
+  readonly ranked: Ranked[] = [];
+  readonly regions: readonly Places[];
+  private readonly size: number;
+  private floor = -Infinity;
+
+  constructor(regions: readonly Places[], size: number) {
+    this.regions = regions;
+    this.size = size;
+  }
+
+  gather(matcher: Matcher, scope: Scope): void {
+    const { origin, radiusM = Infinity, area, categories, trust } = scope;
+    const northM = origin ? METRES_PER_DEGREE_LAT / UNITS_PER_DEGREE : 0;
+    const eastM = origin ? metresPerDegreeLon(origin.lat) / UNITS_PER_DEGREE : 0;
+    const originLat = (origin?.lat ?? 0) * UNITS_PER_DEGREE;
+    const originLon = (origin?.lon ?? 0) * UNITS_PER_DEGREE;
+    const { mostPoints } = matcher;
+    // Whoever asks for a kind of place wants the nearest one.
+    const isByDistance = origin !== undefined && mostPoints === Match.kind;
+
+    for (const places of this.regions) {
+      const { lat, lon, district, districts } = places;
+      matcher.candidates(places, (entry) => {
+        if (area && !area.codes.has(districts[district[entry]]?.code)) return;
+        const north = (lat[entry] - originLat) * northM;
+        const east = (lon[entry] - originLon) * eastM;
+        const metres = Math.sqrt(north * north + east * east);
+        if (metres > radiusM) return;
+        const importance = isByDistance ? 0 : places.importance[entry];
+        const distance = distancePoints(importance, metres);
+        const most = (mostPoints + importancePoints(importance, true)) * trust + distance;
+        if (!(most > this.floor)) return;
+        if (categories && !categories.includes(places.category(entry))) return;
+        const points = matcher.points(places, entry);
+        const isWhole = points >= WHOLE_POINTS;
+        const score = (points + importancePoints(importance, isWhole)) * trust + distance;
+        if (score > this.floor) this.add({ places, entry, score, isWhole, matcher });
+      });
+    }
+  }
+
+  hits(): Hit[] {
+    return this.ranked.map(({ places, entry, score, matcher }) => ({
+      score,
+      describe() {
+        const marks: Marks = [];
+        matcher.points(places, entry, marks);
+        const place = places.describe(entry);
+        place.matched = joinMarks(marks);
+        return place;
+      },
+    }));
+  }
+
+  private add(added: Ranked): void {
+    const { ranked } = this;
+    let at = 0;
+    while (
+      at < ranked.length &&
+      (ranked[at].entry !== added.entry || ranked[at].places !== added.places)
+    ) {
+      at++;
+    }
+    if (at < ranked.length && ranked[at].score >= added.score) return;
+    if (at === this.size) at--;
+    for (; at > 0 && ranked[at - 1].score < added.score; at--) ranked[at] = ranked[at - 1];
+    ranked[at] = added;
+    if (ranked.length === this.size) this.floor = ranked[this.size - 1].score;
+  }
+}

@@ -1,0 +1,120 @@
+import path from 'node:path';
+import { splitHouseNumber } from '@shunlu/engine/search/addresses/houseNumber';
+import { addressKey } from '@shunlu/engine/search/addresses/spelling';
+import { toSpot } from '@shunlu/engine/search/addresses/streets';
+import type { BuildContext } from '../build/part';
+import { fetchedDate } from '../fetch/ledger';
+import { sourceFiles } from '../sources/folder';
+import { fromGrid } from '../sources/projection';
+import { readTable } from '../sources/table';
+import type { DistrictTable } from './districtTable';
+import { compact, parseNeighbourhood, type Register } from './register';
+
+// prettier-ignore
+const TABLE = {
+  headings: {
+    district: ['鄉鎮市區代碼', '鄉鎮市代碼', 'areacode', 'towncode'],
+    village: ['村里', 'village'],
+    neighbourhood: ['鄰', 'neighbor'],
+    street: ['街路段', '街或路段', 'street、road、section'],
+    hamlet: ['地區', 'area'],
+    lane: ['巷', 'lane'],
+    alley: ['弄', 'alley'],
+    number: ['號', '號樓', 'number'],
+    x: ['橫座標', '橫坐標', 'TWD97橫坐標', 'TWD97橫座標', 'x_3826', 'x_3825'],
+    y: ['縱座標', '縱坐標', 'TWD97縱坐標', 'TWD97縱座標', 'y_3826', 'y_3825'],
+  },
+  optional: ['village', 'neighbourhood', 'hamlet'],
+} as const;
+
+type Row = Record<keyof typeof TABLE.headings, string>;
+
+/** Cells repeat so much that each distinct one is worked out only once. */
+function once<T>(work: (cell: string) => T): (cell: string) => T {
+  const known = new Map<string, T>();
+  return (cell) => {
+    let result = known.get(cell);
+    if (result === undefined) known.set(cell, (result = work(cell)));
+    return result;
+  };
+}
+
+/** Hsinchu County writes G-, H- and I- for 巷, 弄 and 號. */
+const decoded = (cell: string) =>
+  compact(cell.replace('G-', '巷').replace('H-', '弄').replace('I-', '號'));
+
+/** A bare number means that many of whatever its column counts. */
+const counted = (cell: string, unit: string) => decoded(cell).replace(/^\d+(之\d+)?$/, `$&${unit}`);
+
+function parseNumber(cell: string) {
+  const written = counted(cell, '號');
+  return splitHouseNumber(written) ?? splitHouseNumber(addressKey(written));
+}
+
+/** Returns a function that registers one row, or says why it can't. */
+function rowReader(register: Register, districts: DistrictTable) {
+  const districtOf = once(districts.byCode);
+  const numberOf = once(parseNumber);
+  const laneOf = once((cell) => counted(cell, '巷'));
+  const alleyOf = once((cell) => counted(cell, '弄'));
+  // Some files cut a four-character name short of its 里.
+  const villageOf = once((cell) => compact(cell).replace(/^.{3}[^里村]$/, '$&里'));
+  const neighbourhoodOf = once(parseNeighbourhood);
+
+  return (row: Row): string | undefined => {
+    const district = districtOf(row.district);
+    if (district === undefined) return `no district has the code "${row.district}"`;
+    const number = numberOf(row.number);
+    if (!number?.house.number) return `"${row.number}" is not a house number`;
+    const grid = districts.rows[district].region === 'taiwan' ? 3826 : 3825;
+    const [x, y] = [Number(row.x), Number(row.y)];
+    if (!x || !y || !Number.isFinite(x + y)) return `"${row.x}, ${row.y}" is not a position`;
+    const point = fromGrid(grid, x, y);
+    if (!districts.mayHold(district, point)) return 'its position is outside its district';
+
+    const village = villageOf(row.village);
+    const rest = laneOf(row.lane) + alleyOf(row.alley) + number.before;
+    const street = row.street + row.hamlet || (/^\D/.test(rest) ? '' : village);
+    const way = register.way(district, street + rest);
+    if (!way) return 'it has no street, hamlet or village';
+    const spot = toSpot(point);
+    register.add(way, number.house, {
+      y: spot.y,
+      x: spot.x,
+      village: register.village(district, village),
+      neighbourhood: neighbourhoodOf(row.neighbourhood),
+      isFromOsm: false,
+    });
+  };
+}
+
+/** Reads the county governments' files in `SOURCES/addresses`, which have one row for each flat. */
+export async function readCountyFiles(
+  { sourcesDir, log }: BuildContext,
+  register: Register,
+  districts: DistrictTable
+): Promise<void> {
+  const files = sourceFiles(sourcesDir, 'addresses', /\.csv$/i);
+  for (const file of files) {
+    log.progress(`Reading ${path.basename(file)}`);
+    const readRow = rowReader(register, districts);
+    let hasDoors = false;
+    let firstFault: string | undefined;
+    await readTable(file, TABLE, (row, line) => {
+      const fault = readRow(row);
+      hasDoors ||= !fault;
+      const isSecondHeader = !hasDoors && /^\D+$/.test(row.district + row.number);
+      if (!fault || isSecondHeader) return;
+      firstFault ??= `line ${line}: ${fault}`;
+      log.reject(file, line, fault);
+    });
+    if (firstFault && !hasDoors) throw new Error(`${file}: no row is usable; ${firstFault}`);
+  }
+  if (files.length === 0) return;
+  log.credit({
+    kind: 'addresses',
+    credit: 'The county and city governments of Taiwan',
+    licence: 'Open Government Data License 1.0',
+    date: files.flatMap((file) => fetchedDate(sourcesDir, file) ?? []).sort()[0],
+  });
+}

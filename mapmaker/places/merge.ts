@@ -1,0 +1,101 @@
+import { distanceM } from '@shunlu/engine/geo/point';
+import { fold } from '@shunlu/engine/search/text/fold';
+import { asGuideCategory } from './attractions';
+import type { Draft } from './draft';
+import { chainOf, partsOfName } from './otherNames';
+import { indexPoints } from './pointIndex';
+
+/** A longer name for the same thing, such as 松山奉天宮 for 奉天宮, must be about on top of it. */
+const LOOSE_TWIN_M = 200;
+/** The list's point for a lake or a trail can be far from the map's. */
+const FARTHEST_TWIN_M = 2000;
+
+/** These go by the name of whatever they stand beside. */
+const NAMESAKES = /^(town|road|metro|parking|toilets|busStation|interchange)$/;
+
+function absorb(kept: Draft, twin: Draft): void {
+  kept.otherNames.push(twin.name, ...twin.otherNames);
+  kept.nameEn ??= twin.nameEn;
+  kept.street ??= twin.street;
+  kept.importance = Math.max(kept.importance, twin.importance);
+  const longest = kept.attraction?.description.length ?? -1;
+  if (twin.attraction && twin.attraction.description.length > longest)
+    kept.attraction = twin.attraction;
+}
+
+function mayBeOne(a: Draft, b: Draft): boolean {
+  if (a.category === b.category) return true;
+  const categories = [a.category, b.category];
+  if (categories.includes('town') || categories.includes('road')) return false;
+  return categories.includes('building') || !categories.some((one) => NAMESAKES.test(one));
+}
+
+/** One entry for a place that is mapped as a node, a building and its grounds. */
+export function mergeDuplicates(drafts: Draft[]): Draft[] {
+  const byName = new Map<string, Draft[]>();
+  for (const draft of drafts.toSorted((a, b) => b.importance - a.importance)) {
+    const key = chainOf(draft)?.[0] ?? fold(draft.name);
+    if (!byName.get(key)?.push(draft)) byName.set(key, [draft]);
+  }
+  const absorbed = new Set<Draft>();
+  for (const namesakes of byName.values()) {
+    if (namesakes.length === 1) continue;
+    const around = indexPoints(namesakes);
+    const kept = new Set<Draft>();
+    for (const draft of namesakes) {
+      if (absorbed.has(draft)) continue;
+      kept.add(draft);
+      for (const twin of around(draft, draft.extentM)) {
+        if (kept.has(twin) || absorbed.has(twin) || !mayBeOne(draft, twin)) continue;
+        absorb(draft, twin);
+        absorbed.add(twin);
+      }
+    }
+  }
+  return drafts.filter((draft) => !absorbed.has(draft));
+}
+
+function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
+  if (NAMESAKES.test(place.category)) return false;
+  const metres = distanceM(attraction, place);
+  if (metres > Math.max(attraction.extentM, place.extentM)) return false;
+  const isSight = asGuideCategory(place.category) !== undefined || place.category === 'building';
+  return [place.name, ...place.otherNames]
+    .map(fold)
+    .some(
+      (name) =>
+        name === keys[0] ||
+        (isSight && name.length > 2 && keys.includes(name)) ||
+        (isSight &&
+          name.length > 2 &&
+          metres < LOOSE_TWIN_M &&
+          (keys[0].endsWith(name) || name.endsWith(keys[0])))
+    );
+}
+
+/** Folds each attraction's twins on the map into it. */
+export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[] {
+  const around = indexPoints(places);
+  const absorbed = new Set<Draft>();
+  for (const attraction of attractions) {
+    const keys = [attraction.name, ...partsOfName(attraction.name)].map(fold);
+    const twins = around(attraction, FARTHEST_TWIN_M)
+      .filter((place) => !absorbed.has(place) && isTwin(attraction, keys, place))
+      .sort((a, b) => b.importance - a.importance);
+    for (const twin of twins) {
+      absorb(attraction, twin);
+      absorbed.add(twin);
+    }
+    const [best] = twins;
+    if (!best) continue;
+    attraction.importance += 4;
+    if (attraction.category === 'attraction') {
+      attraction.category = asGuideCategory(best.category) ?? 'attraction';
+    }
+    // The map places a building better, but its point for a lake or a peak is not where cars go.
+    if (best.category !== 'nature') {
+      Object.assign(attraction, { lat: best.lat, lon: best.lon, district: best.district });
+    }
+  }
+  return [...attractions, ...places.filter((place) => !absorbed.has(place))];
+}

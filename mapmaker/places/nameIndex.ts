@@ -1,0 +1,81 @@
+import { packBlobs } from '@shunlu/engine/format/strings';
+import { ASCII_END, bucketOf } from '@shunlu/engine/search/names/grams';
+import { packSteps } from '@shunlu/engine/search/storage/varints';
+import { foldUnit, isHan } from '@shunlu/engine/search/text/fold';
+import { MAX_READINGS, SYLLABLES, SYLLABLE_BITS } from '@shunlu/engine/search/text/syllables';
+import { readingsOf } from '../text/readings';
+
+const SYLLABLE_NUMBERS = new Map(SYLLABLES.map(({ pinyin }, at) => [pinyin, at + 1]));
+
+interface Character {
+  unit: number;
+  folded: number;
+  readings: number;
+  /** The letters that it is filed under: itself, or the first of each reading. */
+  letters: number[];
+}
+
+function describeCharacter(unit: number): Character {
+  const folded = foldUnit(unit);
+  const spellings = (isHan(folded) ? readingsOf(String.fromCharCode(unit)) : [])
+    .filter((pinyin) => SYLLABLE_NUMBERS.has(pinyin))
+    .slice(0, MAX_READINGS);
+  const initials = new Set(spellings.map((pinyin) => pinyin.charCodeAt(0)));
+  return {
+    unit,
+    folded,
+    readings: spellings.reduceRight(
+      (packed, pinyin) => (packed << SYLLABLE_BITS) | (SYLLABLE_NUMBERS.get(pinyin) ?? 0),
+      0
+    ),
+    letters: folded < ASCII_END ? [folded] : [...initials],
+  };
+}
+
+/** The columns of the `places` section that find entries by any part of their names. */
+export function indexNames(namesByEntry: string[][]) {
+  // About one bucket for every two entries keeps both the table and its shared buckets small.
+  const bucketCount = 2 ** Math.max(8, Math.floor(Math.log2(namesByEntry.length + 1)));
+  const buckets = Array.from({ length: bucketCount }, (): number[] => []);
+  const characters: Character[] = [];
+
+  namesByEntry.forEach((names, entry) => {
+    const file = (first: number, second?: number, third?: number) => {
+      const bucket = buckets[bucketOf(bucketCount, first, second, third)];
+      if (bucket[bucket.length - 1] !== entry) bucket.push(entry);
+    };
+    for (const name of names) {
+      let [last, beforeLast]: (Character | undefined)[] = [];
+      let startsWord = true;
+      for (let at = 0; at < name.length; at++) {
+        const unit = name.charCodeAt(at);
+        const character = (characters[unit] ??= describeCharacter(unit));
+        const { folded, letters } = character;
+        if (!folded) {
+          startsWord = true;
+          continue;
+        }
+        if (folded >= ASCII_END) file(folded);
+        if (folded >= ASCII_END && last && last.folded >= ASCII_END) file(last.folded, folded);
+        for (const letter of letters) {
+          if (startsWord) file(letter);
+          for (const second of last?.letters ?? []) {
+            file(second, letter);
+            for (const first of beforeLast?.letters ?? []) file(first, second, letter);
+          }
+        }
+        [last, beforeLast, startsWord] = [character, last, false];
+      }
+    }
+  });
+
+  const used = characters.filter(({ folded }) => folded);
+  const postings = packBlobs(buckets.map(packSteps));
+  return {
+    characters: used.map(({ unit }) => unit),
+    characterFolds: used.map(({ folded }) => folded),
+    characterReadings: used.map(({ readings }) => readings),
+    postingStarts: postings.starts,
+    postings: postings.bytes,
+  };
+}

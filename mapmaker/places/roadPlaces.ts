@@ -1,0 +1,66 @@
+import type { RegionMap } from '@shunlu/engine/format/regionMap';
+import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { isRoad } from '@shunlu/engine/search/addresses/describe';
+import { streetsOf } from '@shunlu/engine/search/addresses/streets';
+import { districtsOf } from '@shunlu/engine/search/areas';
+import type { DistrictTable } from '../addresses/districtTable';
+import { cleanName, type Draft } from './draft';
+import { extentOf } from './osmPlaces';
+
+const INTERCHANGE_IMPORTANCE = 42;
+/** A place farther than this from any named road is given only its district. */
+const FRONTAGE_M = 60;
+
+/** The streets of the `addresses` section: roads, and the villages and hamlets that have doors. */
+export function streetDrafts(map: RegionMap): Draft[] {
+  const streets = streetsOf(map);
+  const districts = districtsOf(map);
+  return Array.from({ length: streets.count }, (_, street) => {
+    const name = streets.name(street);
+    return {
+      ...streets.point(street),
+      name,
+      otherNames: [],
+      category: isRoad(name) ? 'road' : 'town',
+      importance: streets.importance[street],
+      district: districts.indexOf(streets.district(street)),
+      extentM: isRoad(name) ? 0 : extentOf('town'),
+    };
+  });
+}
+
+/** One draft for each named exit. Those of one interchange are merged later. */
+export function interchangeDrafts(graph: RoadGraph, districts: DistrictTable): Draft[] {
+  const drafts: Draft[] = [];
+  for (let node = 0; node < graph.nodeCount; node++) {
+    const name = graph.interchangeAt(node)?.name;
+    const district = name && districts.at(graph.nodePoint(node));
+    if (!name || district === undefined) continue;
+    const category = /服務區|休息站/.test(name.zh) ? 'restArea' : 'interchange';
+    drafts.push({
+      ...graph.nodePoint(node),
+      name: cleanName(name.zh),
+      nameEn: cleanName(name.en),
+      otherNames: [],
+      category,
+      importance: INTERCHANGE_IMPORTANCE,
+      district,
+      extentM: extentOf('interchange'),
+    });
+  }
+  return drafts;
+}
+
+/** The named street beside a place, which tells one 7-Eleven of a district from the next. */
+export function streetBeside(graph: RoadGraph, draft: Draft): string | undefined {
+  if (/^(road|town|interchange|restArea)$/.test(draft.category)) return undefined;
+  const isStreet = (edge: number) => {
+    const type = graph.edgeType[edge];
+    const passesBy = RoadFlag.ramp | RoadFlag.tunnel | RoadFlag.bridge;
+    return graph.typeClass[type] > RoadClass.trunk && !(graph.typeFlags[type] & passesBy);
+  };
+  for (const { edge } of graph.edgesNear(draft, FRONTAGE_M, isStreet)) {
+    const name = graph.road(edge * 2).name?.zh;
+    if (name) return cleanName(name.replace(/\d+[巷弄].*|;.*/, ''));
+  }
+}

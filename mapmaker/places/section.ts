@@ -1,0 +1,59 @@
+import { packColumns } from '@shunlu/engine/format/columns';
+import { UNITS_PER_DEGREE } from '@shunlu/engine/geo/point';
+import type { District } from '@shunlu/engine/search/areas';
+import { NAME_END, PLACES_LAYOUT, PlaceFlag } from '@shunlu/engine/search/places';
+import { packTexts } from '@shunlu/engine/search/storage/texts';
+import { PLACE_CATEGORIES } from '@shunlu/engine/search/types';
+import { Interned, compareTexts } from '../text/interned';
+import type { Draft } from './draft';
+import { indexNames } from './nameIndex';
+import { allNames } from './otherNames';
+
+const categoryOrder = ({ category }: Draft) => PLACE_CATEGORIES.indexOf(category);
+
+/** By category, then by name, which puts like names together and makes the index's steps short. */
+export function inEntryOrder(drafts: Draft[]): Draft[] {
+  return drafts
+    .map((draft) => ({ draft, order: categoryOrder(draft) }))
+    .sort((a, b) => a.order - b.order || compareTexts(a.draft.name, b.draft.name))
+    .map(({ draft }) => draft);
+}
+
+function flagsOf({ attraction, street, nameEn, seat }: Draft): number {
+  return (
+    (attraction ? PlaceFlag.attraction : 0) |
+    (street ? PlaceFlag.addressed : 0) |
+    (nameEn ? PlaceFlag.english : 0) |
+    (seat ? PlaceFlag[seat] : 0)
+  );
+}
+
+export function packPlaces(
+  entries: Draft[],
+  districts: readonly District[],
+  streetBeside: (draft: Draft) => string | undefined
+): Uint8Array {
+  const namesByEntry = entries.map((draft) => allNames(draft, districts[draft.district]));
+  const names = packTexts(namesByEntry.map((own) => own.join(NAME_END) + NAME_END));
+  const streets = new Interned();
+  const street = entries.map((draft) => streets.indexOf(draft.street ?? streetBeside(draft) ?? ''));
+  const streetTexts = packTexts(streets.texts);
+  const orders = entries.map(categoryOrder);
+  const ends = PLACE_CATEGORIES.map((_, at) => orders.findLastIndex((order) => order <= at) + 1);
+
+  return packColumns(PLACES_LAYOUT, {
+    categoryStarts: [0, ...ends],
+    lat: entries.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE)),
+    lon: entries.map(({ lon }) => Math.round(lon * UNITS_PER_DEGREE)),
+    district: entries.map(({ district }) => district),
+    importance: entries.map(({ importance }) => Math.min(importance, 100)),
+    flags: entries.map(flagsOf),
+    nameStarts: names.starts,
+    nameUnits: names.units,
+    street,
+    streetStarts: streetTexts.starts,
+    streetUnits: streetTexts.units,
+    seats: entries.flatMap(({ seat }, entry) => (seat ? entry : [])),
+    ...indexNames(namesByEntry),
+  });
+}
