@@ -1,0 +1,107 @@
+import type { ExpressionSpecification } from 'maplibre-gl';
+import { PALETTES } from '@/constants/theme';
+
+const { day, night } = PALETTES;
+
+/** Every colour of the map: by day, then by night. */
+const INKS = {
+  land: ['#F3F0EA', '#1C2127'],
+  water: ['#A6D2F0', '#0E2238'],
+  works: ['#EBE9E8', '#20242B'],
+  campus: ['#F2EAD6', '#23252A'],
+  hospital: ['#F6E4E1', '#282329'],
+  wood: ['#D3E6C5', '#1A2A24'],
+  park: ['#C9E6BA', '#1B3127'],
+  sand: ['#F5EBCB', '#2B2B26'],
+  slopeShadow: ['#4F6B55', '#05080B'],
+  slopeLight: ['#FFFFF4', '#42545A'],
+  border: ['#B5A7B5', '#565467'],
+  rail: ['#B4B3B8', '#474D58'],
+  runway: ['#D9D9DF', '#333944'],
+
+  freeway: ['#F6AE6B', '#A5804F'],
+  freewayEdge: ['#D4884A', '#2A2318'],
+  expressway: ['#FACB7D', '#83724F'],
+  expresswayEdge: ['#D9A24F', '#24201A'],
+  main: ['#FCE5A6', '#566174'],
+  mainEdge: ['#E3C681', '#161A1F'],
+  street: ['#FFFFFF', '#39424F'],
+  streetEdge: ['#DAD5CB', '#171B20'],
+  deckShadow: ['rgba(60, 45, 25, 0.3)', 'rgba(0, 0, 0, 0.6)'],
+  laneMark: ['rgba(120, 95, 50, 0.4)', 'rgba(255, 255, 255, 0.35)'],
+
+  building: ['#E6E2DA', '#262C35'],
+  buildingEdge: ['#D8D3C9', '#2E3540'],
+  block: ['#EAE6DF', '#2C333E'],
+  wall: ['#963545', '#A84658'],
+  roof: [day.accentDeep, '#6E2735'],
+  trim: ['#F3E2E2', '#D9B3B8'],
+  lesser: ['#DDBFC0', '#4C3944'],
+  landmarkPlan: ['#D9B2B5', '#5A3742'],
+  sky: ['#8FC1EE', '#070C18'],
+  horizon: ['#EDF3F6', '#25324A'],
+
+  route: [day.route, night.route],
+  routeEdge: ['#0054B4', '#8FC4FF'],
+  passed: ['#BCC6D2', '#566070'],
+  passedEdge: ['#9DA9B7', '#3C4450'],
+  slow: ['#FF9F0A', '#FF9F0A'],
+  jam: [day.danger, night.danger],
+  slowEdge: ['#B36A00', '#FFD699'],
+  jamEdge: ['#8F1A11', '#FFA9A1'],
+  otherRoute: ['#A3C8FA', '#41638F'],
+  otherRouteEdge: ['#6C9BDB', '#6F93C2'],
+  highlight: [day.accent, night.accentText],
+  highlightEdge: [day.surface, night.surface],
+
+  halo: ['rgba(255, 255, 255, 0.92)', 'rgba(18, 21, 25, 0.92)'],
+  strongText: ['#23292E', night.text],
+  roadText: ['#454B51', '#CDD2D8'],
+  mutedText: [day.muted, '#A2A9B1'],
+  waterText: ['#2A6598', '#7FB0DE'],
+  peakText: ['#47623F', '#9DBB9A'],
+  exitText: [day.successText, night.successText],
+  accentText: [day.accentText, night.accentText],
+} satisfies Record<string, [day: string, night: string]>;
+
+export type Ink = keyof typeof INKS;
+
+/** A wash over the land by its height in metres. The night takes only a trace of it. */
+export const ELEVATION_INKS = [
+  [25, 'rgba(205, 228, 185, 0)'],
+  [130, 'rgba(205, 228, 185, 0.45)'],
+  [400, 'rgba(192, 223, 172, 0.95)'],
+  [1800, '#B2D6A8'],
+  [3000, '#CBDDB8'],
+  [3700, '#EEEBDD'],
+];
+
+/** Signs and icons, which look the same at any hour. */
+export const SIGN_INKS = {
+  white: day.signWhite,
+  black: day.signBlack,
+  grey: day.signGrey,
+  accent: day.accent,
+  danger: day.danger,
+  arrowEdge: '#0B3B7A',
+  driving: '#3F76C9',
+  food: '#DE7B2C',
+  shopping: '#C7931A',
+  lodging: '#8A67C2',
+  health: '#D8607A',
+  outdoors: '#449A54',
+  sights: '#1F97A0',
+  civic: '#7D8794',
+};
+
+export const inkAt = (name: Ink, isNight: boolean) => INKS[name][isNight ? 1 : 0];
+
+/**
+ * One value by day and another by night. No colour may also depend on a feature's properties: the
+ * map could then not fade from one to the other, and would have to lay its tiles out again.
+ */
+export function byHour<T extends string | number>(byDay: T, byNight: T): ExpressionSpecification {
+  return ['case', ['to-boolean', ['global-state', 'night']], byNight, byDay];
+}
+
+export const ink = (name: Ink) => byHour(...INKS[name]);

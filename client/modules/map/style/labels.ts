@@ -1,0 +1,212 @@
+import { RoadClass } from '@shunlu/engine/graph/types';
+import type { LabelKind } from '@shunlu/engine/tiles/schema';
+import type { SymbolLayerSpecification } from 'maplibre-gl';
+import { byHour, ink, type Ink } from './inks';
+import { byZoom, from, is, state, when, type Expression, type Stops } from './parts';
+
+type Layer = SymbolLayerSpecification;
+type Sizes = [zoom: number, points: number][];
+
+/** The style names no glyphs, so text is in the device's fonts. The first name gives the weight. */
+function type(weight: 'Regular' | 'Medium' | 'Bold', ...sizes: Sizes): Layer['layout'] {
+  const scaled: Stops = sizes.map(([zoom, points]) => [zoom, ['*', points, state('textScale')]]);
+  return { 'text-font': [weight, 'system-ui'], 'text-size': byZoom(...scaled) };
+}
+
+const written = (colour: Ink): Layer['paint'] => ({
+  'text-color': ink(colour),
+  'text-halo-color': ink('halo'),
+  'text-halo-width': 1.4,
+});
+
+const asSigned: Expression = ['get', 'name'];
+const translated: Expression = [
+  'case',
+  ['==', state('language'), 'en'],
+  ['coalesce', ['get', 'en'], asSigned],
+  asSigned,
+];
+
+/** The builder has given each point the zoom from which there is room for it. */
+const hasRoom: Expression = ['>=', ['zoom'], ['get', 'zoom']];
+
+const UNDER_ICON: Layer['layout'] = {
+  'text-anchor': 'top',
+  'text-offset': [0, 1],
+  'text-max-width': 7,
+  'text-line-height': 1.15,
+};
+
+function named(kind: LabelKind, colour: Ink, maxzoom: number, layout: Layer['layout']): Layer {
+  return {
+    id: `${kind} name`,
+    type: 'symbol',
+    ...from('label'),
+    maxzoom,
+    filter: ['all', is('kind', kind), hasRoom],
+    layout: {
+      'text-field': translated,
+      'symbol-sort-key': ['get', 'zoom'],
+      'text-padding': 5,
+      ...layout,
+    },
+    paint: written(colour),
+  };
+}
+
+function roadNames(id: string, minzoom: number, filter: Expression, font: Layer['layout']): Layer {
+  return {
+    id,
+    type: 'symbol',
+    ...from('road'),
+    minzoom,
+    filter: ['all', ['has', 'name'], filter],
+    layout: {
+      ...font,
+      'text-field': asSigned,
+      'symbol-placement': 'line',
+      'symbol-spacing': 300,
+      'text-max-angle': 30,
+      'text-letter-spacing': 0.06,
+      'text-padding': 6,
+      'text-pitch-alignment': 'viewport',
+    },
+    paint: written(id === 'road name' ? 'roadText' : 'mutedText'),
+  };
+}
+
+const roadClass: Expression = ['get', 'class'];
+const isLandmark = is('category', 'landmark');
+
+/** Least important first: a later layer takes room from an earlier one. */
+export const labelLayers: Layer[] = [
+  roadNames(
+    'lane name',
+    16.3,
+    ['>', roadClass, RoadClass.residential],
+    type('Regular', [16, 11], [19, 14])
+  ),
+  {
+    id: 'river name',
+    type: 'symbol',
+    ...from('river'),
+    minzoom: 11,
+    layout: {
+      ...type('Medium', [11, 11], [16, 14]),
+      'text-field': asSigned,
+      'symbol-placement': 'line',
+      'symbol-spacing': 500,
+      'text-letter-spacing': 0.3,
+    },
+    paint: written('waterText'),
+  },
+  named('water', 'waterText', 24, type('Medium', [11, 11], [16, 14])),
+  named('peak', 'peakText', 24, {
+    ...type('Regular', [8, 11], [15, 12]),
+    ...UNDER_ICON,
+    'text-offset': [0, 0.55],
+    'icon-image': 'peak',
+  }),
+  named('village', 'mutedText', 16.5, type('Medium', [12, 11], [16, 14])),
+  {
+    id: 'place',
+    type: 'symbol',
+    ...from('place'),
+    filter: ['all', ['!', isLandmark], hasRoom],
+    layout: {
+      ...type('Medium', [13, 11], [18, 12]),
+      ...UNDER_ICON,
+      'text-field': asSigned,
+      'text-padding': 4,
+      'icon-image': ['concat', 'place/', ['get', 'category']],
+      'symbol-sort-key': ['get', 'zoom'],
+    },
+    paint: { ...written('mutedText'), 'icon-opacity': byHour(1, 0.85) },
+  },
+  roadNames(
+    'street name',
+    15,
+    ['in', roadClass, ['literal', [RoadClass.unclassified, RoadClass.residential]]],
+    type('Medium', [15, 11], [19, 15])
+  ),
+  roadNames(
+    'road name',
+    12.5,
+    ['<=', roadClass, ['step', ['zoom'], RoadClass.secondary, 14, RoadClass.tertiary]],
+    type('Medium', [13, 11], [16, 13.5], [19, 17])
+  ),
+  {
+    id: 'shield',
+    type: 'symbol',
+    ...from('shield'),
+    filter: hasRoom,
+    layout: {
+      'icon-image': ['concat', 'shield/', ['get', 'kind'], '/', ['get', 'ref']],
+      'icon-size': byZoom([6, 0.8], [14, 1]),
+      'icon-padding': ['step', ['zoom'], 16, 13, 6],
+      'symbol-sort-key': [
+        'match',
+        ['get', 'kind'],
+        'freeway',
+        0,
+        'expressway',
+        1,
+        'provincial',
+        2,
+        3,
+      ],
+    },
+    paint: { 'icon-opacity': byHour(1, 0.88) },
+  },
+  named('interchange', 'exitText', 24, type('Bold', [12, 11], [16, 13])),
+  named('town', 'roadText', 15, {
+    ...type('Medium', [9, 11.5], [14, 16]),
+    'text-letter-spacing': 0.05,
+  }),
+  {
+    id: 'landmark name',
+    type: 'symbol',
+    ...from('place'),
+    filter: ['all', isLandmark, hasRoom],
+    layout: {
+      ...type('Bold', [13, 11.5], [17, 13]),
+      'text-field': translated,
+      'text-max-width': 8,
+      'text-anchor': 'bottom',
+      'text-offset': [0, -0.55],
+      'icon-image': 'landmark',
+      'symbol-sort-key': ['get', 'zoom'],
+      // In 3D the name stands on the roof.
+      'symbol-height-offset': ['*', ['get', 'height'], when('threeD', 1, 0)],
+    },
+    paint: written('accentText'),
+  },
+  named('city', 'strongText', 12, { ...type('Bold', [5, 12], [11, 18]), 'text-padding': 1 }),
+  {
+    id: 'saved',
+    type: 'symbol',
+    source: 'saved',
+    minzoom: 9,
+    layout: {
+      ...type('Bold', [12, 11.5], [17, 13]),
+      ...UNDER_ICON,
+      'text-offset': [0, 1.2],
+      'text-field': ['step', ['zoom'], '', 12, asSigned],
+      'text-optional': true,
+      'icon-image': ['concat', 'saved/', ['get', 'category']],
+    },
+    paint: written('accentText'),
+  },
+  {
+    id: 'cameras',
+    type: 'symbol',
+    source: 'cameras',
+    minzoom: 13,
+    layout: {
+      'icon-image': ['concat', 'camera/', ['get', 'limitKmh']],
+      'icon-size': byZoom([13, 0.75], [16, 1]),
+      'icon-anchor': 'bottom',
+      'icon-padding': 0,
+    },
+  },
+];

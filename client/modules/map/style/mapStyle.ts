@@ -1,0 +1,75 @@
+import { TERRAIN, TILES, type TileSection } from '@shunlu/engine/tiles/schema';
+import type { SourceSpecification, StyleSpecification } from 'maplibre-gl';
+import { flatBuildingLayers, raisedBuildingLayers } from './buildings';
+import { groundLayers, railLayers } from './ground';
+import { byHour, ink } from './inks';
+import { labelLayers } from './labels';
+import { OVERLAYS } from './parts';
+import { oneWayLayer, streetLayers, tunnelLayers, viaductLayers } from './roads';
+import { arrowheadLayer, routeLayers } from './routes';
+
+/** The section that each source of tiles reads. MapLibre wants shading and 3D ground kept apart. */
+export const TILE_SOURCES = {
+  tiles: TILES.section,
+  relief: TERRAIN.section,
+  ground: TERRAIN.section,
+} as const;
+
+/** The whole style, for any hour and either view. It names no address outside the app. */
+export function mapStyle(addressOf: (section: TileSection) => string): StyleSpecification {
+  const heights: SourceSpecification = {
+    type: 'raster-dem',
+    tiles: [addressOf(TERRAIN.section)],
+    encoding: 'terrarium',
+    tileSize: TERRAIN.tileSize,
+    minzoom: TERRAIN.minZoom,
+    maxzoom: TERRAIN.maxZoom,
+  };
+  const overlays = OVERLAYS.map((name): [string, SourceSpecification] => [
+    name,
+    {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+      lineMetrics: name === 'route',
+    },
+  ]);
+  return {
+    version: 8,
+    transition: { duration: 300 },
+    sources: {
+      tiles: {
+        type: 'vector',
+        tiles: [addressOf(TILES.section)],
+        minzoom: TILES.minZoom,
+        maxzoom: TILES.maxZoom,
+      },
+      relief: heights,
+      ground: heights,
+      ...Object.fromEntries(overlays),
+    },
+    light: { anchor: 'map', position: [1.2, 235, 42], intensity: byHour(0.22, 0.3) },
+    sky: {
+      'sky-color': ink('sky'),
+      'horizon-color': ink('horizon'),
+      'fog-color': ink('horizon'),
+      'sky-horizon-blend': 0.4,
+      'horizon-fog-blend': 0.8,
+      'fog-ground-blend': 0.4,
+      'atmosphere-blend': 0,
+    },
+    // Flat layers keep together, because with terrain each run of them is draped in its own pass.
+    layers: [
+      ...groundLayers,
+      ...flatBuildingLayers,
+      ...tunnelLayers,
+      ...streetLayers,
+      ...railLayers,
+      ...viaductLayers,
+      oneWayLayer,
+      ...raisedBuildingLayers,
+      ...routeLayers,
+      ...labelLayers,
+      arrowheadLayer,
+    ],
+  };
+}

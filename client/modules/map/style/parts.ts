@@ -1,0 +1,40 @@
+import type { Language } from '@shunlu/engine/text/language';
+import type { TileLayer } from '@shunlu/engine/tiles/schema';
+import type { ExpressionSpecification } from 'maplibre-gl';
+
+export type Expression = ExpressionSpecification;
+export type Stops = [zoom: number, value: number | Expression][];
+
+/** The switches that the style reads. Setting one restyles the map in place. */
+export interface StyleState {
+  night: boolean;
+  threeD: boolean;
+  /** There is a route or a highlight to draw. */
+  lines: boolean;
+  /** The camera is behind the car, where buildings would stand in the way. */
+  following: boolean;
+  language: Language;
+  textScale: number;
+}
+
+export const OVERLAYS = ['route', 'otherRoutes', 'turn', 'highlights', 'cameras', 'saved'] as const;
+export type Overlay = (typeof OVERLAYS)[number];
+
+export const state = (name: keyof StyleState): Expression => ['global-state', name];
+
+export function when<T extends string | number>(name: keyof StyleState, on: T, off: T): Expression {
+  return ['case', ['to-boolean', state(name)], on, off];
+}
+
+export const from = (layer: TileLayer | 'sea') => ({ source: 'tiles', 'source-layer': layer });
+
+export const is = (key: string, value: string | number): Expression => ['==', ['get', key], value];
+
+export const byZoom = (...stops: Stops) =>
+  ['interpolate', ['linear'], ['zoom'], ...stops.flat()] as Expression;
+
+/** For widths, which double with each zoom as the ground does. */
+export const byScale = (...stops: Stops) =>
+  ['interpolate', ['exponential', 2], ['zoom'], ...stops.flat()] as Expression;
+
+export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;

@@ -1,0 +1,64 @@
+'use dom';
+
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './surface.css';
+import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
+import { useEffect, useRef, useState, type Ref } from 'react';
+import type { Scene, ViewCommands, ViewRequests } from '../bridge';
+import { Furniture } from './Furniture';
+import type { MarkerElements } from './markers';
+import { Renderer } from './renderer';
+
+interface MapSurfaceProps extends ViewRequests {
+  ref: Ref<ViewCommands>;
+  dom?: DOMProps;
+}
+
+/** The web page that draws the map. It holds nothing that the app couldn't send it again. */
+export default function MapSurface({ ref, dom: _, ...requests }: MapSurfaceProps) {
+  const [app] = useState(requests);
+  const container = useRef<HTMLDivElement>(null);
+  const compass = useRef<HTMLDivElement>(null);
+  const renderer = useRef<Renderer>(undefined);
+  const [shown, setShown] = useState<{ scene: Scene; elements: MarkerElements }>();
+
+  useDOMImperativeHandle(
+    ref as Ref<DOMImperativeFactory>,
+    () => {
+      const commands: ViewCommands = {
+        open(scene, car, left) {
+          const marker = () => document.createElement('div');
+          const elements = { car: marker(), pin: marker(), compass: compass.current! };
+          renderer.current?.close();
+          renderer.current = new Renderer(container.current!, elements, app, [scene, car, left]);
+          setShown({ scene, elements });
+        },
+        change(changed) {
+          renderer.current?.change(changed);
+          setShown((before) => before && { ...before, scene: { ...before.scene, ...changed } });
+        },
+        moveCar: (car) => renderer.current?.moveCar(car),
+      };
+      return commands as unknown as DOMImperativeFactory;
+    },
+    []
+  );
+
+  useEffect(() => {
+    app.onStarted();
+    return () => {
+      renderer.current?.close();
+      renderer.current = undefined;
+    };
+  }, [app]);
+
+  return (
+    <div className="shunlu-surface">
+      {/* The language picks Taiwan's forms of the characters. */}
+      <div ref={container} lang="zh-Hant-TW" data-map="drawing" />
+      <div ref={compass}>
+        {shown && <Furniture {...shown} onCompassPress={() => renderer.current?.pressCompass()} />}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,60 @@
+.shunlu-surface,
+.shunlu-surface .maplibregl-map {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+  user-select: none;
+  -webkit-user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.shunlu-surface svg {
+  display: block;
+}
+
+.shunlu-surface .maplibregl-marker {
+  pointer-events: none;
+}
+
+.shunlu-car {
+  border-radius: 50%;
+}
+
+[data-heading] .shunlu-unheaded,
+.maplibregl-marker:not([data-heading]) .shunlu-headed {
+  display: none;
+}
+
+.shunlu-compass {
+  position: absolute;
+  display: none;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  cursor: pointer;
+  touch-action: none;
+}
+
+[data-turned] > .shunlu-compass,
+.shunlu-compass[data-following='true'] {
+  display: block;
+}
+
+.shunlu-compass:active {
+  opacity: 0.7;
+}
+
+.shunlu-compass svg {
+  transform: rotate(calc(-1 * var(--bearing, 0deg)));
+}
+
+.shunlu-credit {
+  position: absolute;
+  padding: 0 5px;
+  border-radius: 7px;
+  font:
+    10px/14px system-ui,
+    sans-serif;
+  pointer-events: none;
+}
