@@ -1,3 +1,4 @@
+import { has } from '../maneuvers/arcs';
 import type { Compass } from '../maneuvers/types';
 import type { Name } from '../text/language';
 

@@ -1,4 +1,4 @@
-import { flagsOf, lengthOfM } from '../graph/arcs';
+import { classOf, flagsOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 
 // Questions about arcs. All but `isSameRoad` read only the graph's typed arrays.
@@ -12,6 +12,11 @@ export function has(graph: RoadGraph, arc: number, flags: number): boolean {
 
 export const isRamp = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.ramp);
 export const isOneWay = (graph: RoadGraph, arc: number) => !graph.isDrivable(arc ^ 1);
+
+/** A street, and not a driveway, a car park's aisle or a track. */
+export function isPublic(graph: RoadGraph, arc: number): boolean {
+  return classOf(graph, arc) < RoadClass.service && !has(graph, arc, RoadFlag.premises);
+}
 
 /** From the end of one arc to the start of another: -180 (left) up to 180 (right). */
 export function turnBetween({ arcHeading }: RoadGraph, from: number, to: number): number {
@@ -37,9 +42,27 @@ export function isSameRoad(graph: RoadGraph, arc: number, other: number): boolea
   if (!a.name || !b.name) {
     return !a.name && !b.name && a.refs.length + b.refs.length === 0 && a.roadClass === b.roadClass;
   }
-  return (
-    a.name.zh === b.name.zh || a.name.zh.replace(SECTION, '') === b.name.zh.replace(SECTION, '')
-  );
+  return isSameName(a.name.zh, b.name.zh);
+}
+
+export function isSameName(a: string, b: string): boolean {
+  return a === b || (a[0] === b[0] && a.replace(SECTION, '') === b.replace(SECTION, ''));
+}
+
+/** Nodes this close together are within one junction. */
+export const JUNCTION_M = 25;
+
+/** The index of the arc that leaves the junction where `arcs[index]` starts, but at most `limit`. */
+export function pastJunction(
+  graph: RoadGraph,
+  arcs: readonly number[],
+  index: number,
+  limit = arcs.length - 1
+) {
+  for (let goneM = lengthOfM(graph, arcs[index]); index < limit && goneM <= JUNCTION_M;) {
+    goneM += lengthOfM(graph, arcs[++index]);
+  }
+  return index;
 }
 
 /** The arcs of a car that sets off on `arc` and goes as straight as it can for `reachM`. */

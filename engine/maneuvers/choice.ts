@@ -1,8 +1,8 @@
 import { pointAlong } from '../geo/line';
 import { bearingDeg, turnDeg } from '../geo/point';
-import { isMainLine, lengthOfM, startHeadingDeg } from '../graph/arcs';
+import { classOf, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { isRamp, isSameRoad, turnBetween } from './arcs';
+import { has, isRamp, isSameRoad, pastJunction, turnBetween } from './arcs';
 import type { Side } from './types';
 
 // Whether a driver needs telling at one node. Each way on has a reluctance, in degrees: its angle,
@@ -19,7 +19,8 @@ const CLEAR_LEAD_DEG = 30;
 /** From this angle on, a way is a turn and not a branch. */
 export const TURN_DEG = 45;
 /** From this angle on, a turn at a junction is said even though the road itself makes it. */
-const CORNER_DEG = 65;
+const CORNER_DEG = 70;
+const TEE_DEG = 55;
 /** Branches that part by less than this are a fork. */
 const FORK_SPREAD_DEG = 40;
 const STRAIGHT_DEG = 15;
@@ -82,50 +83,78 @@ export function choiceAmong(graph: RoadGraph, from: number, to: number, rivals: 
   return { form: 'fork', side, rival: branches[0] };
 }
 
-/** What has to be said on driving from one arc to the next, if anything. */
-export function choiceAt(graph: RoadGraph, from: number, to: number): Choice | undefined {
+/** What has to be said where `arcs[index]` starts, if anything. */
+export function choiceAt(
+  graph: RoadGraph,
+  arcs: readonly number[],
+  index: number
+): Choice | undefined {
+  const from = arcs[index - 1];
+  const to = arcs[index];
   const { firstArc, nodeArcs } = graph;
   const node = graph.arcHead[from];
   const end = firstArc[node + 1];
   if (end - firstArc[node] < 3) return undefined;
 
   const own = reluctance(graph, from, to);
-  const onMainLine = isMainLine(graph, from) && isMainLine(graph, to);
+  const isFast = Math.max(classOf(graph, from), classOf(graph, to)) <= RoadClass.trunk;
+  let branches: number[] | undefined;
   let close: number[] | undefined;
   for (let i = firstArc[node]; i < end; i++) {
     const arc = nodeArcs[i];
     if (arc === to || arc === (from ^ 1) || !graph.isDrivable(arc)) continue;
-    if (onMainLine && isRamp(graph, arc)) continue;
+    if (isFast && isRamp(graph, arc) && !isRamp(graph, from) && !isRamp(graph, to)) continue;
+    if (
+      isFast &&
+      classOf(graph, arc) <= RoadClass.trunk &&
+      Math.abs(turnBetween(graph, from, arc)) < TURN_DEG
+    ) {
+      (branches ??= []).push(arc);
+    }
     if (reluctance(graph, from, arc) - own < CLEAR_LEAD_DEG + OTHER_ROAD_DEG)
       (close ??= []).push(arc);
   }
-  const angle = Math.abs(turnBetween(graph, from, to));
+  // At speed a fork is always said. Only an exit that the route passes by is not.
+  if (branches) return choiceAmong(graph, from, to, branches);
+
+  let angle = Math.abs(turnBetween(graph, from, to));
+  // A turn across a divided road may be drawn as two or three gentle ones.
+  if (angle > STRAIGHT_DEG * 2) {
+    angle = Math.max(
+      angle,
+      Math.abs(turnBetween(graph, from, arcs[pastJunction(graph, arcs, index)]))
+    );
+  }
   if (!close && angle < TURN_DEG) return undefined;
 
   // Only now are names read.
   const stays = isSameRoad(graph, from, to);
-  const winds = stays && Math.min(graph.edgeBend[from >> 1], graph.edgeBend[to >> 1]) >= WINDING;
+  const winds =
+    stays &&
+    classOf(graph, to) <= RoadClass.unclassified &&
+    Math.min(graph.edgeBend[from >> 1], graph.edgeBend[to >> 1]) >= WINDING;
   // On a mountain road the bend is expected, and it is the straight side road that surprises.
   const ours = own + (stays ? 0 : OTHER_ROAD_DEG) - (winds ? angle / 2 : 0);
   const lead = (arc: number) =>
     reluctance(graph, from, arc) + (isSameRoad(graph, from, arc) ? 0 : OTHER_ROAD_DEG) - ours;
-  const rivals = (close ?? []).filter((arc) => lead(arc) < CLEAR_LEAD_DEG);
+  // In back streets nobody follows the road round a corner when there is a way straight on.
+  const goesStraight = angle <= STRAIGHT_DEG && classOf(graph, from) > RoadClass.tertiary;
+  const tempts = (arc: number) =>
+    !goesStraight || Math.abs(turnBetween(graph, from, arc)) < TEE_DEG;
+  const rivals = (close ?? []).filter((arc) => tempts(arc) && lead(arc) < CLEAR_LEAD_DEG);
   if (rivals.length > 0) {
     rivals.sort((a, b) => lead(a) - lead(b));
     return choiceAmong(graph, from, to, rivals);
   }
-  const isCorner =
-    !winds && angle >= (stays ? CORNER_DEG : TURN_DEG) && meetsStreet(graph, from, to);
-  return isCorner ? choiceAmong(graph, from, to, []) : undefined;
-}
-
-/** Whether a road that looks like one meets here, even one that cannot be driven into. */
-function meetsStreet(graph: RoadGraph, from: number, to: number): boolean {
-  const node = graph.arcHead[from];
-  const most = Math.max(STANDING[RoadClass.residential], standingOf(graph, from) + 25);
-  for (let i = graph.firstArc[node]; i < graph.firstArc[node + 1]; i++) {
-    const arc = graph.nodeArcs[i];
-    if (arc !== to && arc !== (from ^ 1) && standingOf(graph, arc) <= most) return true;
-  }
-  return false;
+  if (angle < TURN_DEG) return undefined;
+  // A road that bends at a side street needs no words. One that ends at a crossing road does.
+  const turn = turnBetween(graph, from, to);
+  const most = Math.max(winds ? 0 : STANDING[RoadClass.residential], standingOf(graph, from) + 15);
+  const isCorner = graph.arcsFrom(node).some((arc) => {
+    if (arc === to || arc === (from ^ 1) || standingOf(graph, arc) > most) return false;
+    const other = turnBetween(graph, from, arc);
+    const crosses = Math.abs(other) < 120 && Math.abs(other - turn) > 135;
+    return !stays || angle >= CORNER_DEG || (crosses && angle >= TEE_DEG);
+  });
+  return isCorner ? { form: 'turn', side: sideOfTurn(turn) } : undefined;
 }

@@ -1,14 +1,13 @@
 import type { RoadGraph } from '../graph/types';
 import type { RoutePath } from '../routing/types';
-import { isOneWay, isSameRoad, turnBetween, turnOver } from './arcs';
+import { JUNCTION_M, isOneWay, isSameRoad, pastJunction, turnBetween, turnOver } from './arcs';
 import { TURN_DEG, sideOfTurn } from './choice';
 import type { Move } from './moves';
 
 // The map draws one junction as several nodes. These rules make one manoeuvre of them again.
 
 export const UTURN_DEG = 150;
-/** Nodes this close are within one junction. */
-const JUNCTION_M = 25;
+
 /** The widest median, such as the one under 建國高架. */
 const MEDIAN_M = 70;
 /** A turning lane that parts this shortly before its turn is part of the turn. */
@@ -50,6 +49,8 @@ function join(graph: RoadGraph, path: RoutePath, a: Move, b: Move): Move | 'noth
     return isUturn || gapM <= JOG_M ? both : undefined;
   }
   if (a.form === 'fork' && !b.peels && a.side === b.side && gapM <= TURN_LANE_M) return both;
+  if (a.form === 'fork' && !b.peels && !b.side && gapM <= TURN_LANE_M)
+    return { ...a, form: ramp ?? 'fork', last: b.last };
   if (gapM > JUNCTION_M) return undefined;
   if (a.peels && b.peels) {
     return {
@@ -73,9 +74,7 @@ function join(graph: RoadGraph, path: RoutePath, a: Move, b: Move): Move | 'noth
 /** Carries a turn on over the short arcs inside its junction, to the road that it really takes. */
 function settle(graph: RoadGraph, { arcs, arcEndM }: RoutePath, move: Move, next?: Move) {
   if (move.form !== 'turn' && move.form !== 'fork') return move;
-  const limit = (next?.first ?? arcs.length) - 1;
-  let last = move.last;
-  while (last < limit && arcEndM[last] - arcEndM[move.last - 1] <= JUNCTION_M) last++;
+  const last = pastJunction(graph, arcs, move.last, (next?.first ?? arcs.length) - 1);
   if (last === move.last) return move;
 
   const turn = turnOver(graph, arcs, move.first, last);

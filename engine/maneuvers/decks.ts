@@ -1,11 +1,15 @@
-import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
+import { pointAlong } from '../geo/line';
+import { distanceM } from '../geo/point';
+import { classOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isOneWay, isRamp, straightOn, turnBetween } from './arcs';
+import { has, isOneWay, straightOn, turnBetween } from './arcs';
 
 /** A ramp or an approach leaves the ground within this distance of its fork. */
 export const CLIMB_M = 350;
-/** A way that parts by less than this runs alongside. */
+/** Ways run alongside if they part by less than this, and are still close this far on. */
 const ALONGSIDE_DEG = 25;
+const ALONGSIDE_M = 200;
+const APART_M = 32;
 
 /** A shorter bridge or tunnel is crossed on the level, often unnoticed. */
 const LEAST_SPAN_M = 60;
@@ -35,22 +39,42 @@ export function structureAfter(graph: RoadGraph, arc: number): Structure | undef
   return structureOn(graph, straightOn(graph, arc, CLIMB_M));
 }
 
+function pointAfter(graph: RoadGraph, arc: number, metres: number) {
+  const arcs = straightOn(graph, arc, metres);
+  let index = 0;
+  for (; index < arcs.length - 1 && metres > lengthOfM(graph, arcs[index]); index++) {
+    metres -= lengthOfM(graph, arcs[index]);
+  }
+  return pointAlong(graph.line(arcs[index]), metres);
+}
+
+/** Whether two branches keep side by side, so that only a word tells them apart. */
+export function runsAlongside(graph: RoadGraph, arc: number, rival: number) {
+  const ours = pointAfter(graph, arc, ALONGSIDE_M);
+  const theirs = pointAfter(graph, rival, ALONGSIDE_M);
+  return distanceM(ours, theirs) <= APART_M;
+}
+
 /**
- * A way beside `arcs[i]` that climbs onto a viaduct while the route stays below. By its angle and
- * class it is no rival, but it takes whole lanes of the road with it.
+ * A way beside `arcs[i]`, when one of the two climbs onto a viaduct and the other stays below. By
+ * its angle and class it is no rival, but it takes whole lanes of the road with it.
  */
-export function climbingRival(graph: RoadGraph, arcs: readonly number[], i: number) {
+export function rivalOnOtherDeck(graph: RoadGraph, arcs: readonly number[], i: number) {
   const from = arcs[i - 1];
   const to = arcs[i];
-  if (classOf(graph, from) > RoadClass.tertiary || isMainLine(graph, from)) return undefined;
-  if (has(graph, from, OFF_GROUND) || isRamp(graph, from)) return undefined;
+  if (classOf(graph, from) > RoadClass.tertiary || classOf(graph, from) <= RoadClass.trunk)
+    return undefined;
+  if (has(graph, from, OFF_GROUND | RoadFlag.ramp)) return undefined;
   const node = graph.arcHead[from];
   const turn = turnBetween(graph, from, to);
   for (let at = graph.firstArc[node]; at < graph.firstArc[node + 1]; at++) {
     const arc = graph.nodeArcs[at];
     if (arc === to || Math.abs(turnBetween(graph, from, arc) - turn) > ALONGSIDE_DEG) continue;
-    if (!graph.isDrivable(arc) || !isOneWay(graph, arc)) continue;
-    if (structureAfter(graph, arc) === 'up' && structureOn(graph, arcs, i) !== 'up') return arc;
+    if (!graph.isDrivable(arc) || !isOneWay(graph, arc) || classOf(graph, arc) > RoadClass.tertiary)
+      continue;
+    const partsInHeight =
+      (structureAfter(graph, arc) === 'up') !== (structureOn(graph, arcs, i) === 'up');
+    if (partsInHeight && runsAlongside(graph, to, arc)) return arc;
   }
   return undefined;
 }

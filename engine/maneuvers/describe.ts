@@ -4,16 +4,17 @@ import { graphOf } from '../graph/roadGraph';
 import { RoadClass, RoadFlag, type Interchange, type RoadGraph } from '../graph/types';
 import { junctionsOf } from '../junctions/section';
 import { labelOf, type RoadLabel } from '../text/roadNames';
-import { has, isOneWay, isRamp, isSameRoad, turnOver } from './arcs';
+import { has, isOneWay, isRamp, isSameName, isSameRoad, pastJunction, turnOver } from './arcs';
 import { TURN_DEG } from './choice';
 import { UTURN_DEG } from './collapse';
-import { structureAfter, structureOn } from './decks';
+import { runsAlongside, structureAfter, structureOn } from './decks';
 import { pastRamps, type Move } from './moves';
 import type { RouteStep } from './types';
 
 const SHARP_DEG = 130;
 /** A nameless link or a small bridge is passed over for the name of a road within this distance. */
 const NAME_REACH_M = 120;
+const MAIN_LINE_NAME_REACH_M = 2000;
 /** More places than this are not heard. */
 const MOST_PLACES = 2;
 
@@ -24,10 +25,11 @@ type Description = Omit<
 
 /** What a driver would call the road from `arcs[first]` up to `arcs[end]`. */
 export function labelAlong(graph: RoadGraph, arcs: readonly number[], first: number, end: number) {
+  const reachM = isMainLine(graph, arcs[first]) ? MAIN_LINE_NAME_REACH_M : NAME_REACH_M;
   let label: RoadLabel | undefined;
-  for (let i = first, goneM = 0; i < end && goneM < NAME_REACH_M; i++) {
+  for (let i = first, goneM = 0; i < end && goneM < reachM; i++) {
     const next = labelOf(graph.road(arcs[i]));
-    if (next.written && !/(橋|迴轉道|圓環)$/.test(next.written)) return next;
+    if (next.written && !/(橋|隧道|迴轉道|圓環)$/.test(next.written)) return next;
     if (!label?.written) label = next;
     goneM += lengthOfM(graph, arcs[i]);
   }
@@ -48,8 +50,11 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   const graph = graphOf(map);
   const { form, side, first, last, peels } = move;
   const from = arcs[first - 1];
-  const reached = pastRamps(graph, arcs, last);
-  const label = labelAlong(graph, arcs, reached, Math.max(end, reached + 1));
+  const joined = pastRamps(graph, arcs, last);
+  const reached = joined > last ? pastJunction(graph, arcs, joined) : last;
+  // On a ramp, the next move may come before the road is reached.
+  const until = end > reached ? end : Math.min(reached + 4, arcs.length);
+  const label = labelAlong(graph, arcs, reached, until);
   const step: Description = {
     maneuver: form === 'enter' || form === 'exit' ? 'ramp' : (side ?? 'straight'),
     form,
@@ -67,11 +72,13 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   else if (side && angle < TURN_DEG) step.sharpness = 'slight';
   else if (side && angle > SHARP_DEG) step.sharpness = 'sharp';
 
-  step.deck = deckOf(graph, arcs, move, Math.max(end, reached + 1));
-  if (form === 'fork' && !step.deck) step.carriageway = carriagewayOf(graph, arcs, move, reached);
+  step.deck = deckOf(graph, arcs, move, until);
+  if (end <= reached && label.written) step.headsFor = true;
   if (form !== 'enter' && form !== 'exit' && !isRamp(graph, from) && label.written) {
-    if (label.written === labelOf(graph.road(from)).written) step.staysOnRoad = true;
+    if (isSameName(label.written, labelOf(graph.road(from)).written)) step.staysOnRoad = true;
   }
+  if (form === 'fork' && !step.deck && (step.staysOnRoad || isSameRoad(graph, from, arcs[last])))
+    step.carriageway = carriagewayOf(graph, arcs, move);
   if (isMainLine(graph, from) && form !== 'turn')
     step.interchange = interchangeOf(graph, arcs[first]);
   if (step.deck === 'down' && step.interchange?.name?.zh.endsWith('交流道')) step.deck = undefined;
@@ -79,7 +86,9 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   const signposted = graph.road(arcs[first]).destinations;
   if (signposted.length > 0 && form !== 'turn') step.toward = signposted.slice(0, MOST_PLACES);
   if (form === 'exit' || (form !== 'turn' && classOf(graph, arcs[last]) <= RoadClass.trunk)) {
-    const course = junctionsOf(map).courseOf(arcs[reached]);
+    const course = junctionsOf(map).courseOf(
+      arcs[isMainLine(graph, arcs[joined]) ? joined : reached]
+    );
     step.bound = course?.bound;
     if (course?.places.length) step.toward ??= course.places;
   }
@@ -102,7 +111,10 @@ function deckOf(graph: RoadGraph, arcs: readonly number[], move: Move, end: numb
       : has(graph, arc, RoadFlag.viaduct);
 
   if (form === 'merge' || isRamp(graph, from)) return undefined;
-  if (isElevated(from)) {
+  // A city's expressways have ramps, not interchanges.
+  const isCityExpressway =
+    classOf(graph, from) === RoadClass.trunk && graph.road(from).refs.length === 0;
+  if (isElevated(from) || (isCityExpressway && form === 'exit')) {
     return form === 'exit' && !isElevated(reached) && !isMainLine(graph, reached)
       ? 'down'
       : undefined;
@@ -113,6 +125,12 @@ function deckOf(graph: RoadGraph, arcs: readonly number[], move: Move, end: numb
   ) {
     const isSystem = form === 'exit' && !isSameRoad(graph, from, reached);
     if (isElevated(reached)) return isSystem ? undefined : 'up';
+    if (
+      form === 'enter' &&
+      classOf(graph, reached) === RoadClass.trunk &&
+      structureOn(graph, arcs, first, end) === 'up'
+    )
+      return 'up';
     return peels && rival !== undefined && form === 'fork' && isElevated(rival)
       ? 'ground'
       : undefined;
@@ -123,18 +141,21 @@ function deckOf(graph: RoadGraph, arcs: readonly number[], move: Move, end: numb
   const theirs = structureAfter(graph, rival);
   if (ours === theirs || !(isOneWay(graph, rival) || isOneWay(graph, arcs[first])))
     return undefined;
-  return theirs === 'up' && ours === 'bridge' ? 'ground' : (ours ?? 'ground');
+  if (ours && (ours !== 'bridge' || theirs !== 'up')) return ours;
+  return runsAlongside(graph, arcs[first], rival) ? 'ground' : undefined;
 }
 
 /** Both branches are carriageways of the road that the car is on, side by side. */
-function carriagewayOf(graph: RoadGraph, arcs: readonly number[], move: Move, reached: number) {
-  const { side, rival, first } = move;
-  const from = arcs[first - 1];
-  if (!side || rival === undefined || classOf(graph, from) <= RoadClass.trunk) return undefined;
-  const isCarriageway = (arc: number) => isOneWay(graph, arc) && isSameRoad(graph, from, arc);
-  const rivals = isRamp(graph, rival) ? graph.arcsAfter(rival) : [rival];
-  if (!graph.road(from).name || !isCarriageway(arcs[reached]) || !rivals.some(isCarriageway)) {
+function carriagewayOf(graph: RoadGraph, arcs: readonly number[], { side, rival, first }: Move) {
+  if (!side || rival === undefined || classOf(graph, arcs[first - 1]) <= RoadClass.trunk)
     return undefined;
-  }
+  const isCarriageway = (arc: number) =>
+    isOneWay(graph, arc) && classOf(graph, arc) > RoadClass.trunk;
+  if (
+    !isCarriageway(arcs[first]) ||
+    !isCarriageway(rival) ||
+    !runsAlongside(graph, arcs[first], rival)
+  )
+    return undefined;
   return side === 'left' ? 'inner' : 'outer';
 }

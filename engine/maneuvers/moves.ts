@@ -1,8 +1,9 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isOneWay, isRamp, turnBetween, turnOver } from './arcs';
-import { TURN_DEG, choiceAmong, choiceAt, sideOfTurn, type Choice } from './choice';
-import { climbingRival } from './decks';
+import { has, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
+import { TURN_DEG, choiceAmong, choiceAt, sideOfTurn, standingOf, type Choice } from './choice';
+import { rivalOnOtherDeck, structureAfter, structureOn } from './decks';
+import { isRing, roundaboutAt } from './roundabout';
 import type { RouteStep } from './types';
 
 /** A manoeuvre before it has words. It runs from the start of `arcs[first]` to that of `arcs[last]`. */
@@ -17,18 +18,20 @@ export interface Move extends Omit<Choice, 'form'> {
 
 /** A link no longer than this only cuts a corner. */
 const SLIP_ROAD_M = 130;
-/** After a ramp as long as this, the driver has to be told that the main line is coming. */
-const LONG_RAMP_M = 1500;
+/** Branches that meet again within this distance, with nothing off either, are one road. */
+const REJOIN_M = 1000;
+/** A merge this soon after an entry is the end of that entry. */
+const ENTRY_M = 1000;
 
 /** Every place on a path where the driver has something to do, node by node. */
 export function movesAlong(graph: RoadGraph, arcs: readonly number[]): Move[] {
   const moves: Move[] = [];
-  let toldAt = 0;
+
   for (let i = 1; i < arcs.length; i++) {
-    const move = moveAt(graph, arcs, i) ?? mergeAt(graph, arcs, i, toldAt);
+    const move = moveAt(graph, arcs, i) ?? mergeAt(graph, arcs, i, moves[moves.length - 1]);
     if (!move) continue;
     moves.push(move);
-    i = toldAt = move.last;
+    i = move.last;
   }
   return moves;
 }
@@ -43,25 +46,25 @@ function moveAt(graph: RoadGraph, arcs: readonly number[], i: number): Move | un
   const from = arcs[i - 1];
   const to = arcs[i];
   if (to === (from ^ 1)) return moveOf({ form: 'turn', side: 'left' }, i);
-  const onRing = has(graph, from, RoadFlag.roundabout);
-  if (has(graph, to, RoadFlag.roundabout)) return onRing ? undefined : roundaboutAt(graph, arcs, i);
-  // Only a trip that starts on the ring gets here, and it has no entry to count from.
-  if (onRing) return moveOf({ form: 'turn', side: 'right' }, i);
+  if (isRing(graph, from)) {
+    // Only a trip that starts on the ring gets here, and it has no entry to count from.
+    return isRing(graph, to) ? undefined : moveOf({ form: 'turn', side: 'right' }, i);
+  }
+  const roundabout = roundaboutAt(graph, arcs, i);
+  if (roundabout) return roundabout;
 
   const form = rampFormAt(graph, arcs, i);
   if (form) {
-    const rivals = graph.arcsAfter(from).filter((arc) => arc !== to && isPublic(graph, arc));
-    rivals.sort(
-      (a, b) => Math.abs(turnBetween(graph, from, a)) - Math.abs(turnBetween(graph, from, b))
-    );
+    const rivals = rampRivals(graph, from, to);
     if (form === 'exit' && rivals.length === 0) return undefined;
     const move = { ...moveOf(choiceAmong(graph, from, to, rivals), i), form };
     return isGradeSeparated(graph, from) ? move : (slipTurnAt(graph, arcs, i, move) ?? move);
   }
 
-  let choice = choiceAt(graph, from, to);
+  let choice = choiceAt(graph, arcs, i);
+  if (choice?.form === 'fork' && rejoins(graph, arcs, i, choice.rival)) return undefined;
   if (!choice) {
-    const rival = climbingRival(graph, arcs, i);
+    const rival = rivalOnOtherDeck(graph, arcs, i);
     if (rival !== undefined) choice = choiceAmong(graph, from, to, [rival]);
   }
   const move = choice && moveOf(choice, i);
@@ -73,8 +76,36 @@ function moveOf({ form, side, rival }: Choice, i: number): Move {
   return { form, side, rival, first: i, last: i, peels: form === 'fork' };
 }
 
-function isPublic(graph: RoadGraph, arc: number): boolean {
-  return classOf(graph, arc) < RoadClass.service && !has(graph, arc, RoadFlag.premises);
+/** The ways that a ramp is told from: the road ahead, and no lesser one that happens to meet here. */
+function rampRivals(graph: RoadGraph, from: number, to: number): number[] {
+  const weight = (arc: number) => standingOf(graph, arc) + Math.abs(turnBetween(graph, from, arc));
+  const ways = graph.arcsAfter(from).filter((arc) => arc !== to && isPublic(graph, arc));
+  ways.sort((a, b) => weight(a) - weight(b));
+  return ways.filter(
+    (arc) => isRamp(graph, arc) || standingOf(graph, arc) <= standingOf(graph, ways[0])
+  );
+}
+
+/** Whether it makes no difference which branch is taken, as round a pier or into twin bores. */
+function rejoins(
+  graph: RoadGraph,
+  arcs: readonly number[],
+  index: number,
+  rival?: number
+): boolean {
+  const endOf = (arc: number) => {
+    for (let goneM = lengthOfM(graph, arc); goneM <= REJOIN_M; goneM += lengthOfM(graph, arc) + 1) {
+      const ways = graph.arcsAfter(arc);
+      if (ways.length !== 1) return undefined;
+      if (graph.arcsFrom(graph.arcHead[arc]).length > 2) return ways[0];
+      [arc] = ways;
+    }
+    return undefined;
+  };
+  if (rival === undefined) return false;
+  const end = endOf(rival);
+  if (end === undefined || end !== endOf(arcs[index]) || !arcs.includes(end, index)) return false;
+  return structureAfter(graph, rival) === structureOn(graph, arcs, index);
 }
 
 function isGradeSeparated(graph: RoadGraph, arc: number): boolean {
@@ -86,9 +117,13 @@ function rampFormAt(graph: RoadGraph, arcs: readonly number[], i: number) {
   const from = arcs[i - 1];
   if (isRamp(graph, from)) return undefined;
   if (!isRamp(graph, arcs[i])) {
-    const startsFreeway =
-      classOf(graph, arcs[i]) === RoadClass.motorway && !isMainLine(graph, from);
-    return startsFreeway ? ('enter' as const) : undefined;
+    // A main line may start without a ramp, or with one that is tagged as itself.
+    if (!isMainLine(graph, arcs[i]) || isMainLine(graph, from)) return undefined;
+    const climbs =
+      !has(graph, from, RoadFlag.bridge | RoadFlag.viaduct) && structureOn(graph, arcs, i) === 'up';
+    return climbs || classOf(graph, arcs[i]) === RoadClass.motorway
+      ? ('enter' as const)
+      : undefined;
   }
   if (isMainLine(graph, from) || has(graph, from, RoadFlag.viaduct)) return 'exit' as const;
   return isMainLine(graph, arcs[pastRamps(graph, arcs, i)]) ? ('enter' as const) : undefined;
@@ -118,27 +153,14 @@ function slipTurnAt(graph: RoadGraph, arcs: readonly number[], first: number, mo
   return { ...moveOf({ form: 'turn', side, rival: move?.rival }, first), last };
 }
 
-function roundaboutAt(graph: RoadGraph, arcs: readonly number[], first: number): Move {
-  const move: Move = { form: 'roundabout', first, last: arcs.length - 1, peels: false };
-  const isExit = (arc: number) => !has(graph, arc, RoadFlag.roundabout) && isPublic(graph, arc);
-  let passed = 0;
-  for (let i = first + 1; i < arcs.length; i++) {
-    if (!has(graph, arcs[i], RoadFlag.roundabout)) {
-      const turn = turnOver(graph, arcs, first, i);
-      const side = Math.abs(turn) < TURN_DEG ? undefined : sideOfTurn(turn);
-      return { ...move, last: i, side, roundaboutExit: passed + 1 };
-    }
-    if (graph.arcsAfter(arcs[i - 1]).some(isExit)) passed++;
-  }
-  return move;
-}
-
-function mergeAt(graph: RoadGraph, arcs: readonly number[], i: number, toldAt: number) {
+/** Joining a main line is said only if no earlier step on the ramp has named it. */
+function mergeAt(graph: RoadGraph, arcs: readonly number[], i: number, before?: Move) {
   if (!isRamp(graph, arcs[i - 1]) || !isMainLine(graph, arcs[i])) return undefined;
   const node = graph.arcHead[arcs[i - 1]];
   if (graph.firstArc[node + 1] - graph.firstArc[node] < 3) return undefined;
-  let rampM = 0;
-  for (let back = i - 1; back >= toldAt; back--) rampM += lengthOfM(graph, arcs[back]);
-  const merge: Move = { form: 'merge', first: i, last: i, peels: false };
-  return toldAt === 0 || rampM > LONG_RAMP_M ? merge : undefined;
+  const sinceM = arcs.slice(before?.last, i).reduce((sum, arc) => sum + lengthOfM(graph, arc), 0);
+  const isTold =
+    before &&
+    (pastRamps(graph, arcs, before.last) === i || (before.form === 'enter' && sinceM < ENTRY_M));
+  return isTold ? undefined : { ...moveOf({ form: 'turn' }, i), form: 'merge' as const };
 }

@@ -1,6 +1,7 @@
 import type { LatLon } from '../geo/point';
 import type { Interchange, LaneArrow } from '../graph/types';
 import type { Name } from '../text/language';
+import { has } from './arcs';
 
 export type Maneuver = 'left' | 'right' | 'straight' | 'ramp' | 'uturn' | 'arrive';
 export type Side = 'left' | 'right';
@@ -51,6 +52,8 @@ export interface RouteStep extends LatLon {
   bound?: Compass;
   /** The road after the manoeuvre is the one before it. */
   staysOnRoad?: boolean;
+  /** The manoeuvre only leads toward `roadName`, and another comes before the car is on it. */
+  headsFor?: boolean;
   /** `roadName` as each voice says it: 國道一號, Freeway 1. */
   spokenRoad?: Name;
   shield?: Shield;

@@ -25,7 +25,10 @@ function moveOf({ maneuver, form, side, sharpness, carriageway }: RouteStep) {
 
 /** The step leads from one freeway or expressway to another. */
 function changesHighway({ form, shield }: RouteStep): boolean {
-  return form === 'exit' && (shield?.kind === 'freeway' || shield?.kind === 'expressway');
+  return (
+    (form === 'exit' || form === 'fork') &&
+    (shield?.kind === 'freeway' || shield?.kind === 'expressway')
+  );
 }
 
 function wayOf(step: RouteStep): keyof Phrases['way'] | undefined {
@@ -36,6 +39,7 @@ function wayOf(step: RouteStep): keyof Phrases['way'] | undefined {
     return deck ?? (form === 'enter' ? 'ramp' : interchange?.name && 'atInterchange');
   }
   if (deck) return deck;
+  if (/(服務區|休息站)$/.test(interchange?.name?.zh ?? '')) return 'restArea';
   if (changesHighway(step)) return interchange?.name && 'atInterchange';
   if (interchange?.name) return interchange.exitNumber ? 'namedNumberedExit' : 'namedExit';
   return interchange?.exitNumber ? 'numberedExit' : 'exit';
@@ -67,10 +71,13 @@ export function instructionOf(step: RouteStep, wording: Wording): string {
         exit && (language === 'zh' ? chineseNumber(exit) : (ORDINALS[exit - 1] ?? `${exit}th`)),
     });
   }
-  if (road) {
+  const toward = places.map(nameOf);
+  if (road && step.headsFor && !bound) {
+    toward.splice(0, toward.length - 1, road);
+  } else if (road) {
     const signed = bound && step.form !== 'depart' ? fill(phrases.bound[bound], { road }) : road;
     action = fill(phrases.road[linkOf(step, !!way)], { action, compass, road: signed });
   }
-  if (places.length === 0) return action;
-  return fill(phrases.road.toward, { action, places: places.map(nameOf).join(phrases.list) });
+  if (toward.length === 0) return action;
+  return fill(phrases.road.toward, { action, places: toward.join(phrases.list) });
 }

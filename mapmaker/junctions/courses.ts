@@ -2,7 +2,7 @@ import { classOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { PLACES_PER_COURSE } from '@shunlu/engine/junctions/section';
 import type { Course } from '@shunlu/engine/junctions/types';
-import { isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
+import { has, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
 import type { Compass, Shield } from '@shunlu/engine/maneuvers/types';
 import type { Name } from '@shunlu/engine/text/language';
 import { labelOf, shortInterchange } from '@shunlu/engine/text/roadNames';
@@ -34,7 +34,15 @@ function townOf({ name, county }: District): Name {
   return signed(/^[東西南北中]+區$/.test(name.zh) ? county : name);
 }
 
+const countyOf = ({ county }: District) => signed(county);
+
 export function courseFinder(graph: RoadGraph, districts: Districts): (arc: number) => Course {
+  // Many interchanges are named after a hamlet or an office, which no sign points to from afar.
+  const towns = new Map(
+    districts.all
+      .flatMap((district) => [townOf(district), countyOf(district)])
+      .map((name) => [name.zh, name])
+  );
   const nextArcs = new Map<number, number | undefined>();
   const nodeDistricts = new Map<number, District | undefined>();
 
@@ -101,13 +109,23 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
     const exits = arcs
       .flatMap((next) => graph.interchangeAt(graph.arcHead[next])?.name ?? [])
       .filter(({ zh }) => zh !== here && /(?<!系統)交流道$/.test(zh))
-      .map(shortInterchange);
-    const towns = exits.length > 0 ? exits : placesAlong(arcs, townOf);
+      .flatMap(
+        (name) =>
+          towns.get(
+            shortInterchange(name)
+              .zh.replace(/[一二三]$/, '')
+              .replace('臺', '台')
+          ) ?? []
+      );
+    const near = exits.length > 0 ? exits : placesAlong(arcs, townOf);
     // 新北 lies on every side of Taipei, so no sign points to it.
-    const county = placesAlong(arcs, (district) => signed(district.county)).find(
-      ({ zh }) => zh !== '新北' && zh !== towns[0]?.zh
-    );
-    const places = [towns[0], county ?? towns.at(-1)].filter((name) => name !== undefined);
+    const passed = [
+      '新北',
+      near[0]?.zh,
+      ...placesAlong(follow(arc, ROAD_REACH_M), countyOf).map(({ zh }) => zh),
+    ];
+    const county = placesAlong(arcs, countyOf).find(({ zh }) => !passed.includes(zh));
+    const places = [near[0], county ?? near.at(-1)].filter((name) => name !== undefined);
     const { shield } = labelOf(graph.road(arc));
     const isSigned = shield?.kind === 'freeway' || shield?.kind === 'expressway';
     return {

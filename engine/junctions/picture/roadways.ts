@@ -1,3 +1,4 @@
+import { has } from '../../maneuvers/arcs';
 import type { Branch, CarriagewayScene } from '../scene/types';
 import { LANE_M, Track, clamp, ease, headingOn, stations } from './track';
 

@@ -1,3 +1,4 @@
+import { has } from '../../maneuvers/arcs';
 import type { Sign } from '../scene/types';
 import { turnArrow } from './arrows';
 import { WIDTH, box, rounded, type Point } from './canvas';

@@ -6,7 +6,7 @@ import { graphOf } from '../../graph/roadGraph';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
 import { has, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
 import { standingOf } from '../../maneuvers/choice';
-import { CLIMB_M, structureAfter } from '../../maneuvers/decks';
+import { CLIMB_M, runsAlongside, structureAfter } from '../../maneuvers/decks';
 import { approachViewpoint, gantryViewpoint, type Viewpoint } from '../approach';
 import { branchesOf } from '../fork';
 import { armsOf, type Arm } from '../intersection';
@@ -104,13 +104,12 @@ function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene
     tunnelAtM: carriageway.deck === 'tunnel' ? undefined : tunnelAlong(graph, arc),
   }));
 
-  const headings = branches.map(({ curve }) => curve[Math.min(6, curve.length - 1)]);
-  const runsAlongside = Math.max(...headings) - Math.min(...headings) < 30;
+  const isStacked = partsInHeight && !carriageway.highway && runsAlongside(graph, arcs[0], arcs[1]);
   const mains = branches.filter(({ main }) => main);
   const ahead = mains.length === 1 ? branches.indexOf(mains[0]) : (arcs.length - 1) / 2;
   const signs = forkSigns(map, inArc, arcs).map((text, index) => {
     const arc = arcs[index];
-    if (partsInHeight && !carriageway.highway && runsAlongside) {
+    if (isStacked) {
       const deck = DECK_CAPTIONS[(rises[index] && structureAfter(graph, arc)) || 'ground'];
       if (!text.title) text.title = deck;
       else if (!text.title.includes(deck)) text.caption = `${deck} ${text.caption}`.trim();

@@ -1,4 +1,5 @@
 import type { LaneArrow } from '../../graph/types';
+import { has } from '../../maneuvers/arcs';
 import type { Shield } from '../../maneuvers/types';
 import type { Setting } from '../types';
 
