@@ -2,10 +2,12 @@ const { readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-// A web view can't start a worker from a file, so the map starts MapLibre's from this text.
+// The map needs two of MapLibre's files as text. A web view can't start a worker from a file, and
+// `expo start --no-dev` serves no imported style sheet.
+const textOf = (file) => readFileSync(require.resolve(`maplibre-gl/dist/${file}`), 'utf8');
 writeFileSync(
-  path.join(__dirname, 'modules/map/view/worker.generated.json'),
-  JSON.stringify(readFileSync(require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'), 'utf8'))
+  path.join(__dirname, 'modules/map/view/maplibre.generated.json'),
+  JSON.stringify({ worker: textOf('maplibre-gl-worker.mjs'), css: textOf('maplibre-gl.css') })
 );
 
 module.exports = getDefaultConfig(__dirname);

@@ -1,4 +1,4 @@
-/** How much ground the view spans from its top to its bottom, at speeds up to each limit. */
+/** How much ground the view's shorter side spans, at speeds up to each limit. */
 const BANDS = [
   { toKmh: 30, spanM: 250 },
   { toKmh: 70, spanM: 600 },

@@ -53,7 +53,7 @@ export function poseBehind(
   bearing?: number
 ): Pose {
   const { focus } = uncovered(stage, bearing === undefined ? 0.5 : CAR_DOWN_SHARE);
-  const zoom = zoomFor(spanM, stage.height, lat);
+  const zoom = zoomFor(spanM, Math.min(stage.width, stage.height), lat);
   return { lat, lon, zoom, bearing: bearing ?? 0, pitch: stage.threeD ? TILT_DEG : 0, ...focus };
 }
 

@@ -1,13 +1,12 @@
 'use dom';
 
-import 'maplibre-gl/dist/maplibre-gl.css';
-import './surface.css';
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useEffect, useRef, useState, type Ref } from 'react';
 import type { Scene, ViewCommands, ViewRequests } from '../bridge';
 import { Furniture } from './Furniture';
 import type { MarkerElements } from './markers';
 import { Renderer } from './renderer';
+import { STYLE_SHEET } from './styleSheet';
 
 interface MapSurfaceProps extends ViewRequests {
   ref: Ref<ViewCommands>;
@@ -54,6 +53,9 @@ export default function MapSurface({ ref, dom: _, ...requests }: MapSurfaceProps
 
   return (
     <div className="shunlu-surface">
+      <style href="shunlu-map" precedence="default">
+        {STYLE_SHEET}
+      </style>
       {/* The language picks Taiwan's forms of the characters. */}
       <div ref={container} lang="zh-Hant-TW" data-map="drawing" />
       <div ref={compass}>

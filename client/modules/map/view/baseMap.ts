@@ -4,8 +4,8 @@ import { ZOOMS } from '../motion/framing';
 import { TILE_SOURCES, mapStyle } from '../style/mapStyle';
 import type { StyleState } from '../style/parts';
 import { Archives } from './archives';
+import texts from './maplibre.generated.json';
 import { SPRITE_PIXEL_RATIO, drawSprite } from './sprites';
-import workerSource from './worker.generated.json';
 
 /** A third pixel to the point more than doubles the work, and can't be seen from a driver's seat. */
 const MOST_PIXEL_RATIO = 2;
@@ -15,7 +15,7 @@ const FIELD_OF_VIEW_DEG = 45;
 /** The centre stays over the four regions and the sea between them. */
 const LIMITS = { west: 117.5, south: 21, east: 123, north: 27 };
 
-maplibre.setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })));
+maplibre.setWorkerUrl(URL.createObjectURL(new Blob([texts.worker], { type: 'text/javascript' })));
 
 /** In a browser several maps share one page, and each needs a protocol of its own. */
 let mapsOpened = 0;

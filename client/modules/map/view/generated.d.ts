@@ -1,5 +1,5 @@
 // Written by metro.config.js, so it is absent from a fresh clone.
-declare module '*/worker.generated.json' {
-  const source: string;
-  export default source;
+declare module '*/maplibre.generated.json' {
+  const texts: { worker: string; css: string };
+  export default texts;
 }

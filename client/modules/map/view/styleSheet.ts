@@ -1,3 +1,6 @@
+import texts from './maplibre.generated.json';
+
+export const STYLE_SHEET = `${texts.css}
 .shunlu-surface,
 .shunlu-surface .maplibregl-map {
   position: absolute;
@@ -58,3 +61,4 @@
     sans-serif;
   pointer-events: none;
 }
+`;
