@@ -20,7 +20,7 @@ test('offline, search and the guide work and live traffic is greyed out', async 
   await page.evaluate(() => window.shunluDev.set({ online: false }));
   await expect(app.button('Freeway traffic')).toBeDisabled();
   await app.search('ㄏㄨㄔㄓ');
-  await expect(app.button(/^海灣車站 Station.*km/)).toBeVisible();
+  await expect(app.button(/^海灣車站.*km.*Station/)).toBeVisible();
 
   await app.button('Hot spring').click();
   await app.button(/^湯泉溫泉公園/).click();

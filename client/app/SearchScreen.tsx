@@ -7,12 +7,15 @@ import { RecentDestinations } from '@/modules/search/RecentDestinations';
 import { GuideChips, RoadsideChips } from '@/modules/search/SearchChips';
 import { SearchField } from '@/modules/search/SearchField';
 import { SearchResults } from '@/modules/search/SearchResults';
+import { useSearchWarmUp } from '@/modules/search/useSearchWarmUp';
 
 export function SearchScreen() {
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
   const near = useWhereabouts();
+
+  useSearchWarmUp();
 
   const empty = text === '';
   useFocusEffect(

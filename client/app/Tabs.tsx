@@ -47,7 +47,11 @@ export function Tabs() {
         tabBarAccessibilityLabel: t(`common.tabs.${name}`),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: landscape ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: TYPE.tiny,
+        // A label may use its tab's padding, so that Dashcam fits on the narrowest phone.
+        tabBarLabelStyle: [
+          TYPE.tiny,
+          !landscape && { marginHorizontal: -SPACE.xs, maxWidth: SIZE.tabBar },
+        ],
         tabBarAllowFontScaling: false,
         tabBarStyle:
           name === 'Map' && tripUnderWay

@@ -1,9 +1,12 @@
 import { mkdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import sharp from 'sharp';
-import { TYPE, maxTextScale } from '../../client/constants/theme';
 import { seriousFaults } from './accessibility';
 import { expect, test as base } from './fixtures';
+
+// The client workspace is CommonJS to Node.
+const { TYPE, maxTextScale } = createRequire(import.meta.url)('../../client/constants/theme');
 
 const OUT = process.env.SHUNLU_SCREENS ?? '.cache/screens';
 

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.m,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: SPACE.xs },
 });

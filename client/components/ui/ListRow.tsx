@@ -24,20 +24,22 @@ export function ListRow({ icon, title, detail, aside, children, ...touch }: List
     <>
       <IconDisc icon={icon} />
       <View style={styles.words}>
-        <Label type="strong" numberOfLines={2}>
-          {title}
-        </Label>
+        <View style={styles.firstLine}>
+          <Label type="strong" numberOfLines={2} style={styles.words}>
+            {title}
+          </Label>
+          {!!aside && (
+            <Label type="caption" tone="muted">
+              {aside}
+            </Label>
+          )}
+        </View>
         {!!detail && (
           <Label type="caption" tone="muted" numberOfLines={2}>
             {detail}
           </Label>
         )}
       </View>
-      {!!aside && (
-        <Label type="caption" tone="muted">
-          {aside}
-        </Label>
-      )}
     </>
   );
   return (
@@ -76,5 +78,6 @@ const useStyles = themed((colors) =>
       gap: SPACE.m,
     },
     words: { flex: 1 },
+    firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
   })
 );

@@ -2,8 +2,11 @@ import type { LatLon } from '@shunlu/engine/geo/point';
 import { search } from '@shunlu/engine/search/search';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { SPACE } from '@/constants/theme';
 import { useScreens } from '@/hooks/useScreens';
 import { useAtlas } from '@/modules/packages/atlas';
 import { PlaceList } from './PlaceList';
@@ -27,8 +30,7 @@ export const SearchResults = memo(function SearchResults({
   const atlas = useAtlas();
   const answer = useMemo(() => search(atlas, { query, near }), [atlas, query, near]);
 
-  const failure = 'error' in answer ? answer : undefined;
-  if (failure?.error === 'outside-coverage') {
+  if ('error' in answer && answer.error === 'outside-coverage') {
     return (
       <EmptyState
         icon="map-marker-off"
@@ -37,19 +39,22 @@ export const SearchResults = memo(function SearchResults({
       />
     );
   }
-  if ('error' in answer || atlas.length === 0) {
-    const region = failure?.region && t(`common.regions.${failure.region}`);
-    return (
+
+  const { results, missingRegion } =
+    'error' in answer ? { results: [], missingRegion: answer.region } : answer;
+  const missing =
+    missingRegion && t('search.notInstalled', { region: t(`common.regions.${missingRegion}`) });
+  const download = { label: t('search.download'), onPress: () => open('MapData') };
+
+  if (results.length === 0) {
+    return missing ? (
       <EmptyState
         icon="map-plus"
-        title={region ? t('search.notInstalled', { region }) : t('search.noMap')}
+        title={missing}
         message={t('search.notInstalledHint')}
-        action={{ label: t('search.download'), icon: 'download', onPress: () => open('MapData') }}
+        action={{ ...download, icon: 'download' }}
       />
-    );
-  }
-  if (answer.results.length === 0) {
-    return (
+    ) : (
       <EmptyState
         icon="magnify-close"
         title={t('search.noneTitle')}
@@ -58,20 +63,29 @@ export const SearchResults = memo(function SearchResults({
     );
   }
   return (
-    <PlaceList
-      question={query}
-      data={answer.results}
-      renderItem={({ item, item: { completion } }) => (
-        <PlaceRow place={item} near={near} matched={item.matched}>
-          {!!completion && (
-            <RoundButton
-              icon="arrow-top-left"
-              label={t('search.continueWith', { name: item.name })}
-              onPress={() => onComplete(completion)}
-            />
-          )}
-        </PlaceRow>
-      )}
-    />
+    <>
+      {missing && <Notice icon="map-plus" text={missing} action={download} style={styles.notice} />}
+      <PlaceList
+        question={query}
+        data={results}
+        renderItem={({ item, item: { completion } }) => (
+          <PlaceRow place={item} near={near} matched={item.matched}>
+            {!!completion && (
+              <RoundButton
+                icon="arrow-top-left"
+                label={t('search.continueWith', { name: item.name })}
+                onPress={() => onComplete(completion)}
+                style={styles.complete}
+              />
+            )}
+          </PlaceRow>
+        )}
+      />
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACE.xl, marginVertical: SPACE.xs },
+  complete: { marginRight: -SPACE.m },
 });

@@ -29,4 +29,4 @@ export function VolumeRow() {
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexBasis: '52%', flexGrow: 0, height: SIZE.touch } });
+const styles = StyleSheet.create({ slider: { flexBasis: 120, flexGrow: 3, height: SIZE.touch } });
