@@ -20,15 +20,17 @@ export type Metric = (typeof METRICS)[number];
 export const MEASURES = [...METRICS, 'time'] as const;
 export type Measure = (typeof MEASURES)[number];
 
-/** Each end of an edge is one of this many kinds, so the two fit in a byte. */
+// An edge's setting is the kind of its first end in four bits, that of its last end in the next
+// four, and then whether it is in a town.
 export const END_KINDS = 16;
+export const IN_TOWN = END_KINDS ** 2;
 
 export interface CostTable {
-  /** Seconds for a straight metre, at `type * 2 + (arc & 1)`. */
+  /** Seconds for a straight metre, at `type * 4 + (arc & 1)`, and two further on in a town. */
   pace: Float32Array;
   /** What each unit of `edgeBend` adds to the pace, by type. */
   bendPace: Float32Array;
-  /** By kind of end. A junction's delay is split between the edge before it and the edge after. */
+  /** By kind of end, then again for towns. A car that passes a junction pays for two ends. */
   endCost: Int32Array;
 }
 
@@ -41,26 +43,27 @@ export interface RoadCosts {
   whole(arc: number): number;
 }
 
-/** `edgeEnds` has the kind of each edge's first end in its low four bits, and its last in the high. */
-export function roadCosts(graph: RoadGraph, edgeEnds: Uint8Array, table: CostTable): RoadCosts {
+export function roadCosts(graph: RoadGraph, edgeSetting: Uint16Array, table: CostTable): RoadCosts {
   const { edgeType, edgeLengthDm, edgeBend } = graph;
   const { pace, bendPace, endCost } = table;
-  const bothEnds = new Int32Array(END_KINDS ** 2).map((_, i) => endCost[i & 15] + endCost[i >> 4]);
+  const oneEnd = (setting: number, end: number) =>
+    endCost[((setting >> (end * 4)) & 15) + (setting & IN_TOWN ? END_KINDS : 0)];
+  const bothEnds = new Int32Array(IN_TOWN * 2).map((_, i) => oneEnd(i, 0) + oneEnd(i, 1));
 
   const drive = (arc: number) => {
     const edge = arc >> 1;
     const type = edgeType[edge];
-    const secondsPerM = pace[type * 2 + (arc & 1)] + edgeBend[edge] * bendPace[type];
-    return (edgeLengthDm[edge] * secondsPerM + 0.5) | 0;
+    const straight = pace[type * 4 + (arc & 1) + (edgeSetting[edge] & IN_TOWN ? 2 : 0)];
+    return (edgeLengthDm[edge] * (straight + edgeBend[edge] * bendPace[type]) + 0.5) | 0;
   };
   return {
     drive,
-    entry: (arc) => endCost[(edgeEnds[arc >> 1] >> ((arc & 1) * 4)) & 15],
-    whole: (arc) => drive(arc) + bothEnds[edgeEnds[arc >> 1]],
+    entry: (arc) => oneEnd(edgeSetting[arc >> 1], arc & 1),
+    whole: (arc) => drive(arc) + bothEnds[edgeSetting[arc >> 1] & (IN_TOWN * 2 - 1)],
   };
 }
 
-/** Gantries stand over the main line, so a ramp by itself costs nothing whatever its tags say. */
+/** A ramp is paid for only with the main line that it serves, whatever its tags say. */
 export function isTolled(flags: number): boolean {
   return (flags & (RoadFlag.tolled | RoadFlag.ramp)) === RoadFlag.tolled;
 }

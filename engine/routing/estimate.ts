@@ -23,7 +23,6 @@ export function estimateTo(
   targets: readonly RoadPosition[]
 ): Estimate {
   const { firstUp, up, longEntry } = hierarchy;
-  const entryCount = up.length;
   const upCost = hierarchy.upCost[weights.metric];
   const longCost = (entry: number) =>
     hierarchy.longCost[weights.metric][lastAtMost(longEntry, entry)];
@@ -52,9 +51,7 @@ export function estimateTo(
     const cost = queue.peekValue()!;
     const node = queue.pop()!;
     if (cost > descents.get(node)!) continue;
-    const end = firstUp[node + 1];
-    if (!(end <= entryCount)) throw damagedHierarchy();
-    for (let i = firstUp[node]; i < end; i++) {
+    for (let i = firstUp(node), end = firstUp(node + 1); i < end; i++) {
       const step = upCost[i] === LONG_COST ? longCost(i) : upCost[i];
       if (up[i] & DOWN) descendFrom(up[i] >> 2, cost + step);
       else if (!(up[i] & UP)) core.offer(up[i] >> 2, cost);
@@ -65,9 +62,7 @@ export function estimateTo(
   function climb(node: number, height: number): number {
     if (height > MAX_HEIGHT) throw damagedHierarchy();
     let least = descents.get(node) ?? UNREACHABLE;
-    const end = firstUp[node + 1];
-    if (!(end <= entryCount)) throw damagedHierarchy();
-    for (let i = firstUp[node]; i < end; i++) {
+    for (let i = firstUp(node), end = firstUp(node + 1); i < end; i++) {
       const entry = up[i];
       if (entry & UP) {
         const step = upCost[i] === LONG_COST ? longCost(i) : upCost[i];

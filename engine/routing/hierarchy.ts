@@ -19,14 +19,15 @@ export const HIERARCHY_SECTION = 'hierarchy';
 // are left out of it: each run of one between two junctions is a "link" of the uncontracted core.
 // A column marked "by measure" or "by metric" holds one equal part for each, in order.
 export const HIERARCHY_LAYOUT = {
-  edgeEnds: 'u8',
+  edgeSetting: 'u16',
   /** The cost tables, by measure. */
   pace: 'f32',
   bendPace: 'f32',
   endCost: 'i32',
 
-  /** Node n's edges to nodes above it are `firstUp[n]` up to `firstUp[n + 1]`. */
-  firstUp: 'u32',
+  /** Where each block of nodes has its edges to nodes above them, and each node within its block. */
+  blockFirstUp: 'u32',
+  firstUp: 'u16',
   /** `node << 2`, with UP and DOWN. A core node has one entry with neither: its place in the core. */
   up: 'u32',
   /** By metric. LONG_COST sends the reader to the two columns below. */
@@ -50,10 +51,12 @@ export const HIERARCHY_LAYOUT = {
 export const UP = 1;
 export const DOWN = 2;
 export const LONG_COST = 0xffff;
+export const BLOCK_BITS = 8;
 
 export interface Hierarchy {
   costs: Record<Measure, RoadCosts>;
-  firstUp: Uint32Array;
+  /** A node's entries end where the next node's begin. */
+  firstUp(node: number): number;
   up: Uint32Array;
   upCost: Record<Metric, Uint16Array>;
   longEntry: Uint32Array;
@@ -97,21 +100,24 @@ export const hierarchyOf = perMap((map): Hierarchy => {
   const graph = graphOf(map);
   const columns = openColumns(HIERARCHY_LAYOUT, map.section(HIERARCHY_SECTION));
   const fits =
-    columns.edgeEnds.length === graph.edgeCount && columns.firstUp.length === graph.nodeCount + 1;
+    columns.edgeSetting.length === graph.edgeCount &&
+    columns.firstUp.length === graph.nodeCount + 1;
   if (!fits) throw damagedHierarchy();
-  const edgeEnds = columns.edgeEnds.read();
+  const edgeSetting = columns.edgeSetting.read();
   const pace = split(MEASURES, within(MAX_PACE, columns.pace.read()));
   const bendPace = split(MEASURES, within(MAX_PACE, columns.bendPace.read()));
   const endCost = split(MEASURES, within(BARRIER_COST, columns.endCost.read()));
+  const blockFirstUp = within(columns.up.length, columns.blockFirstUp.read());
+  const firstUp = columns.firstUp.read();
   return {
     costs: byKey(MEASURES, (key) =>
-      roadCosts(graph, edgeEnds, {
+      roadCosts(graph, edgeSetting, {
         pace: pace[key],
         bendPace: bendPace[key],
         endCost: endCost[key],
       })
     ),
-    firstUp: columns.firstUp.read(),
+    firstUp: (node) => blockFirstUp[node >> BLOCK_BITS] + firstUp[node],
     up: columns.up.read(),
     upCost: split(METRICS, columns.upCost.read()),
     longEntry: columns.longEntry.read(),
@@ -127,6 +133,6 @@ export const hierarchyOf = perMap((map): Hierarchy => {
 
 /** A node's place in the core, or -1. */
 export function corePlace({ firstUp, up }: Hierarchy, node: number): number {
-  const entry = firstUp[node];
-  return entry < firstUp[node + 1] && !(up[entry] & (UP | DOWN)) ? up[entry] >> 2 : -1;
+  const entry = firstUp(node);
+  return entry < firstUp(node + 1) && !(up[entry] & (UP | DOWN)) ? up[entry] >> 2 : -1;
 }

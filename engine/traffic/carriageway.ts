@@ -4,8 +4,12 @@ import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
 import type { CameraStatus } from './cameraStatus';
 
-/** A camera stands beside its road, but a feed may round its position to two decimals. */
-const SEARCH_RADII_M = [60, 800];
+/** A camera stands beside its road, but a bare record may have its position to only two decimals. */
+const BESIDE_ROAD_M = 100;
+const ROUNDED_POSITION_M = 800;
+/** A line between a record's ends tells the direction at its point less well than its heading does. */
+const HEADING_SPREAD_DEG = 50;
+const CHORD_SPREAD_DEG = 90;
 /** Where roads cross, the one with the record's number wins unless it is this much further away. */
 const OTHER_NUMBER_M = 40;
 /** The entrance of an interchange comes within this distance of its exit. */
@@ -24,13 +28,16 @@ function nearestArc(graph: RoadGraph, status: CameraStatus): number | undefined 
   const { from, to } = status;
   const headingDeg = status.headingDeg ?? (from && to && bearingDeg(from, to));
   const number = /\d+甲?/.exec(status.roadName)?.[0];
-  for (const radiusM of SEARCH_RADII_M) {
+  const spreadDeg = status.headingDeg === undefined ? CHORD_SPREAD_DEG : HEADING_SPREAD_DEG;
+  // A record with ends comes from a road's own shape. If no road is there, the map lacks it.
+  for (const radiusM of from && to ? [BESIDE_ROAD_M] : [BESIDE_ROAD_M, ROUNDED_POSITION_M]) {
     let best: number | undefined;
     let least = Infinity;
     for (const hit of graph.edgesNear(status, radiusM, (edge) => isMainLine(graph, edge * 2))) {
       for (const arc of [hit.edge * 2, hit.edge * 2 + 1].filter(graph.isDrivable)) {
         const roadDeg = hit.headingDeg + (arc & 1) * 180;
-        if (headingDeg !== undefined && Math.abs(turnDeg(headingDeg, roadDeg)) >= 90) continue;
+        if (headingDeg !== undefined && Math.abs(turnDeg(headingDeg, roadDeg)) >= spreadDeg)
+          continue;
         // On a road drawn as one line, the nearest carriageway is the one with the camera on its right.
         const farSide = graph.isDrivable(arc ^ 1) && turnDeg(roadDeg, bearingDeg(hit, status)) < 0;
         const otherNumber = number !== undefined && !graph.road(arc).refs.includes(number);

@@ -5,7 +5,7 @@ import { MEASURES, METRICS, UNREACHABLE, roadCosts, isTolled } from '@shunlu/eng
 import { HIERARCHY_LAYOUT } from '@shunlu/engine/routing/hierarchy';
 import { coreColumns, upColumns, type Link } from './columns';
 import { Place, contract } from './contract';
-import { classifyEnds } from './ends';
+import { edgeSettings } from './ends';
 import { Overlay } from './overlay';
 import { costTable } from './profile';
 import { findRuns } from './runs';
@@ -14,9 +14,9 @@ const reversed = (arcs: number[]) => arcs.map((arc) => arc ^ 1).reverse();
 
 export function buildHierarchy(graph: RoadGraph): Uint8Array {
   const { arcHead } = graph;
-  const edgeEnds = classifyEnds(graph);
+  const edgeSetting = edgeSettings(graph);
   const tables = MEASURES.map((measure) => costTable(graph, measure));
-  const metrics = METRICS.map((_, index) => roadCosts(graph, edgeEnds, tables[index]));
+  const metrics = METRICS.map((_, index) => roadCosts(graph, edgeSetting, tables[index]));
   const costsOf = (arcs: number[]) =>
     metrics.map(({ whole }) =>
       graph.isDrivable(arcs[0]) ? arcs.reduce((sum, arc) => sum + whole(arc), 0) : UNREACHABLE
@@ -66,7 +66,7 @@ export function buildHierarchy(graph: RoadGraph): Uint8Array {
   const corePlaces = new Map<number, number>();
   places.forEach((place, node) => place === Place.core && corePlaces.set(node, corePlaces.size));
   return packColumns(HIERARCHY_LAYOUT, {
-    edgeEnds,
+    edgeSetting,
     pace: tables.flatMap((table) => [...table.pace]),
     bendPace: tables.flatMap((table) => [...table.bendPace]),
     endCost: tables.flatMap((table) => [...table.endCost]),

@@ -1,5 +1,5 @@
 import { METRICS, UNREACHABLE } from '@shunlu/engine/routing/costs';
-import { DOWN, LONG_COST, UP } from '@shunlu/engine/routing/hierarchy';
+import { BLOCK_BITS, DOWN, LONG_COST, UP } from '@shunlu/engine/routing/hierarchy';
 import { EDGE_SIZE, IN, OUT, type Overlay } from './overlay';
 
 // Lays a contracted overlay out in the columns of HIERARCHY_LAYOUT.
@@ -57,7 +57,15 @@ export function upColumns({ cells, first, end }: Overlay, corePlaces: CorePlaces
       }
     }
   }
-  return { firstUp, up, upCost: upCosts.flat(), longEntry, longCost: longCosts.flat() };
+  const blockFirstUp = firstUp.filter((_, node) => node % (1 << BLOCK_BITS) === 0);
+  return {
+    blockFirstUp,
+    firstUp: firstUp.map((entry, node) => entry - blockFirstUp[node >> BLOCK_BITS]),
+    up,
+    upCost: upCosts.flat(),
+    longEntry,
+    longCost: longCosts.flat(),
+  };
 }
 
 export function coreColumns({ cells, first, end }: Overlay, corePlaces: CorePlaces, links: Link[]) {

@@ -1,6 +1,8 @@
 import { classOf, flagsOf, isMainLine } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { IN_TOWN } from '@shunlu/engine/routing/costs';
 import { findEnclaves } from './enclaves';
+import { townFinder } from './towns';
 
 /** What a car meets at one end of an edge. */
 export const End = {
@@ -71,13 +73,15 @@ function junctionEnd(graph: RoadGraph, arc: number, arms: number[], hasSignal: b
   return own > RoadClass.tertiary ? End.equals : End.sideStreet;
 }
 
-/** The kinds of both ends of every edge, packed as `roadCosts` reads them. */
-export function classifyEnds(graph: RoadGraph): Uint8Array {
+/** Each edge's two kinds of end and whether it is in a town, packed as `roadCosts` reads them. */
+export function edgeSettings(graph: RoadGraph): Uint16Array {
   const inEnclave = findEnclaves(graph);
-  const edgeEnds = new Uint8Array(graph.edgeCount);
+  const isInTown = townFinder(graph);
+  const settings = new Uint16Array(graph.edgeCount);
   for (let node = 0; node < graph.nodeCount; node++) {
     const arms = Array.from(graph.arcsFrom(node));
     const flags = graph.nodeFlags[node];
+    const town = isInTown(node) ? IN_TOWN : 0;
     const throughArms = arms.filter((arm) => !inEnclave[arm >> 1]).length;
     for (const arc of arms) {
       const isBarrier = inEnclave[arc >> 1]
@@ -86,8 +90,8 @@ export function classifyEnds(graph: RoadGraph): Uint8Array {
       const end = isBarrier
         ? End.barrier
         : junctionEnd(graph, arc, arms, (flags & NodeFlag.signal) !== 0);
-      edgeEnds[arc >> 1] |= end << ((arc & 1) * 4);
+      settings[arc >> 1] |= (end << ((arc & 1) * 4)) | town;
     }
   }
-  return edgeEnds;
+  return settings;
 }

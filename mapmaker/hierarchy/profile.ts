@@ -5,6 +5,7 @@ import {
   END_KINDS,
   type CostTable,
   type Measure,
+  type Metric,
 } from '@shunlu/engine/routing/costs';
 import { End } from './ends';
 
@@ -15,6 +16,8 @@ interface ClassProfile {
   /** Where no limit is posted, and the most that a posted limit raises it to. */
   usualKmh: number;
   topKmh: number;
+  /** In a built-up area. A limit above the usual one raises it in proportion. */
+  townKmh: number;
   rampKmh: number;
   /** Seconds lost for each degree that the road turns. */
   bendS: number;
@@ -25,18 +28,19 @@ interface ClassProfile {
 
 // prettier-ignore
 const CLASSES: Record<RoadClass, ClassProfile> = {
-  [RoadClass.motorway]:     { usualKmh: 110, topKmh: 110, rampKmh: 55, bendS: 0.01, quick: 1,   easy: 1 },
-  [RoadClass.trunk]:        { usualKmh: 80,  topKmh: 95,  rampKmh: 50, bendS: 0.02, quick: 1,   easy: 1 },
-  [RoadClass.primary]:      { usualKmh: 60,  topKmh: 70,  rampKmh: 40, bendS: 0.06, quick: 1,   easy: 1.1 },
-  [RoadClass.secondary]:    { usualKmh: 52,  topKmh: 62,  rampKmh: 35, bendS: 0.06, quick: 1,   easy: 1.15 },
-  [RoadClass.tertiary]:     { usualKmh: 43,  topKmh: 50,  rampKmh: 30, bendS: 0.06, quick: 1,   easy: 1.25 },
-  [RoadClass.unclassified]: { usualKmh: 32,  topKmh: 40,  rampKmh: 25, bendS: 0.07, quick: 1,   easy: 1.5 },
-  [RoadClass.residential]:  { usualKmh: 27,  topKmh: 30,  rampKmh: 25, bendS: 0.06, quick: 1,   easy: 1.5 },
-  [RoadClass.alley]:        { usualKmh: 15,  topKmh: 15,  rampKmh: 15, bendS: 0.05, quick: 3,   easy: 4 },
-  [RoadClass.service]:      { usualKmh: 18,  topKmh: 20,  rampKmh: 18, bendS: 0.05, quick: 3,   easy: 4 },
-  [RoadClass.track]:        { usualKmh: 12,  topKmh: 12,  rampKmh: 12, bendS: 0.05, quick: 4,   easy: 6 },
+  [RoadClass.motorway]:     { usualKmh: 110, topKmh: 110, townKmh: 110, rampKmh: 55, bendS: 0.01,  quick: 1, easy: 1 },
+  [RoadClass.trunk]:        { usualKmh: 80,  topKmh: 95,  townKmh: 95,  rampKmh: 50, bendS: 0.02,  quick: 1, easy: 1 },
+  [RoadClass.primary]:      { usualKmh: 66,  topKmh: 72,  townKmh: 48,  rampKmh: 40, bendS: 0.07,  quick: 1, easy: 1.1 },
+  [RoadClass.secondary]:    { usualKmh: 56,  topKmh: 64,  townKmh: 45,  rampKmh: 35, bendS: 0.07,  quick: 1, easy: 1.15 },
+  [RoadClass.tertiary]:     { usualKmh: 45,  topKmh: 50,  townKmh: 38,  rampKmh: 30, bendS: 0.07,  quick: 1, easy: 1.25 },
+  [RoadClass.unclassified]: { usualKmh: 33,  topKmh: 38,  townKmh: 29,  rampKmh: 25, bendS: 0.075, quick: 1, easy: 1.5 },
+  [RoadClass.residential]:  { usualKmh: 28,  topKmh: 30,  townKmh: 26,  rampKmh: 25, bendS: 0.06,  quick: 1, easy: 1.5 },
+  [RoadClass.alley]:        { usualKmh: 15,  topKmh: 15,  townKmh: 15,  rampKmh: 15, bendS: 0.05,  quick: 3, easy: 4 },
+  [RoadClass.service]:      { usualKmh: 18,  topKmh: 20,  townKmh: 15,  rampKmh: 18, bendS: 0.05,  quick: 3, easy: 4 },
+  [RoadClass.track]:        { usualKmh: 12,  topKmh: 12,  townKmh: 12,  rampKmh: 12, bendS: 0.05,  quick: 4, easy: 6 },
 };
 
+const TOWN_LIMIT_KMH = 50;
 /** Traffic as a whole moves a little below the limit. */
 const SHARE_OF_LIMIT = 0.95;
 
@@ -52,26 +56,27 @@ const HANDICAPS = [
 /** A winding road tires the driver as well as taking time. */
 const BEND_DISLIKE: Record<Measure, number> = { time: 1, quick: 1, easy: 1.5 };
 
-const BARRIER_S = BARRIER_COST / COST_PER_SECOND;
-
-/** Seconds at one end of an edge. A car that passes a junction pays for two ends. */
+/**
+ * Seconds at one end of an edge: those really lost, out of town and in it, and those that each
+ * metric adds to keep a route away.
+ */
 // prettier-ignore
-const END_SECONDS: Record<End, Record<Measure, number>> = {
-  [End.nothing]:      { time: 0,   quick: 0,   easy: 0 },
-  [End.sideAlley]:    { time: 0.2, quick: 0.2, easy: 0.2 },
-  [End.sideStreet]:   { time: 0.7, quick: 0.7, easy: 0.8 },
-  [End.equals]:       { time: 1.2, quick: 1.2, easy: 1.8 },
-  [End.biggerStreet]: { time: 4,   quick: 4,   easy: 7 },
-  [End.mainRoad]:     { time: 8,   quick: 8,   easy: 12 },
-  [End.lights]:       { time: 8,   quick: 8,   easy: 9 },
-  [End.partOfLights]: { time: 4,   quick: 4,   easy: 4.5 },
-  [End.mainLine]:     { time: 5,   quick: 5,   easy: 15 },
-  [End.mouth]:        { time: 4,   quick: 30,  easy: 45 },
-  [End.barrier]:      { time: 10,  quick: BARRIER_S, easy: BARRIER_S },
+const END_SECONDS: Record<End, { open: number; town: number } & Record<Metric, number>> = {
+  [End.nothing]:      { open: 0,   town: 0,   quick: 0,  easy: 0 },
+  [End.sideAlley]:    { open: 0.1, town: 0.2, quick: 0,  easy: 0 },
+  [End.sideStreet]:   { open: 0.5, town: 1,   quick: 0,  easy: 0.1 },
+  [End.equals]:       { open: 1,   town: 1.5, quick: 0,  easy: 0.6 },
+  [End.biggerStreet]: { open: 3,   town: 6,   quick: 0,  easy: 3 },
+  [End.mainRoad]:     { open: 7,   town: 11,  quick: 0,  easy: 4 },
+  [End.lights]:       { open: 7,   town: 10,  quick: 0,  easy: 1 },
+  [End.partOfLights]: { open: 3.5, town: 5,   quick: 0,  easy: 0.5 },
+  [End.mainLine]:     { open: 5,   town: 5,   quick: 0,  easy: 10 },
+  [End.mouth]:        { open: 4,   town: 4,   quick: 25, easy: 40 },
+  [End.barrier]:      { open: 10,  town: 10,  quick: Infinity, easy: Infinity },
 };
 
 export function costTable(graph: RoadGraph, measure: Measure): CostTable {
-  const pace = new Float32Array(graph.typeClass.length * 2);
+  const pace = new Float32Array(graph.typeClass.length * 4);
   const bendPace = new Float32Array(graph.typeClass.length);
   graph.typeClass.forEach((roadClass, type) => {
     const flags = graph.typeFlags[type];
@@ -83,15 +88,26 @@ export function costTable(graph: RoadGraph, measure: Measure): CostTable {
     const limitIsKnown =
       flags & RoadFlag.limitPosted || (roadClass <= RoadClass.trunk && !(flags & RoadFlag.ramp));
     const usualKmh = flags & RoadFlag.ramp ? profile.rampKmh : profile.usualKmh;
-    for (const index of [type * 2, type * 2 + 1]) {
-      const limitKmh = limitIsKnown ? graph.typeLimitKmh[index] : 0;
-      pace[index] = (factor * 3.6) / Math.min(topKmh, limitKmh * SHARE_OF_LIMIT || usualKmh);
+    for (const way of [0, 1]) {
+      const limitKmh = limitIsKnown ? graph.typeLimitKmh[type * 2 + way] : 0;
+      const openKmh = Math.min(topKmh, limitKmh * SHARE_OF_LIMIT || usualKmh);
+      const townKmh = Math.min(openKmh, profile.townKmh * Math.max(1, limitKmh / TOWN_LIMIT_KMH));
+      pace[type * 4 + way] = (factor * 3.6) / openKmh;
+      pace[type * 4 + way + 2] = (factor * 3.6) / townKmh;
     }
     bendPace[type] = (factor * BEND_DISLIKE[measure] * profile.bendS) / 100;
   });
 
-  const endCost = new Int32Array(END_KINDS);
-  for (const end of Object.values(End))
-    endCost[end] = Math.round(END_SECONDS[end][measure] * COST_PER_SECOND);
+  const endCost = new Int32Array(END_KINDS * 2);
+  for (const end of Object.values(End)) {
+    const row = END_SECONDS[end];
+    const cost = (seconds: number) =>
+      Math.min(
+        BARRIER_COST,
+        Math.round((seconds + (measure === 'time' ? 0 : row[measure])) * COST_PER_SECOND)
+      );
+    endCost[end] = cost(row.open);
+    endCost[end + END_KINDS] = cost(row.town);
+  }
   return { pace, bendPace, endCost };
 }
