@@ -1,7 +1,8 @@
 import { lastAtMost, pointAlong } from '@shunlu/engine/geo/line';
 import { bearingDeg, turnDeg, type LatLon } from '@shunlu/engine/geo/point';
+import { classOf } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { classOf, hasFlag, mappedLimitKmh } from '@shunlu/engine/matching/roadKinds';
+import { hasFlag, mappedLimitKmh } from '@shunlu/engine/matching/roadKinds';
 import type { Chance } from './chance';
 
 /** Arcs that follow one another. By default it runs from the first one's start to the last one's end. */

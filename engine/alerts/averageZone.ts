@@ -1,3 +1,4 @@
+import { lengthOfM } from '../graph/arcs';
 import type { RoadGraph, RoadPosition } from '../graph/types';
 import type { Car, DriveView } from '../guidance/types';
 import type { AverageZone, Cameras } from './cameras';
@@ -27,7 +28,7 @@ function remainingIn(zone: AverageZone, graph: RoadGraph, { arc, offsetM }: Road
   if (index === 0 && offsetM < zone.startOffsetM) return 0;
   let remainingM = zone.endOffsetM - offsetM;
   for (let i = index; i < zone.arcs.length - 1; i++) {
-    remainingM += graph.edgeLengthDm[zone.arcs[i] >> 1] / 10;
+    remainingM += lengthOfM(graph, zone.arcs[i]);
   }
   return remainingM;
 }

@@ -1,8 +1,8 @@
 import { nearestOnLine, pointAlong } from '../geo/line';
 import { bearingDeg, distanceM, turnDeg, type LatLon } from '../geo/point';
+import { classOf, isMainLine, levelOf } from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
 import type { Stretch } from '../matching/roadAhead';
-import { classOf, isMainLine, levelOf } from '../matching/roadKinds';
 import type { SpeedCamera } from './cameras';
 
 /** A camera this close to the road ahead stands beside it, whichever road it was tied to. */

@@ -1,17 +1,27 @@
 import { distanceM, turnDeg, type LatLon } from '../geo/point';
+import { classOf, levelOf } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
+import type { Match } from '../matching/matcher';
 import { accuracyOf } from '../matching/motion';
 import type { Pose, Position } from '../matching/position';
 import { isOnCourse } from '../matching/roadAhead';
-import { classOf, hasFlag, levelOf } from '../matching/roadKinds';
+import { hasFlag } from '../matching/roadKinds';
 import { GOOD_ACCURACY_M } from '../matching/trust';
 import type { Route } from '../routing/types';
 import { OFF_ROUTE_M, nearestOnRoute } from './onRoute';
 import type { Fix } from './types';
 
 const OFF_ROUTE_MS = 5000;
-/** Two wild fixes, one on each side of a dropout, are not five seconds off the route. */
-const LEAST_FIXES = 3;
+/** A few wild fixes on both sides of a dropout are not five seconds off the route. */
+const LEAST_FIXES = 5;
+/**
+ * An unsteady receiver wanders past 40 m now and then, while its speed and heading keep to the
+ * route. Up to this distance that is its error, and not the car's position.
+ */
+const MOST_DRIFT_M = 50;
+const UNSTEADY_JITTER = 4;
+/** The other deck is plain once it is about fifty times as likely as the route. */
+const PLAIN_LEAD = 4;
 const BACKWARDS_DEG = 135;
 /** A car has come out onto the roads once it has driven this far along them. */
 const UNDER_WAY_M = 50;
@@ -60,54 +70,61 @@ function stillWaiting(
   return drivenM < UNDER_WAY_M ? { from: waiting.from, drivenM } : undefined;
 }
 
-function isAstray(
-  graph: RoadGraph,
-  route: Route,
-  travelledM: number,
-  pose: Pose,
-  position: Position
-) {
-  const { place, headingDeg } = pose;
-  if (headingDeg === undefined || (place && isOnCourse(route.path.arcs, place))) return false;
+/** The route, and how far along it the car has got. */
+interface Leg {
+  graph: RoadGraph;
+  route: Route;
+  travelledM: number;
+}
+
+function isAstray({ graph, route, travelledM }: Leg, pose: Pose, { chosen, candidates }: Match) {
+  if (pose.headingDeg === undefined) return false;
   const nearest = nearestOnRoute(graph, route, pose, travelledM);
   if (nearest.distanceM > OFF_ROUTE_M) return false;
-  if (Math.abs(turnDeg(nearest.headingDeg, headingDeg)) > BACKWARDS_DEG) return true;
-  const plainly = position.match.chosen?.cost === 0;
-  return (
-    place !== undefined && plainly && levelOf(graph, place.arc) !== levelOf(graph, nearest.arc)
-  );
+  if (Math.abs(turnDeg(nearest.headingDeg, pose.headingDeg)) > BACKWARDS_DEG) return true;
+  if (!chosen || levelOf(graph, chosen.arc) === levelOf(graph, nearest.arc)) return false;
+  const onRoute = candidates.find((candidate) => isOnCourse(route.path.arcs, candidate));
+  return (onRoute?.cost ?? Infinity) - chosen.cost > PLAIN_LEAD;
 }
 
 /** Weighs one fix. The fix itself is measured, since the matched position is slow to leave a road. */
 export function weighDeviation(
   before: Deviation,
-  trip: { graph: RoadGraph; route: Route; travelledM: number },
-  now: { fix: Fix; position: Position; movedM: number }
+  leg: Leg,
+  { fix, position, movedM }: { fix: Fix; position: Position; movedM: number }
 ): { deviation: Deviation; offRoute: boolean } {
-  const { graph, route, travelledM } = trip;
-  const { fix, position, movedM } = now;
-  const { pose, motion } = position;
+  const { graph, route, travelledM } = leg;
+  const { pose, motion, match } = position;
   const waiting = stillWaiting(before.waiting, graph, position, movedM);
   const ignoredAtTunnel = (position.simulated || pose?.inTunnel) && motion?.fix !== fix;
-  if (!pose || ignoredAtTunnel) return { deviation: { waiting }, offRoute: false };
+  if (!pose || !motion || ignoredAtTunnel) return { deviation: { waiting }, offRoute: false };
 
   const onCourse = pose.place !== undefined && isOnCourse(route.path.arcs, pose.place);
   const offM =
     onCourse && distanceM(pose, fix) <= OFF_ROUTE_M
       ? 0
       : nearestOnRoute(graph, route, fix, travelledM).distanceM;
+  const isDrift =
+    !before.away &&
+    onCourse &&
+    match.chosen?.misses === 0 &&
+    motion.jitter > UNSTEADY_JITTER &&
+    offM < MOST_DRIFT_M;
+  const isOff = offM > OFF_ROUTE_M && !isDrift;
   // A rough fix that may well be on the route neither starts the count nor stops it.
-  const tells = accuracyOf(fix) <= GOOD_ACCURACY_M || offM > OFF_ROUTE_M + 2 * accuracyOf(fix);
-  const away =
-    tells || offM <= OFF_ROUTE_M ? extend(before.away, offM > OFF_ROUTE_M, fix.t) : before.away;
+  const unsure =
+    isOff && accuracyOf(fix) > GOOD_ACCURACY_M && offM < OFF_ROUTE_M + 2 * accuracyOf(fix);
+  const away = unsure ? before.away : extend(before.away, isOff, fix.t);
   const astray = extend(
     before.astray,
-    !motion?.standing && isAstray(graph, route, travelledM, pose, position),
+    !onCourse && !motion.standing && isAstray(leg, pose, match),
     fix.t
   );
 
   const hasLasted = (spell?: Spell) =>
-    spell !== undefined && fix.t - spell.since >= OFF_ROUTE_MS && spell.fixes >= LEAST_FIXES;
-  const offRoute = !waiting && ((tells && hasLasted(away)) || hasLasted(astray));
+    spell !== undefined &&
+    fix.t - spell.since >= OFF_ROUTE_MS &&
+    (!onCourse || spell.fixes >= LEAST_FIXES);
+  const offRoute = !waiting && ((!unsure && hasLasted(away)) || hasLasted(astray));
   return { deviation: { away, astray, waiting }, offRoute };
 }

@@ -1,5 +1,6 @@
 import { lastAtMost, nearestOnLine } from '../geo/line';
 import { distanceM, turnDeg, type LatLon } from '../geo/point';
+import { lengthOfM } from '../graph/arcs';
 import type { RoadGraph } from '../graph/types';
 import type { Pose } from '../matching/position';
 import { isOnCourse } from '../matching/roadAhead';
@@ -25,9 +26,7 @@ export interface RoutePoint {
 
 function metresAt(graph: RoadGraph, path: RoutePath, index: number, offsetM: number): number {
   if (index === 0) return offsetM - path.startOffsetM;
-  return (
-    path.arcEndM[index - 1] + Math.min(offsetM, graph.edgeLengthDm[path.arcs[index] >> 1] / 10)
-  );
+  return path.arcEndM[index - 1] + Math.min(offsetM, lengthOfM(graph, path.arcs[index]));
 }
 
 /** The nearest point of the route's roads, from a little before `travelledM` to `aheadM` beyond. */

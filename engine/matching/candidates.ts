@@ -39,6 +39,8 @@ const FIRST_MISS_COST = 6;
 const NEXT_MISS_COST = 2.5;
 /** A car that points this far from a road isn't driving along it. */
 const CROSSWISE_DEG = 100;
+/** It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off. */
+const JOINING_SHARE = 0.75;
 /** Bounds the work for one candidate after a gap in the fixes. */
 const MOST_ARCS = 48;
 
@@ -52,7 +54,7 @@ interface Branch {
 
 /** No fix that lies further than this from a road is taken to be on it. */
 export function strayLimitM({ driftVariance, scatterVariance }: Motion): number {
-  return 20 + 2.5 * Math.sqrt(driftVariance + scatterVariance);
+  return 25 + 2.5 * Math.sqrt(driftVariance + scatterVariance);
 }
 
 function takeCheapest(branches: Branch[]): Branch {
@@ -93,14 +95,18 @@ function branchesOf(from: Candidate, windowM: number, scene: Scene): Branch[] {
 
     const planned = isOnCourse(course, branch) ? course[branch.courseIndex + 1] : undefined;
     const choices = graph.arcsAfter(branch.arc);
-    for (const next of choices) {
-      const free = next === planned || choices.length === 1;
-      const leaving = planned === undefined ? 0 : LEAVE_ROUTE_COST;
+    const costs = choices.map((next) => {
+      if (next === planned) return 0;
+      return turningCost(graph, branch.arc, next) + (planned === undefined ? 0 : LEAVE_ROUTE_COST);
+    });
+    // The car must take some way on, so the likeliest is free.
+    const leastCost = Math.min(...costs);
+    for (const [index, next] of choices.entries()) {
       waiting.push({
         arc: next,
         courseIndex: courseIndexOf(course, next, branch.courseIndex),
         expectedM,
-        cost: branch.cost + (free ? 0 : leaving + turningCost(graph, branch.arc, next)),
+        cost: branch.cost + costs[index] - leastCost,
       });
     }
   }
@@ -159,8 +165,7 @@ export function newcomers(scene: Scene, fromIndex: number): Candidate[] {
   const { graph, course, motion, headingVariance } = scene;
   const open = openBelief(motion);
   const found: Candidate[] = [];
-  // It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off.
-  for (const hit of graph.edgesNear(motion.fix, strayLimitM(motion) - 8)) {
+  for (const hit of graph.edgesNear(motion.fix, strayLimitM(motion) * JOINING_SHARE)) {
     for (const arc of [hit.edge * 2, hit.edge * 2 + 1]) {
       if (!graph.isDrivable(arc)) continue;
       const line = graph.line(arc);

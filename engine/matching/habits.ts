@@ -1,12 +1,16 @@
+import { classOf, isMainLine, levelOf } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { bendDeg, classOf, hasFlag, isMainLine, levelOf, mappedLimitKmh } from './roadKinds';
+import { bendDeg, hasFlag, mappedLimitKmh } from './roadKinds';
 
 // What drivers tend to do, as costs: each 1 makes a thing about a third as likely.
 
-export const LEAVE_ROUTE_COST = 8;
+export const LEAVE_ROUTE_COST = 9;
 export const TURN_ROUND_COST = 7;
 /** Appearing on a road that no candidate leads to. This is what lets a wrong match heal. */
-export const JUMP_COST = 13;
+export const JUMP_COST = 12;
+export const DECK_JUMP_COST = 2;
+/** The receiver's error changing at a stroke, as it does when a building hides a satellite. */
+export const DRIFT_JUMP_COST = 7;
 /** A route was planned from a guess at the car's road, so at first it is only a hint. */
 export const BESIDE_NEW_ROUTE_COST = 2;
 
@@ -20,8 +24,9 @@ function isMinor(graph: RoadGraph, arc: number): boolean {
 export function turningCost(graph: RoadGraph, from: number, to: number): number {
   const bend = bendDeg(graph, from, to);
   let cost = bend > 150 ? 4 : Math.min(1.5, Math.max(0, bend - 15) / 30);
-  if (hasFlag(graph, to, RoadFlag.ramp) && !hasFlag(graph, from, RoadFlag.ramp)) cost += 1;
-  else if (isMinor(graph, to) && !isMinor(graph, from)) cost += 2;
+  if (hasFlag(graph, to, RoadFlag.ramp) && !hasFlag(graph, from, RoadFlag.ramp)) {
+    cost += isMainLine(graph, from) ? 1 : 0.3;
+  } else if (isMinor(graph, to) && !isMinor(graph, from)) cost += 2;
   else if (classOf(graph, to) > classOf(graph, from) && !hasFlag(graph, from, RoadFlag.ramp)) {
     cost += 0.7;
   }

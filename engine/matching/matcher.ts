@@ -1,11 +1,18 @@
 import { pointAlong } from '../geo/line';
 import { turnDeg } from '../geo/point';
+import { levelOf } from '../graph/arcs';
 import type { RoadGraph } from '../graph/types';
 import { BEAM_COST, newcomers, successorsOf, type Candidate, type Scene } from './candidates';
-import { BESIDE_NEW_ROUTE_COST, JUMP_COST, LEAVE_ROUTE_COST, paceCost } from './habits';
+import {
+  BESIDE_NEW_ROUTE_COST,
+  DECK_JUMP_COST,
+  DRIFT_JUMP_COST,
+  JUMP_COST,
+  LEAVE_ROUTE_COST,
+  paceCost,
+} from './habits';
 import type { Motion } from './motion';
 import { courseIndexOf, isOnCourse, type Course, type Stretch } from './roadAhead';
-import { levelOf } from './roadKinds';
 
 export interface Match {
   /** Best first; none when the car is on no road. */
@@ -21,8 +28,10 @@ export interface Match {
 export const NO_MATCH: Match = { candidates: [], fixes: 0, headingVariance: 7 ** 2 };
 
 const MOST_CANDIDATES = 12;
-/** After this many outliers in a row it is the candidate that is wrong, not the fixes. */
-const MOST_MISSES = 4;
+/** After this many outliers in a row the fixes are believed, and the candidate is not shown. */
+const MOST_SHOWN_MISSES = 4;
+/** It is kept a while longer, so that a long burst of reflections doesn't lose the deck. */
+const MOST_KEPT_MISSES = 12;
 /** Candidates this close on one arc are the same candidate. */
 const SAME_PLACE_M = 30;
 /** By how much a rival must lead before the car is moved to it. */
@@ -45,6 +54,7 @@ function chargePace(candidates: Candidate[], { graph, motion }: Scene): void {
   }
 }
 
+const isShowable = ({ misses }: Candidate) => misses <= MOST_SHOWN_MISSES;
 const byCost = (a: Candidate, b: Candidate) => a.cost - b.cost;
 
 /** Merges candidates that have come to the same place, and keeps the best. Owns its argument. */
@@ -65,11 +75,13 @@ function survivors(all: Candidate[]): Candidate[] {
 }
 
 function choose(graph: RoadGraph, candidates: Candidate[]): Candidate | undefined {
-  const [best] = candidates;
-  const followed = candidates.find((candidate) => candidate.followed) ?? best;
+  const showable = candidates.filter(isShowable);
+  const [best] = showable;
+  const followed = showable.find((candidate) => candidate.followed) ?? best;
   if (!followed) return undefined;
   const sameDeck = levelOf(graph, followed.arc) === levelOf(graph, best.arc);
-  const chosen = followed.cost > (sameDeck ? OTHER_ROAD_LEAD : OTHER_DECK_LEAD) ? best : followed;
+  const lead = followed.cost - best.cost;
+  const chosen = lead > (sameDeck ? OTHER_ROAD_LEAD : OTHER_DECK_LEAD) ? best : followed;
   for (const candidate of candidates) candidate.followed = candidate === chosen;
   return chosen;
 }
@@ -93,9 +105,23 @@ function settle(match: Match, all: Candidate[], scene: Scene): Match {
   return {
     candidates,
     chosen,
-    fixes: chosen ? match.fixes + 1 : 0,
+    fixes: candidates.length > 0 ? match.fixes + 1 : 0,
     headingVariance: learnHeading(match.headingVariance, chosen, scene),
   };
+}
+
+function courseIndexIn({ candidates }: Match): number {
+  return candidates[0]?.courseIndex ?? 0;
+}
+
+function jumpCost({ candidates, fixes }: Match, to: Candidate, { graph, course }: Scene): number {
+  // A match that rests on one or two fixes may rest on an outlier.
+  let cost = Math.min(JUMP_COST, 2 + 3 * fixes);
+  if (course.length > 0 && !isOnCourse(course, to)) cost += LEAVE_ROUTE_COST / 2;
+  if (candidates[0] && levelOf(graph, candidates[0].arc) !== levelOf(graph, to.arc))
+    cost += DECK_JUMP_COST;
+  const sameRoad = candidates.find(({ arc }) => arc === to.arc);
+  return Math.min(cost, (sameRoad?.cost ?? Infinity) + DRIFT_JUMP_COST);
 }
 
 /** Carries the candidates along the road network to the next fix. */
@@ -107,14 +133,11 @@ export function matchFix(match: Match, graph: RoadGraph, course: Course, motion:
       if (motion.standing && next.misses === 0 && next.arc === candidate.arc) {
         next.cost = candidate.cost + (next.cost - candidate.cost) * STANDING_WEIGHT;
       }
-      if (next.misses <= MOST_MISSES) all.push(next);
+      if (next.misses <= MOST_KEPT_MISSES) all.push(next);
     }
   }
-  // A match that rests on one or two fixes may rest on an outlier.
-  const jumpCost = Math.min(JUMP_COST, 2 + 3 * match.fixes);
-  for (const newcomer of newcomers(scene, match.chosen?.courseIndex ?? 0)) {
-    const offCourse = course.length > 0 && !isOnCourse(course, newcomer);
-    newcomer.cost += jumpCost + (offCourse ? LEAVE_ROUTE_COST / 2 : 0);
+  for (const newcomer of newcomers(scene, courseIndexIn(match))) {
+    newcomer.cost += jumpCost(match, newcomer, scene);
     all.push(newcomer);
   }
   return settle(match, all, scene);
@@ -129,7 +152,7 @@ export function rematch(
   expected: readonly Stretch[]
 ): Match {
   const scene = sceneOf(match, graph, course, motion);
-  const all = newcomers(scene, match.chosen?.courseIndex ?? 0);
+  const all = newcomers(scene, courseIndexIn(match));
   for (const newcomer of all) {
     if (!expected.some(({ arc }) => arc === newcomer.arc)) newcomer.cost += UNEXPECTED_ROAD_COST;
     if (!isOnCourse(course, newcomer)) newcomer.cost += LEAVE_ROUTE_COST / 2;
@@ -140,7 +163,7 @@ export function rematch(
 /** Places the candidates on a new course. */
 export function changeCourse(match: Match, graph: RoadGraph, course: Course): Match {
   const candidates = survivors(
-    match.candidates.map((before) => {
+    match.candidates.filter(isShowable).map((before) => {
       const candidate = { ...before, courseIndex: courseIndexOf(course, before.arc, 0) };
       if (!isOnCourse(course, candidate)) candidate.cost += BESIDE_NEW_ROUTE_COST;
       return candidate;

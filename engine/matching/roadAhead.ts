@@ -1,3 +1,4 @@
+import { lengthOfM } from '../graph/arcs';
 import { RoadFlag, type RoadGraph, type RoadPosition } from '../graph/types';
 import { turningCost } from './habits';
 import { bendDeg, hasFlag } from './roadKinds';
@@ -70,7 +71,7 @@ function stretchAfter(graph: RoadGraph, course: Course, before: Stretch): Stretc
     arc,
     courseIndex: courseIndexOf(course, arc, before.courseIndex),
     startM: before.endM,
-    endM: before.endM + graph.edgeLengthDm[arc >> 1] / 10,
+    endM: before.endM + lengthOfM(graph, arc),
   };
 }
 

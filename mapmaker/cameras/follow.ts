@@ -1,5 +1,6 @@
+import { isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { bendDeg, hasFlag, isMainLine } from '@shunlu/engine/matching/roadKinds';
+import { bendDeg, hasFlag } from '@shunlu/engine/matching/roadKinds';
 
 /** With the traffic, or against it. */
 export type Way = 'on' | 'back';
@@ -34,6 +35,6 @@ export function* followRoad(graph: RoadGraph, start: number, way: Way, mostM: nu
       return;
     seen.add((at = next));
     yield { arc: next ^ flip, awayM };
-    awayM += graph.edgeLengthDm[next >> 1] / 10;
+    awayM += lengthOfM(graph, next);
   }
 }

@@ -1,7 +1,7 @@
 import type { AverageZone } from '@shunlu/engine/alerts/cameras';
 import { distanceM, turnDeg } from '@shunlu/engine/geo/point';
+import { isMainLine } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
-import { isMainLine } from '@shunlu/engine/matching/roadKinds';
 import type { BuildLog } from '../build/part';
 import { readPlace } from './place';
 import type { CameraRecord } from './record';

@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { AverageZone } from '@shunlu/engine/alerts/cameras';
 import { distanceM, type LatLon } from '@shunlu/engine/geo/point';
+import { lengthOfM } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import { isSameRoad } from './follow';
 import type { CameraRecord } from './record';
@@ -48,7 +49,7 @@ export function traceZone(
     settled.add(arc);
     const exit = exits.find((spot) => spot.arc === arc && startM + spot.offsetM > 0);
     if (exit) push({ ...trail, exit, cost: cost + exit.offsetM + exit.misfitM * MISFIT_WEIGHT });
-    const lengthM = graph.edgeLengthDm[arc >> 1] / 10;
+    const lengthM = lengthOfM(graph, arc);
     for (const next of graph.arcsAfter(arc)) {
       const changeM = isSameRoad(graph, arc, next) ? 0 : CHANGE_OF_ROAD_M;
       push({
