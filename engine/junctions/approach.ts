@@ -17,7 +17,8 @@ export interface Viewpoint extends LatLon {
 }
 
 export function approachViewpoint(graph: RoadGraph, arc: number): Viewpoint {
-  return { ...graph.nodePoint(graph.arcHead[arc]), headingDeg: endHeadingDeg(graph, arc) };
+  const { lat, lon } = graph.nodePoint(graph.arcHead[arc]);
+  return { lat, lon, headingDeg: endHeadingDeg(graph, arc) };
 }
 
 export function gantryViewpoint(graph: RoadGraph, { arc, offsetM }: Gantry): Viewpoint {

@@ -1,6 +1,6 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isRamp, turnBetween } from '../maneuvers/arcs';
+import { has, isConnector, isRamp, turnBetween } from '../maneuvers/arcs';
 import { compareBranches } from '../maneuvers/choice';
 import { writtenRoad } from '../text/written';
 
@@ -29,7 +29,7 @@ export function roadsReached(graph: RoadGraph, arc: number): number[] {
   const seen = new Set([arc]);
   const open = [{ arc, goneM: 0 }];
   for (let next = open.pop(); next; next = open.pop()) {
-    if (!isRamp(graph, next.arc)) {
+    if (!isConnector(graph, next.arc)) {
       reached.push(next.arc);
       continue;
     }
@@ -37,9 +37,9 @@ export function roadsReached(graph: RoadGraph, arc: number): number[] {
     const after = graph.arcsAfter(next.arc);
     // A ramp ends at the first real road, even if another ramp starts across it.
     const roads = after.filter(
-      (way) => !isRamp(graph, way) && classOf(graph, way) <= RoadClass.tertiary
+      (way) => !isConnector(graph, way) && classOf(graph, way) <= RoadClass.tertiary
     );
-    const ramps = after.filter((way) => isRamp(graph, way));
+    const ramps = after.filter((way) => isConnector(graph, way));
     for (const way of roads.length > 0 ? roads : ramps.length > 0 ? ramps : after) {
       if (goneM <= RAMP_REACH_M && !seen.has(way)) open.push({ arc: way, goneM });
       seen.add(way);

@@ -1,8 +1,6 @@
 import { classOf, flagsOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 
-// Questions about arcs. All but `isSameRoad` read only the graph's typed arrays.
-
 const DEGREES_PER_UNIT = 360 / 256;
 
 /** Whether the arc has any of these `RoadFlag`s. */
@@ -11,7 +9,8 @@ export function has(graph: RoadGraph, arc: number, flags: number): boolean {
 }
 
 export const isRamp = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.ramp);
-export const isOneWay = (graph: RoadGraph, arc: number) => !graph.isDrivable(arc ^ 1);
+export const isOneWay = (graph: RoadGraph, arc: number) =>
+  graph.isDrivable(arc) !== graph.isDrivable(arc ^ 1);
 
 /** A street, and not a driveway, a car park's aisle or a track. */
 export function isPublic(graph: RoadGraph, arc: number): boolean {
@@ -79,4 +78,11 @@ export function straightOn(graph: RoadGraph, arc: number, reachM: number): numbe
     arcs.push((arc = next));
   }
   return arcs;
+}
+
+/** A ramp, or a stretch of one that is tagged as a freeway but has no number. */
+export function isConnector(graph: RoadGraph, arc: number): boolean {
+  if (classOf(graph, arc) !== RoadClass.motorway || isRamp(graph, arc)) return isRamp(graph, arc);
+  const { name, refs } = graph.road(arc);
+  return refs.length === 0 && (!name || /(交流|匝|轉接)道/.test(name.zh));
 }

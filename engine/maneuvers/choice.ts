@@ -27,6 +27,11 @@ const STRAIGHT_DEG = 15;
 /** Degrees in each 100 m, from which a road is a chain of bends. */
 const WINDING = 45;
 
+/** In 256ths of a circle: about 15 and 75 degrees. */
+const PLAIN_UNITS = 10;
+const SQUARE_UNITS = 54;
+const NOT_PLAIN = RoadFlag.ramp | RoadFlag.roundabout | RoadFlag.premises | RoadFlag.endsOnly;
+
 export interface Choice {
   form: 'turn' | 'fork';
   side?: Side;
@@ -83,6 +88,32 @@ export function choiceAmong(graph: RoadGraph, from: number, to: number, rivals: 
   return { form: 'fork', side, rival: branches[0] };
 }
 
+/**
+ * At most nodes: the same kind of road runs straight on, past side roads that are square to it
+ * or far lesser. Nothing is said there, and finding so costs next to nothing.
+ */
+export function runsStraightOn(graph: RoadGraph, from: number, to: number): boolean {
+  const { edgeType, typeClass, typeFlags, arcHeading, firstArc, nodeArcs } = graph;
+  const type = edgeType[from >> 1];
+  const next = edgeType[to >> 1];
+  if (typeClass[type] !== typeClass[next] || (typeFlags[type] | typeFlags[next]) & NOT_PLAIN)
+    return false;
+  const back = arcHeading[from ^ 1];
+  const own = ((arcHeading[to] - back) & 255) - 128;
+  if (own > PLAIN_UNITS || own < -PLAIN_UNITS) return false;
+  const node = graph.arcHead[from];
+  for (let i = firstArc[node], end = firstArc[node + 1]; i < end; i++) {
+    const arc = nodeArcs[i];
+    if (arc === to || arc === (from ^ 1)) continue;
+    const other = edgeType[arc >> 1];
+    const turn = ((arcHeading[arc] - back) & 255) - 128;
+    const isFarLesser = STANDING[typeClass[other]] - STANDING[typeClass[type]] >= 80;
+    if (typeFlags[other] & RoadFlag.roundabout) return false;
+    if (turn < SQUARE_UNITS && turn > -SQUARE_UNITS && !isFarLesser) return false;
+  }
+  return true;
+}
+
 /** What has to be said where `arcs[index]` starts, if anything. */
 export function choiceAt(
   graph: RoadGraph,
@@ -116,6 +147,9 @@ export function choiceAt(
   }
   // At speed a fork is always said. Only an exit that the route passes by is not.
   if (branches) return choiceAmong(graph, from, to, branches);
+
+  // At whatever angle it is drawn, a ramp runs into a freeway with no turn.
+  if (isFast && classOf(graph, to) === RoadClass.motorway && !close) return undefined;
 
   let angle = Math.abs(turnBetween(graph, from, to));
   // A turn across a divided road may be drawn as two or three gentle ones.

@@ -39,8 +39,7 @@ export function structureAfter(graph: RoadGraph, arc: number): Structure | undef
   return structureOn(graph, straightOn(graph, arc, CLIMB_M));
 }
 
-function pointAfter(graph: RoadGraph, arc: number, metres: number) {
-  const arcs = straightOn(graph, arc, metres);
+function pointAfter(graph: RoadGraph, arcs: readonly number[], metres: number) {
   let index = 0;
   for (; index < arcs.length - 1 && metres > lengthOfM(graph, arcs[index]); index++) {
     metres -= lengthOfM(graph, arcs[index]);
@@ -50,8 +49,12 @@ function pointAfter(graph: RoadGraph, arc: number, metres: number) {
 
 /** Whether two branches keep side by side, so that only a word tells them apart. */
 export function runsAlongside(graph: RoadGraph, arc: number, rival: number) {
-  const ours = pointAfter(graph, arc, ALONGSIDE_M);
-  const theirs = pointAfter(graph, rival, ALONGSIDE_M);
+  const ways = [straightOn(graph, arc, ALONGSIDE_M), straightOn(graph, rival, ALONGSIDE_M)];
+  // A side road may end early, at the railway or the river that the other one crosses.
+  const lengthsM = ways.map((way) => way.reduce((sum, each) => sum + lengthOfM(graph, each), 0));
+  const [ours, theirs] = ways.map((way) =>
+    pointAfter(graph, way, Math.max(ALONGSIDE_M / 2, Math.min(ALONGSIDE_M, ...lengthsM)))
+  );
   return distanceM(ours, theirs) <= APART_M;
 }
 

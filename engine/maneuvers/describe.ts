@@ -38,7 +38,9 @@ export function labelAlong(graph: RoadGraph, arcs: readonly number[], first: num
 
 /** The interchange at an exit: the node's, or else the one that the ramp is named after. */
 export function interchangeOf(graph: RoadGraph, ramp: number): Interchange | undefined {
-  const known = graph.interchangeAt(graph.arcHead[ramp ^ 1]);
+  const listed = graph.interchangeAt(graph.arcHead[ramp ^ 1]);
+  // Exits are numbered by their kilometre, but a freeway's first is not signed as 0.
+  const known = listed?.exitNumber === '0' ? { name: listed.name } : listed;
   const { name } = graph.road(ramp);
   const zh = known?.name || !name ? undefined : /^.+?(交流道|服務區|休息站)/.exec(name.zh)?.[0];
   if (!name || !zh) return known;
@@ -86,9 +88,8 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   const signposted = graph.road(arcs[first]).destinations;
   if (signposted.length > 0 && form !== 'turn') step.toward = signposted.slice(0, MOST_PLACES);
   if (form === 'exit' || (form !== 'turn' && classOf(graph, arcs[last]) <= RoadClass.trunk)) {
-    const course = junctionsOf(map).courseOf(
-      arcs[isMainLine(graph, arcs[joined]) ? joined : reached]
-    );
+    const signed = isMainLine(graph, arcs[joined]) || !label.written ? joined : reached;
+    const course = junctionsOf(map).courseOf(arcs[signed]);
     step.bound = course?.bound;
     if (course?.places.length) step.toward ??= course.places;
   }

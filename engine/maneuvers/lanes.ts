@@ -86,9 +86,9 @@ function lanesOfFork(
   const use = KEEP_ARROWS[side][0];
   const other = form === 'fork' ? KEEP_ARROWS[opposite][0] : 'straight';
   const count = graph.road(from).laneCount;
-  const ours = graph.road(arcs[first]).laneCount;
-  const theirs = graph.road(rival).laneCount;
-  const own = ours > 0 && theirs > 0 && ours + theirs === count ? ours : 0;
+  const ours = count && graph.road(arcs[first]).laneCount;
+  const theirs = ours && graph.road(rival).laneCount;
+  const own = theirs > 0 && ours + theirs === count ? ours : 0;
 
   const lanes = Array.from({ length: count || 2 }, (_, fromEdge): Lane => {
     if (fromEdge < own) return { arrows: [use], use };

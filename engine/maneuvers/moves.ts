@@ -1,9 +1,17 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
-import { TURN_DEG, choiceAmong, choiceAt, sideOfTurn, standingOf, type Choice } from './choice';
+import { has, isConnector, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
+import {
+  TURN_DEG,
+  choiceAmong,
+  choiceAt,
+  runsStraightOn,
+  sideOfTurn,
+  standingOf,
+  type Choice,
+} from './choice';
 import { rivalOnOtherDeck, structureAfter, structureOn } from './decks';
-import { isRing, roundaboutAt } from './roundabout';
+import { isRing, ringFrom, roundaboutAt } from './roundabout';
 import type { RouteStep } from './types';
 
 /** A manoeuvre before it has words. It runs from the start of `arcs[first]` to that of `arcs[last]`. */
@@ -28,6 +36,7 @@ export function movesAlong(graph: RoadGraph, arcs: readonly number[]): Move[] {
   const moves: Move[] = [];
 
   for (let i = 1; i < arcs.length; i++) {
+    if (runsStraightOn(graph, arcs[i - 1], arcs[i])) continue;
     const move = moveAt(graph, arcs, i) ?? mergeAt(graph, arcs, i, moves[moves.length - 1]);
     if (!move) continue;
     moves.push(move);
@@ -38,7 +47,7 @@ export function movesAlong(graph: RoadGraph, arcs: readonly number[]): Move[] {
 
 /** The index of the first arc, from `index` on, that is not a ramp; or else of the last arc. */
 export function pastRamps(graph: RoadGraph, arcs: readonly number[], index: number): number {
-  while (index < arcs.length - 1 && isRamp(graph, arcs[index])) index++;
+  while (index < arcs.length - 1 && isConnector(graph, arcs[index])) index++;
   return index;
 }
 
@@ -50,14 +59,15 @@ function moveAt(graph: RoadGraph, arcs: readonly number[], i: number): Move | un
     // Only a trip that starts on the ring gets here, and it has no entry to count from.
     return isRing(graph, to) ? undefined : moveOf({ form: 'turn', side: 'right' }, i);
   }
-  const roundabout = roundaboutAt(graph, arcs, i);
+  const roundabout =
+    ringFrom(graph, graph.arcHead[from]) !== undefined && roundaboutAt(graph, arcs, i);
   if (roundabout) return roundabout;
 
   const form = rampFormAt(graph, arcs, i);
   if (form) {
     const rivals = rampRivals(graph, from, to);
     if (form === 'exit' && rivals.length === 0) return undefined;
-    const move = { ...moveOf(choiceAmong(graph, from, to, rivals), i), form };
+    const move = moveOf(choiceAmong(graph, from, to, rivals), i, form);
     return isGradeSeparated(graph, from) ? move : (slipTurnAt(graph, arcs, i, move) ?? move);
   }
 
@@ -72,8 +82,9 @@ function moveAt(graph: RoadGraph, arcs: readonly number[], i: number): Move | un
   return (maySlip && slipTurnAt(graph, arcs, i, move)) || move;
 }
 
-function moveOf({ form, side, rival }: Choice, i: number): Move {
-  return { form, side, rival, first: i, last: i, peels: form === 'fork' };
+function moveOf(choice: Choice, i: number, form: Move['form'] = choice.form): Move {
+  const { side, rival } = choice;
+  return { form, side, rival, first: i, last: i, peels: choice.form === 'fork' };
 }
 
 /** The ways that a ramp is told from: the road ahead, and no lesser one that happens to meet here. */
@@ -161,6 +172,6 @@ function mergeAt(graph: RoadGraph, arcs: readonly number[], i: number, before?: 
   const sinceM = arcs.slice(before?.last, i).reduce((sum, arc) => sum + lengthOfM(graph, arc), 0);
   const isTold =
     before &&
-    (pastRamps(graph, arcs, before.last) === i || (before.form === 'enter' && sinceM < ENTRY_M));
-  return isTold ? undefined : { ...moveOf({ form: 'turn' }, i), form: 'merge' as const };
+    (pastRamps(graph, arcs, before.last) >= i || (before.form === 'enter' && sinceM < ENTRY_M));
+  return isTold ? undefined : moveOf({ form: 'turn' }, i, 'merge');
 }

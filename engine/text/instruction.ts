@@ -71,6 +71,8 @@ export function instructionOf(step: RouteStep, wording: Wording): string {
         exit && (language === 'zh' ? chineseNumber(exit) : (ORDINALS[exit - 1] ?? `${exit}th`)),
     });
   }
+  // The trip ends on the ring.
+  if (way === 'roundabout') return action;
   const toward = places.map(nameOf);
   if (road && step.headsFor && !bound) {
     toward.splice(0, toward.length - 1, road);

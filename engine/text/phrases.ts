@@ -193,9 +193,16 @@ const en: Phrases = {
 
 export const PHRASES: Record<Language, Phrases> = { zh, en };
 
+/** Each phrase cut up once, with the names of its values at the odd places. */
+const pieces = new Map<string, string[]>();
+
 /** Puts values into a phrase. A value is never read as a phrase itself. */
 export function fill(phrase: string, values: Record<string, string | number | undefined>): string {
-  return phrase.replace(/\{(\w+)\}/g, (_, name: string) => String(values[name] ?? ''));
+  let parts = pieces.get(phrase);
+  if (!parts) pieces.set(phrase, (parts = phrase.split(/[{}]/)));
+  let text = parts[0];
+  for (let i = 1; i < parts.length; i += 2) text += `${values[parts[i]] ?? ''}${parts[i + 1]}`;
+  return text;
 }
 
 export function capitalised(text: string): string {

@@ -16,8 +16,8 @@ export interface RoadLabel {
 const REMARK = /(?!^)\s*[(（／/;].*$/;
 const DISTRICT_ROAD = /^(\p{Script=Han}{1,2})(\d{1,3})(?:-(\d{1,2}))?$/u;
 
-export function withoutRemark({ zh, en }: Name): Name {
-  return { zh: zh.replace(REMARK, ''), en: en.replace(REMARK, '') };
+export function withoutRemark(name: string): string {
+  return name.replace(REMARK, '');
 }
 
 function numberLabel(shield: Shield): RoadLabel {
@@ -58,7 +58,15 @@ export function sayRouteNumbers(text: string): string {
     .replace(/[縣市]道\d{3}/g, chineseDigits);
 }
 
-export function labelOf({ name, refs, roadClass }: Road): RoadLabel {
+const labels = new WeakMap<Road, RoadLabel>();
+
+export function labelOf(road: Road): RoadLabel {
+  let label = labels.get(road);
+  if (!label) labels.set(road, (label = makeLabel(road)));
+  return label;
+}
+
+function makeLabel({ name, refs, roadClass }: Road): RoadLabel {
   let shield: Shield | undefined;
   for (const ref of refs) shield ??= shieldOf(roadClass, ref);
   if (!name) return shield ? numberLabel(shield) : districtRoadLabel(refs[0]);
@@ -67,15 +75,14 @@ export function labelOf({ name, refs, roadClass }: Road): RoadLabel {
     (shield?.kind === 'freeway' && !/高架(道路)?$/.test(name.zh)) ||
     (shield?.kind === 'expressway' && roadClass === RoadClass.trunk);
   if (shield && goesByNumber) return numberLabel(shield);
-  const { zh, en } = withoutRemark(name);
-  return { written: zh, spoken: { zh: sayRouteNumbers(zh), en }, shield };
+  const written = withoutRemark(name.zh);
+  return { written, spoken: { zh: sayRouteNumbers(written), en: withoutRemark(name.en) }, shield };
 }
 
 /** As on an exit sign: 南港系統 for 南港系統交流道. */
-export function shortInterchange(name: Name): Name {
-  const { zh, en } = withoutRemark(name);
+export function shortInterchange({ zh, en }: Name): Name {
   return {
-    zh: zh.replace(/(?!^)(交流道|出口).*$/, ''),
-    en: en.replace(/(?!^)\s+(Interchange|IC|Exit)\b.*$/i, ''),
+    zh: withoutRemark(zh).replace(/(?!^)(交流道|出口).*$/, ''),
+    en: withoutRemark(en).replace(/(?!^)\s+(Interchange|IC|Exit)\b.*$/i, ''),
   };
 }

@@ -69,7 +69,7 @@ function clause(step: RouteStep, language: Language, when: 'ahead' | 'now' | 'th
   const road = step.spokenRoad?.[language] ?? '';
   // There is time for the signposted places ahead of the junction, but not in it.
   const places = when === 'ahead' || !road ? (step.toward ?? []) : [];
-  const nameOf = (name: Name) => sayRouteNumbers(withoutRemark(name)[language]);
+  const nameOf = (name: Name) => sayRouteNumbers(withoutRemark(name[language]));
   return instructionOf(step, { language, road, places, nameOf });
 }
 

@@ -2,7 +2,7 @@ import { classOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { PLACES_PER_COURSE } from '@shunlu/engine/junctions/section';
 import type { Course } from '@shunlu/engine/junctions/types';
-import { has, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
+import { has, isPublic, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
 import type { Compass, Shield } from '@shunlu/engine/maneuvers/types';
 import type { Name } from '@shunlu/engine/text/language';
 import { labelOf, shortInterchange } from '@shunlu/engine/text/roadNames';
@@ -106,26 +106,28 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
   function highwayCourse(arc: number): Course {
     const arcs = follow(arc, HIGHWAY_REACH_M);
     const here = graph.interchangeAt(graph.arcHead[arc ^ 1])?.name?.zh;
-    const exits = arcs
-      .flatMap((next) => graph.interchangeAt(graph.arcHead[next])?.name ?? [])
-      .filter(({ zh }) => zh !== here && /(?<!系統)交流道$/.test(zh))
-      .flatMap(
-        (name) =>
-          towns.get(
-            shortInterchange(name)
-              .zh.replace(/[一二三]$/, '')
-              .replace('臺', '台')
-          ) ?? []
-      );
-    const near = exits.length > 0 ? exits : placesAlong(arcs, townOf);
+    const exitsOf = (stretch: number[]) =>
+      stretch
+        .flatMap((next) => graph.interchangeAt(graph.arcHead[next])?.name ?? [])
+        .filter(({ zh }) => zh !== here && /(?<!系統)交流道$/.test(zh))
+        .flatMap(
+          (name) =>
+            towns.get(
+              shortInterchange(name)
+                .zh.replace(/[一二三]$/, '')
+                .replace('臺', '台')
+            ) ?? []
+        );
+    const [near] = [...exitsOf(follow(arc, 2 * ROAD_REACH_M)), ...placesAlong(arcs, townOf)];
+    const last = exitsOf(arcs).at(-1) ?? placesAlong(arcs, townOf).at(-1);
     // 新北 lies on every side of Taipei, so no sign points to it.
     const passed = [
       '新北',
-      near[0]?.zh,
+      near?.zh,
       ...placesAlong(follow(arc, ROAD_REACH_M), countyOf).map(({ zh }) => zh),
     ];
     const county = placesAlong(arcs, countyOf).find(({ zh }) => !passed.includes(zh));
-    const places = [near[0], county ?? near.at(-1)].filter((name) => name !== undefined);
+    const places = [near, county ?? last].filter((name) => name !== undefined);
     const { shield } = labelOf(graph.road(arc));
     const isSigned = shield?.kind === 'freeway' || shield?.kind === 'expressway';
     return {
@@ -140,7 +142,15 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
   return (arc) => {
     if (isMainLine(graph, arc)) return highwayCourse(arc);
     // City streets are signed by name. Only a numbered road points to the next town.
-    const isNumbered = labelOf(graph.road(arc)).shield !== undefined;
-    return { places: isNumbered ? placesAlong(follow(arc, ROAD_REACH_M), townOf).slice(0, 1) : [] };
+    const { shield, written } = labelOf(graph.road(arc));
+    if (shield) return { places: placesAlong(follow(arc, ROAD_REACH_M), townOf).slice(0, 1) };
+    // An exit onto a road with no name is signed with the town that it is in.
+    const start = graph.arcHead[arc ^ 1];
+    const isExit =
+      !written &&
+      isPublic(graph, arc) &&
+      graph.arcsFrom(start).some((way) => classOf(graph, way) <= RoadClass.trunk);
+    const district = isExit && districtAt(start);
+    return { places: district ? [townOf(district)] : [] };
   };
 }

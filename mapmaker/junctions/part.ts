@@ -7,7 +7,7 @@ import { IMAGES_SECTION, packImages } from '@shunlu/engine/junctions/images';
 import { armsOf } from '@shunlu/engine/junctions/intersection';
 import { JUNCTIONS_SECTION, packJunctions } from '@shunlu/engine/junctions/section';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { isConnector, isRamp } from '@shunlu/engine/maneuvers/arcs';
 import type { PartFactory } from '../build/part';
 import { loadDistricts } from '../sources/districts';
 import { pictureKindOf } from './approaches';
@@ -59,7 +59,7 @@ function signedArcs(graph: RoadGraph, approaches: readonly Approach[]): number[]
   );
   for (let arc = 0; arc < graph.edgeCount * 2; arc++) {
     if (!graph.isDrivable(arc)) continue;
-    if (isRamp(graph, arc)) graph.arcsAfter(arc).forEach((next) => arcs.add(next));
+    if (isConnector(graph, arc)) graph.arcsAfter(arc).forEach((next) => arcs.add(next));
     else if (isMainLine(graph, arc) && !follows(graph, arc)) arcs.add(arc);
   }
   return [...arcs].filter((arc) => graph.isDrivable(arc) && !isRamp(graph, arc));

@@ -105,12 +105,13 @@ export class Canvas {
 
   constructor(aspect: number, { nearM, acrossM, eyeX, pan = 0, horizon }: Framing) {
     this.height = Math.round(WIDTH / aspect);
-    // The signs take the same room in any box, and the road gets most of the rest.
-    this.horizon = Math.round(this.height * (horizon ?? Math.min(0.42, 0.24 + aspect * 0.1)));
-    this.focal = (WIDTH / acrossM) * nearM;
+    // A taller box shows more sky and a little less verge, or the eye would be up with the birds.
+    const tallness = Math.max(0, 1 / aspect - 0.6);
+    this.horizon = Math.round(this.height * (horizon ?? Math.min(0.5, 0.42 + tallness * 0.13)));
+    this.focal = (WIDTH / acrossM) * nearM * (horizon ? 1 : 1 + tallness * 0.45);
     this.nearM = nearM;
     this.vanishingX = (0.5 + pan) * WIDTH;
-    // A taller box is filled by looking from higher up, not by cropping the sides.
+
     this.eye = { x: eyeX, y: ((this.height - this.horizon) * nearM) / this.focal, z: 0 };
   }
 

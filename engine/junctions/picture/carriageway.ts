@@ -30,7 +30,7 @@ export function drawCarriageway(scene: CarriagewayScene, options: PictureOptions
   const level = layRoadways(scene, 0).list;
   const { halfM, lanes } = level[takenAt];
   const middles = Array.from({ length: lanes }, (_, lane) => (lane + 0.5) * LANE_M - halfM);
-  const lane = middles[takenAt === 0 ? (lanes - 1) >> 1 : lanes >> 1];
+  const lane = scene.kind === 'toll' ? 0 : middles[takenAt === 0 ? (lanes - 1) >> 1 : lanes >> 1];
   const framing = framingOf(scene, level, level[takenAt].track.at(START, lane).x);
   const stage = stageFor(scene, options, framing, scene.deck === 'elevated' ? -DECK_HEIGHT_M : 0);
 
@@ -47,7 +47,7 @@ export function drawCarriageway(scene: CarriagewayScene, options: PictureOptions
       const span = spanOf(scene, list, index, SPLIT, rise < 0 ? track.end : end);
       const left = index === 0 ? (oncomingOf(scene, list)?.left ?? span.left) : span.left;
       const vergeM = scene.highway ? 2.5 : 0;
-      return { ...span, left: left - vergeM, right: span.right + vergeM, clearTo: nose + 45 };
+      return { ...span, left: left - vergeM, right: span.right + vergeM, clearTo: nose + 70 };
     });
     drawAmongScenery(stage, corridors, () => drawRoads(stage, scene, roadways));
   }
@@ -67,7 +67,7 @@ function framingOf(scene: CarriagewayScene, list: Roadway[], eyeX: number): Fram
   const widthM = list.reduce((sum, { halfM }) => sum + 2 * halfM, 0);
   if (scene.kind === 'toll') {
     const acrossM = widthM * 0.8 + 4.5;
-    return { nearM: NEAR_M, acrossM, eyeX: 0.5, horizon: 0.68 };
+    return { nearM: NEAR_M, acrossM, eyeX: 0.3, horizon: 0.68 };
   }
   if (scene.deck === 'tunnel') return { nearM: NEAR_M, acrossM: widthM + 3, eyeX: eyeX / 3 };
   const acrossM = Math.max(18, widthM + 9);

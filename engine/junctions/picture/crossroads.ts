@@ -84,8 +84,9 @@ export function drawCrossroads(scene: IntersectionScene, options: PictureOptions
     clearTo: mouth + 22,
   }));
   drawAmongScenery(stage, corridors, () => {
-    drawSurface(stage, legs, PAVEMENT_M, stage.palette.pavement);
-    drawSurface(stage, legs, 0.3, stage.palette.concreteLit);
+    if (scene.setting === 'town' || scene.setting === 'city')
+      drawSurface(stage, legs, PAVEMENT_M, stage.palette.pavement);
+    drawSurface(stage, legs, 0.45, stage.palette.concreteLit);
     drawSurface(stage, legs, 0, stage.asphalt);
     for (const leg of legs) drawMarkings(stage, leg, scene.signals);
     drawLaneArrows(stage, approach, scene.laneArrows ?? []);
@@ -228,10 +229,10 @@ function isInLane({ track, halfM, centre, medianM }: Leg, { x, z }: Spot): boole
 function drawViaduct({ canvas, palette }: Stage, legs: Leg[], angleDeg: number): void {
   const heading = Math.abs(angleDeg) > 90 ? angleDeg - 180 * Math.sign(angleDeg) : angleDeg;
   const middle = legs[0].track.at(0);
-  const backM = Math.min(120, (middle.z - 12) / Math.cos(heading * RADIANS));
+  const backM = Math.min(120, (middle.z - 6) / Math.cos(heading * RADIANS));
   const start = new Track(middle, [0, 1], () => heading).at(-backM);
   const track = new Track(start, stations(0, 420, 12), () => heading);
-  const soffit = canvas.eye.y + 1.2;
+  const soffit = canvas.eye.y + 1.2 + 2.5 * Math.cos(heading * RADIANS) ** 2;
   const clearM = Math.max(...legs.map(({ mouth }) => mouth)) + ZEBRA_M + 4;
   const piers = [-2, -1, 1, 2, 3, 4, 5]
     .map((n) => track.at(backM + Math.sign(n) * (clearM - 26) + n * 26))

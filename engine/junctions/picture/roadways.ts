@@ -56,7 +56,13 @@ function headingsAt(branches: readonly Branch[], inTunnel: boolean, s: number): 
     // The outer of two branches round a bend must not cut across the inner one.
     const limits = [heading * side, (axis + (index - pivot) * apart) * side];
     return side
-      ? side * Math.max(...limits, branches[index].taken && !inTunnel ? outward : -Infinity)
+      ? side *
+          Math.max(
+            ...limits,
+            branches[index].taken && !inTunnel
+              ? outward / (branches[index].tunnelAtM === undefined ? 1 : 2)
+              : -Infinity
+          )
       : heading;
   });
 }
@@ -91,7 +97,7 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
       const end =
         tunnelAtM === undefined
           ? FARTHEST
-          : nose + (branch.rise < 0 ? 30 : clamp(tunnelAtM / SHORTENING, 45, 65));
+          : nose + (branch.rise < 0 ? 38 : clamp(tunnelAtM / SHORTENING, 45, 65));
       return { ...branch, track, halfM, end };
     });
   };

@@ -67,7 +67,7 @@ export function drawSignboards(stage: Stage, signs: readonly Sign[]): void {
     const takenAt = boards.findIndex(({ sign }) => sign.taken);
     boards = takenAt >= boards.length / 2 ? boards.slice(1) : boards.slice(0, -1);
   }
-  const height = Math.min(fitting(), canvas.horizon * 0.76, WIDTH * 0.175);
+  const height = Math.min(fitting(), canvas.horizon * 0.76, WIDTH * 0.12 + canvas.horizon * 0.22);
   const top = Math.min(MARGIN * 1.6, (canvas.horizon - height) * 0.28);
 
   drawTruss(stage, top + height * 0.26, height * 0.34);

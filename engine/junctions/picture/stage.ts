@@ -49,8 +49,9 @@ export function stageFor(
       [1, palette.asphalt],
     ]),
     ground: canvas.gradient(canvas.horizon, canvas.height, [
-      [0, mix(land, palette.haze, 0.6)],
-      [0.18, mix(land, palette.haze, 0.15)],
+      [0, mix(palette.grass, palette.haze, 0.6)],
+      [0.14, mix(mix(palette.grass, land, 0.4), palette.haze, 0.2)],
+      [0.3, mix(land, palette.haze, 0.08)],
       [1, mix(land, palette.shadow, 0.15)],
     ]),
     random,

@@ -1,8 +1,12 @@
 import { measureLine, pointAlong } from '../../geo/line';
-import { bearingDeg, turnDeg } from '../../geo/point';
-import { RoadClass, type RoadGraph } from '../../graph/types';
-import { isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import { bearingDeg, movedBy, turnDeg } from '../../geo/point';
+import { isMainLine, levelOf } from '../../graph/arcs';
+import { RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
+import { has, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import type { Viewpoint } from '../approach';
 import { CURVE_STEP_M } from './types';
+
+const OVERHEAD_M = 30;
 
 /** The tagged lane count, or else what is usual for such a road. */
 export function lanesOf(graph: RoadGraph, arc: number): number {
@@ -36,4 +40,21 @@ export function curveOf(
     curve.push(Math.round(turned * 10) / 10);
   }
   return curve;
+}
+
+/** The angle of a viaduct that passes right over a junction, and does not just come down to it. */
+export function viaductOver(
+  graph: RoadGraph,
+  viewpoint: Viewpoint,
+  level: number
+): number | undefined {
+  const isAbove = (edge: number) =>
+    levelOf(graph, edge * 2) > level &&
+    (has(graph, edge * 2, RoadFlag.viaduct) || isMainLine(graph, edge * 2));
+  const [hit] = graph.edgesNear(viewpoint, OVERHEAD_M, isAbove);
+  const runsOn = (metres: number) =>
+    graph.edgesNear(movedBy(hit, hit.headingDeg, metres), 8, isAbove).length > 0;
+  return hit && runsOn(OVERHEAD_M) && runsOn(-OVERHEAD_M)
+    ? turnDeg(viewpoint.headingDeg, hit.headingDeg)
+    : undefined;
 }

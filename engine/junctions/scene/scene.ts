@@ -1,6 +1,6 @@
 import { PackageError } from '../../format/bytes';
 import type { RegionMap } from '../../format/regionMap';
-import { turnDeg } from '../../geo/point';
+
 import { classOf, lengthOfM, levelOf } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
@@ -11,8 +11,8 @@ import { approachViewpoint, gantryViewpoint, type Viewpoint } from '../approach'
 import { branchesOf } from '../fork';
 import { armsOf, type Arm } from '../intersection';
 import { junctionsOf } from '../section';
-import type { RouteJunction } from '../types';
-import { curveOf, lanesOf } from './roads';
+import type { RouteJunction, Setting } from '../types';
+import { curveOf, lanesOf, viaductOver } from './roads';
 import { forkSigns, gantrySign, streetSign } from './signs';
 import { CURVE_STEP_M } from './types';
 import type { Branch, CarriagewayScene, IntersectionScene, Scene, Street } from './types';
@@ -54,14 +54,19 @@ function carriagewayOf(graph: RoadGraph, arc: number) {
   } as const;
 }
 
-function riseOf(graph: RoadGraph, approach: number, branch: number): Branch['rise'] {
+function riseOf(
+  graph: RoadGraph,
+  approach: number,
+  branch: number,
+  setting: Setting
+): Branch['rise'] {
   const { deck } = carriagewayOf(graph, approach);
   if (deck === 'tunnel') return 0;
   if (deck === 'ground') {
     const structure = structureAfter(graph, branch);
     const isFast = classOf(graph, branch) <= RoadClass.trunk;
     // A main line crosses its rivers, and a freeway enters its hills, on the level.
-    if (structure === 'under') return isFast ? 0 : -1;
+    if (structure === 'under') return isFast || setting === 'hills' ? 0 : -1;
     const isThrough =
       isFast && !isRamp(graph, branch) && classOf(graph, approach) <= RoadClass.trunk;
     return structure === 'up' || (structure && !isThrough) ? 1 : 0;
@@ -88,7 +93,7 @@ function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene
   const arcs = branchesOf(graph, inArc);
   if (!arcs.includes(outArc)) throw new PackageError('damaged', 'the map has no such fork');
   const best = Math.min(...arcs.map((arc) => standingOf(graph, arc)));
-  const rises = arcs.map((arc) => riseOf(graph, inArc, arc));
+  const rises = arcs.map((arc) => riseOf(graph, inArc, arc, setting));
   const partsInHeight = new Set(rises).size > 1;
   // Beside a street, the ramp to a freeway is the lesser way, whatever its class.
   const isMain = (arc: number) =>
@@ -104,13 +109,14 @@ function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene
     tunnelAtM: carriageway.deck === 'tunnel' ? undefined : tunnelAlong(graph, arc),
   }));
 
-  const isStacked = partsInHeight && !carriageway.highway && runsAlongside(graph, arcs[0], arcs[1]);
+  const isStacked = runsAlongside(graph, arcs[0], arcs[1]);
   const mains = branches.filter(({ main }) => main);
   const ahead = mains.length === 1 ? branches.indexOf(mains[0]) : (arcs.length - 1) / 2;
   const signs = forkSigns(map, inArc, arcs).map((text, index) => {
     const arc = arcs[index];
-    if (isStacked) {
-      const deck = DECK_CAPTIONS[(rises[index] && structureAfter(graph, arc)) || 'ground'];
+    const structure = structureAfter(graph, arc);
+    if (partsInHeight && !carriageway.highway && (isStacked || rises[index] < 0)) {
+      const deck = DECK_CAPTIONS[structure ?? 'ground'];
       if (!text.title) text.title = deck;
       else if (!text.title.includes(deck)) text.caption = `${deck} ${text.caption}`.trim();
     }
@@ -179,12 +185,6 @@ function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): Intersec
     .sort((a, b) => a.arrowDeg - b.arrowDeg);
 
   const isSignalled = (graph.nodeFlags[graph.arcHead[inArc]] & NodeFlag.signal) !== 0;
-  const overhead = graph
-    .edgesNear(viewpoint, 30)
-    .find(
-      ({ edge }) =>
-        has(graph, edge * 2, RoadFlag.viaduct) && levelOf(graph, edge * 2) > levelOf(graph, inArc)
-    );
   return {
     kind: 'intersection',
     seed,
@@ -193,6 +193,6 @@ function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): Intersec
     streets,
     signals: isSignalled || streets.length > 3 || setting === 'town' || setting === 'city',
     laneArrows: graph.road(inArc).lanes?.map(({ arrows, forCars }) => (forCars ? [...arrows] : [])),
-    viaductDeg: overhead && turnDeg(viewpoint.headingDeg, overhead.headingDeg),
+    viaductDeg: viaductOver(graph, viewpoint, levelOf(graph, inArc)),
   };
 }

@@ -42,7 +42,7 @@ function leadOf(map: RegionMap, way: number, roads = roadsReached(graphOf(map), 
     label,
     onHighway: isMainLine(graph, best),
     bound: bound && bounds.size === 1 ? PHRASES.zh.compass[bound] : undefined,
-    places: (tagged.length > 0 ? tagged : derived).map((name) => withoutRemark(name).zh),
+    places: (tagged.length > 0 ? tagged : derived).map((name) => withoutRemark(name.zh)),
     tagged: tagged.length > 0,
   };
 }
@@ -57,10 +57,12 @@ export function forkSigns(map: RegionMap, approach: number, branches: number[]):
   const graph = graphOf(map);
   const leads = branches.map((branch) => leadOf(map, branch, roadsOff(graph, approach, branch)));
   return leads.map((lead, index) => {
-    // A place that every branch leads to does not help to choose one.
-    const places = lead.places.filter(
-      (place) => !leads.every((other) => other.places.includes(place))
+    // A place that another main line leads to as well does not help to choose.
+    const elsewhere = leads.flatMap((other) =>
+      other !== lead && other.onHighway ? other.places : []
     );
+    const own = lead.places.filter((place) => lead.tagged || !elsewhere.includes(place));
+    const places = own.length === 0 && lead.onHighway ? lead.places : own;
     return branchSign(graph, approach, branches[index], { ...lead, places });
   });
 }
@@ -74,17 +76,17 @@ function branchSign(graph: RoadGraph, approach: number, branch: number, lead: Le
   const interchange = name ? shortInterchange(name).zh : '';
 
   // A local interchange is named after the place that it serves.
-  const title = listed(interchange && !onHighway && !tagged ? [interchange, ...places] : places);
+  const title = listed(
+    interchange && !(onHighway && label.written) && !tagged ? [interchange, ...places] : places
+  );
   const isLocal = !onHighway && !isMainLine(graph, approach) && !isRamp(graph, approach);
-  if (isLocal && !tagged) return roadSign(lead);
+  const isCityExpressway = onHighway && !label.shield && !interchange;
+  if ((isLocal || isCityExpressway) && !tagged) return roadSign(lead);
   const road = title && !label.written.startsWith(title) ? besideShield(label) : '';
-  const caption = interchange && !title.includes(interchange) ? interchange : road;
-  return {
-    shield: label.shield,
-    bound,
-    title: title || label.written,
-    caption: `${exitNumber} ${title.includes(caption) ? '' : caption}`.trim(),
-  };
+  const caption = title.includes(interchange)
+    ? [exitNumber && `出口 ${exitNumber}`, road].filter(Boolean).join('・')
+    : `${exitNumber} ${interchange}`.trim();
+  return { shield: label.shield, bound, title: title || label.written, caption };
 }
 
 /** The sign for one road out of an intersection. */
@@ -104,6 +106,6 @@ export function gantrySign(graph: RoadGraph, { arc, from, to, fareTwd }: Gantry)
   return {
     shield: labelOf(graph.road(arc)).shield,
     title: `電子收費 ${fare}`.trim(),
-    caption: from && to ? `${from} – ${to}` : '',
+    caption: from && to ? `${withoutRemark(from)} – ${withoutRemark(to)}` : '',
   };
 }
