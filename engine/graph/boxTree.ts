@@ -9,7 +9,7 @@ const CELL_UNITS = 128;
 const GRID_ORIGIN = [20e6, 116e6];
 
 /** The row (axis 0) or column (axis 1) of the grid that a coordinate lies in. */
-export function cellOf(units: number, axis: number): number {
+function cellOf(units: number, axis: number): number {
   return Math.min(Math.max(Math.floor((units - GRID_ORIGIN[axis]) / CELL_UNITS), 0), 0xffff);
 }
 
@@ -37,21 +37,29 @@ export function packBoxTree(itemBoxes: ArrayLike<number>): number[] {
   return levels.flat().map((units, i) => cellOf(units, i % 2));
 }
 
-/** Gives a search for the items that may touch a box. */
+/**
+ * Gives a search for the items that may lie within `reach` of a point, all in millionths of a
+ * degree. `lonScale` is the length of a degree of longitude over one of latitude.
+ */
 export function openBoxTree(tree: Uint16Array, itemCount: number) {
   const sizes = levelSizes(itemCount);
   const starts = [0, 0];
   for (let level = 1; level < sizes.length; level++) starts.push(starts[level] + sizes[level] * 4);
 
-  return (...box: number[]): number[] => {
-    const [south, west, north, east] = box.map((units, i) => cellOf(units, i % 2));
+  return (lat: number, lon: number, lonScale: number, reach: number): number[] => {
+    const row = (lat - GRID_ORIGIN[0]) / CELL_UNITS;
+    const column = (lon - GRID_ORIGIN[1]) / CELL_UNITS;
+    const cells = reach / CELL_UNITS;
     let open = [0];
     for (let level = sizes.length - 1; level > 0; level--) {
       const next: number[] = [];
       for (let i = 0; i < open.length; i++) {
         const at = starts[level] + open[i] * 4;
-        if (!(tree[at] <= north && tree[at + 1] <= east)) continue;
-        if (!(tree[at + 2] >= south && tree[at + 3] >= west)) continue;
+        const y = row < tree[at] ? tree[at] - row : row - tree[at + 2] - 1;
+        if (!(y <= cells)) continue;
+        const x =
+          (column < tree[at + 1] ? tree[at + 1] - column : column - tree[at + 3] - 1) * lonScale;
+        if (x > cells || (x > 0 && y > 0 && x * x + y * y > cells * cells)) continue;
         const end = Math.min((open[i] + 1) * FAN_OUT, sizes[level - 1]);
         for (let child = open[i] * FAN_OUT; child < end; child++) next.push(child);
       }

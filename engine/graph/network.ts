@@ -25,7 +25,7 @@ export function openNetwork(graphSection: ByteSource, shapesSection: ByteSource)
   const nodeArcs = graph.nodeArcs.read();
   const arcHead = graph.arcHead.read();
   const { units, readNode, readEdge } = openShapes(shapes, arcHead);
-  const edgesInBox = openBoxTree(shapes.boxTree.read(), edgeCount);
+  const edgesAround = openBoxTree(shapes.boxTree.read(), edgeCount);
   const lines = new LRUCache<number, Line>({ max: CACHED_LINES });
 
   const pointAt = (i: number): LatLon => ({
@@ -79,8 +79,7 @@ export function openNetwork(graphSection: ByteSource, shapesSection: ByteSource)
     const lon = point.lon * UNITS_PER_DEGREE;
     const lonScale = metresPerDegreeLon(point.lat) / METRES_PER_DEGREE_LAT;
     const reach = (radiusM / METRES_PER_DEGREE_LAT) * UNITS_PER_DEGREE;
-    const across = reach / lonScale;
-    const candidates = edgesInBox(lat - reach, lon - across, lat + reach, lon + across);
+    const candidates = edgesAround(lat, lon, lonScale, reach);
     const hits: EdgeHit[] = [];
     for (let i = 0; i < candidates.length; i++) {
       const edge = candidates[i];

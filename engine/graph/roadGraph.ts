@@ -1,8 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { PackageError, memorySource } from '../format/bytes';
+import { PackageError, memorySource, type ByteSource } from '../format/bytes';
 import { openColumns } from '../format/columns';
 import { readJson } from '../format/json';
 import { perMap, type RegionMap } from '../format/regionMap';
+import { runToEnd, type Job } from '../work/job';
 import { FACTS_LAYOUT, labelSchema, rulesSchema, type Label } from './layout';
 import { openNetwork } from './network';
 import type { Road, RoadClass, RoadGraph } from './types';
@@ -10,10 +11,16 @@ import type { Road, RoadClass, RoadGraph } from './types';
 /** A long route meets a few hundred different roads. */
 const CACHED_ROADS = 2048;
 
-export function openGraph(map: Pick<RegionMap, 'section'>): RoadGraph {
-  const network = openNetwork(map.section('roadGraph'), map.section('roadShapes'));
+/** Reads the four sections into memory, one in each slice. */
+export function* loadGraph(section: (name: string) => ByteSource): Job<RoadGraph> {
+  const loaded: ByteSource[] = [];
+  for (const name of ['roadGraph', 'roadShapes', 'roadFacts']) {
+    loaded.push(memorySource(section(name).read(0, section(name).size)));
+    yield;
+  }
+  const network = openNetwork(loaded[0], loaded[1]);
   const { firstArc, nodeArcs, arcHead } = network;
-  const facts = openColumns(FACTS_LAYOUT, map.section('roadFacts'));
+  const facts = openColumns(FACTS_LAYOUT, loaded[2]);
   const edgeType = facts.edgeType.read();
   const typeClass = facts.typeClass.read();
   const typeFlags = facts.typeFlags.read();
@@ -23,15 +30,16 @@ export function openGraph(map: Pick<RegionMap, 'section'>): RoadGraph {
   const edgeLabelHigh = facts.edgeLabelHigh.read();
   const labelRecords = facts.labelRecords.read();
   const recordStarts = facts.recordStarts.read();
+  const recordBytes = facts.recordBytes.read();
   const { interchanges, ...rules } = readJson(
     rulesSchema(network.edgeCount * 2),
-    map.section('roadRules')
+    section('roadRules')
   );
   const interchangeByNode = new Map(interchanges);
   const records = new LRUCache<number, Label>({
     max: CACHED_ROADS,
     memoMethod(index) {
-      const bytes = facts.recordBytes.read(recordStarts[index], recordStarts[index + 1]);
+      const bytes = recordBytes.subarray(recordStarts[index], recordStarts[index + 1]);
       return readJson(labelSchema, memorySource(bytes));
     },
   });
@@ -93,4 +101,16 @@ export function openGraph(map: Pick<RegionMap, 'section'>): RoadGraph {
   };
 }
 
-export const graphOf = perMap<RoadGraph>(openGraph);
+const slotOf = perMap((): { graph?: RoadGraph } => ({}));
+
+/** Opens a map's graph in slices, so that `graphOf` has nothing left to do. */
+export function* openGraph(map: RegionMap): Job<RoadGraph> {
+  const slot = slotOf(map);
+  const graph = slot.graph ?? (yield* loadGraph((name) => map.section(name)));
+  // Another caller may have finished first, between two slices.
+  return (slot.graph ??= graph);
+}
+
+export function graphOf(map: RegionMap): RoadGraph {
+  return slotOf(map).graph ?? runToEnd(openGraph(map));
+}

@@ -31,8 +31,6 @@ export interface BuildOptions {
 export interface BuildResult {
   mapVersion: string;
   rejected: RejectedRows[];
-  /** What was lost since the build before. Only a forced build ends with any. */
-  losses: string[];
 }
 
 interface Started {
@@ -120,8 +118,8 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   const names = only ?? PART_NAMES;
   const extracts = openExtracts(sourcesDir);
   if (names.includes('roads') && extracts.files.length === 0) throw noExtractError(sourcesDir);
-  const kept = only && hasPackages(outDir) ? openVerifiedMaps(outDir) : [];
-  const previous = options.previous ? openVerifiedMaps(options.previous) : kept;
+  const kept = only && hasPackages(outDir) ? await openVerifiedMaps(outDir) : [];
+  const previous = options.previous ? await openVerifiedMaps(options.previous) : kept;
 
   const rejections = new Rejections(sourcesDir);
   const dataDate = extracts.credit.date ?? dateIn(options.mapVersion ?? '') ?? extracts.savedOn;
@@ -151,11 +149,11 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   const mapVersion = options.mapVersion ?? defaultVersion(packages);
   const edition = { mapVersion, label: options.label ?? kept[0]?.header.label };
   const built = packages.map((made) => made.open(edition));
-  const losses = previous.length > 0 ? findLosses(built, previous, dataDate) : [];
-  if (losses.length > 0 && !options.force) {
+  const losses = previous.length > 0 && !options.force ? findLosses(built, previous, dataDate) : [];
+  if (losses.length > 0) {
     const since = `since the build in ${options.previous ?? outDir}`;
     throw new Error(`${since}, ${losses.join('; ')}. Check the sources, or pass --force`);
   }
   await writePackages(outDir, new Map(packages.map((made) => [made.region, made.pack(edition)])));
-  return { mapVersion, rejected: rejections.list(), losses };
+  return { mapVersion, rejected: rejections.list() };
 }

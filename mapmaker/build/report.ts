@@ -21,8 +21,8 @@ export function distinctSources(sources: readonly SourceCredit[]): SourceCredit[
 }
 
 /** What a folder of packages holds, once their checksums have been checked. */
-export function inspectMaps(mapsDir: string) {
-  const maps = openVerifiedMaps(mapsDir);
+export async function inspectMaps(mapsDir: string) {
+  const maps = await openVerifiedMaps(mapsDir);
   const { mapVersion: version, label } = maps[0].header;
   if (maps.some(({ header }) => header.mapVersion !== version)) {
     throw new Error(`${mapsDir}: its packages are from different builds`);
@@ -43,7 +43,7 @@ export function inspectMaps(mapsDir: string) {
   };
 }
 
-export type MapsInfo = ReturnType<typeof inspectMaps>;
+export type MapsInfo = Awaited<ReturnType<typeof inspectMaps>>;
 
 function countsTable({ regions }: MapsInfo): string[] {
   const row = (name: string, values: number[], digits = 0) => [

@@ -43,12 +43,11 @@ async function build(sourcesDir: string, { out, ...options }: Options & { out: s
 
   const onProgress = (message: string) =>
     console.error(`${Math.round(process.uptime())} s`.padStart(6), message);
-  const { rejected, losses } = await buildMaps({ ...options, sourcesDir, outDir: out, onProgress });
-  const info = inspectMaps(out);
+  const { rejected } = await buildMaps({ ...options, sourcesDir, outDir: out, onProgress });
+  const info = await inspectMaps(out);
   const reportFile = path.join(out, 'report.txt');
   writeFileSync(reportFile, formatReport(info, rejected));
   console.log(formatReport(info, rejected, LINES_SHOWN));
-  for (const loss of losses) console.log(`Forced, although ${loss}.`);
   console.log(`The whole report is in ${reportFile}.`);
 }
 

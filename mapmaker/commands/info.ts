@@ -5,8 +5,8 @@ export function define(command: Command): void {
   command
     .argument('<maps>', 'a folder of packages, whose checksums are checked')
     .option('--json', 'print one JSON object')
-    .action((mapsDir: string, { json }: { json?: boolean }) => {
-      const info = inspectMaps(mapsDir);
+    .action(async (mapsDir: string, { json }: { json?: boolean }) => {
+      const info = await inspectMaps(mapsDir);
       process.stdout.write(json ? JSON.stringify(info) + '\n' : formatReport(info));
     });
 }

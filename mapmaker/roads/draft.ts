@@ -14,6 +14,8 @@ export interface Draft extends RoadNetwork, CutRoads {
   isDrivable(arc: number): boolean;
   /** A freeway's own carriageway, not a ramp. */
   isFreeway(arc: number): boolean;
+  /** Freeway 1 has a second, elevated road of the same number from Xizhi to Yangmei. */
+  isUpperDeck(arc: number): boolean;
   arcsAfter(arc: number): number[];
   /** The ramps that a car can take from a node. */
   rampsFrom(node: number): number[];
@@ -49,6 +51,7 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
     has,
     isDrivable,
     isFreeway: (arc) => !has(arc, RoadFlag.ramp) && profile(arc).roadClass === RoadClass.motorway,
+    isUpperDeck: (arc) => /(汐止?五股?|五股?楊梅?)高架/.test(profile(arc).name?.zh ?? ''),
     arcsAfter,
     rampsFrom: (node) => exits(node).filter((arc) => has(arc, RoadFlag.ramp)),
     reach(starts, test, withinM) {

@@ -35,12 +35,9 @@ function findListed(draft: Draft, { gantry }: ListedGantry): EdgeHit | undefined
   const { id } = gantry;
   const ref = parseInt(id) + (id[2] === 'A' ? '甲' : '');
   const isOnRamp = id[3] === 'R';
-  const mismatches = ({ edge }: EdgeHit) => {
-    const isElevatedRoad = /高架道路/.test(draft.profile(edge * 2).name?.zh ?? '');
-    return +(isElevatedRoad !== (id[2] === 'H')) + +(draft.isFreeway(edge * 2) === isOnRamp);
-  };
   return draft
     .edgesNear(gantry, LIST_REACH_M, (edge) => {
+      if (draft.isUpperDeck(edge * 2) !== id.startsWith('01H')) return false;
       const { roadClass, refs } = draft.profile(edge * 2);
       const isCarriageway = isOnRamp ? roadClass === RoadClass.motorway : draft.isFreeway(edge * 2);
       return isCarriageway && (refs.length === 0 || refs.includes(ref));
@@ -51,7 +48,7 @@ function findListed(draft: Draft, { gantry }: ListedGantry): EdgeHit | undefined
       const southward = latitudeAtEnd(draft, arc ^ 1) - latitudeAtEnd(draft, arc);
       return id.endsWith('S') ? southward >= 0 : southward <= 0;
     })
-    .sort((a, b) => mismatches(a) - mismatches(b))[0];
+    .sort((a, b) => +draft.isFreeway(a.edge * 2) - +draft.isFreeway(b.edge * 2))[0];
 }
 
 function positionOn(draft: Draft, arc: number, { offsetM, lat, lon }: EdgeHit) {

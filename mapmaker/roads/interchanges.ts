@@ -11,8 +11,8 @@ import { destinationsOf } from './tags/signs';
 /** How far a section's drawn line may lie from its carriageway, and turn from it. */
 const SECTION_REACH = { metres: 100, degrees: 45 };
 /** A section ends at the middle of its interchange. Exits leave before that; a loop, just after. */
-const EXIT_BEFORE_M = 2500;
-const EXIT_AFTER_M = 800;
+const EXIT_BEFORE_M = 3500;
+const EXIT_AFTER_M = 1000;
 /** A ramp's own name speaks of its interchange for this far. */
 const RAMP_REACH_M = 1000;
 
@@ -26,8 +26,8 @@ function asSigned({ roadName }: ShapedSection, name: string): string {
 
 function isSameRoad({ roadName }: ShapedSection, draft: Draft, arc: number): boolean {
   const [number] = /\d+/.exec(roadName) ?? [];
-  const { refs, name } = draft.profile(arc);
-  if (!number) return /高架/.test(roadName) === /高架/.test(name?.zh ?? '') && draft.isFreeway(arc);
+  const { refs } = draft.profile(arc);
+  if (!number) return /高架/.test(roadName) === draft.isUpperDeck(arc) && draft.isFreeway(arc);
   return refs.length > 0 ? refs.some((ref) => parseInt(ref) === +number) : draft.isFreeway(arc);
 }
 
@@ -105,10 +105,12 @@ export function nameInterchanges(
     if (ramps.length === 0 && draft.arcsAfter(arc).filter(draft.isFreeway).length < 2) continue;
     const listed = fromSections(draft, arc, sections);
     const zh = fromRampNames(draft, ramps) ?? listed?.zh;
+    const isLayBy = ramps.length > 0 && ramps.every((ramp) => draft.has(ramp, RoadFlag.premises));
+    if (!zh || (isLayBy && /(交流道|端)$/.test(zh))) continue;
     // An exit's number is its interchange's kilometre post.
-    const km = zh === listed?.zh && zh?.endsWith('交流道') ? listed?.km : undefined;
+    const km = zh === listed?.zh && zh.endsWith('交流道') ? listed.km : undefined;
     const exitNumber = tagged?.exitNumber ?? (km === undefined ? km : String(Math.floor(km)));
-    if (zh) interchanges.set(node, { name: spokenName(zh), exitNumber });
+    interchanges.set(node, { name: spokenName(zh), exitNumber });
   }
   return interchanges;
 }

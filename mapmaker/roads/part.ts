@@ -3,7 +3,8 @@ import { memorySource } from '@shunlu/engine/format/bytes';
 import { packJson } from '@shunlu/engine/format/json';
 import type { RoadRules } from '@shunlu/engine/graph/layout';
 import { openNetwork } from '@shunlu/engine/graph/network';
-import { openGraph } from '@shunlu/engine/graph/roadGraph';
+import { loadGraph } from '@shunlu/engine/graph/roadGraph';
+import { runToEnd } from '@shunlu/engine/work/job';
 import type { PartFactory, PartOutput } from '../build/part';
 import { readFreewayFolder } from '../sources/freeway';
 import { RoadCollector } from './collector';
@@ -16,15 +17,17 @@ import { listNewRoads } from './opened/newRoads';
 import { packFacts } from './packFacts';
 import { packGraph } from './packGraph';
 import { boundsOfRoads, packShapes } from './packShapes';
-import { flagMappedPremises, flagNamedRestAreas } from './premises';
+import { flagLayBys, flagMappedPremises, flagNamedRestAreas } from './premises';
 import { listClosures, placeRestrictions } from './restrictions';
 import { flagRoundabouts } from './roundabouts';
+import { findUnjoinedEdits } from './unjoinedEdits';
 import { flagViaducts } from './viaducts';
 
 export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
   const bureau = await readFreewayFolder(sourcesDir, log);
   const found = new RoadCollector(dataDate);
-  const rejectOsm = (reason: string) => log.reject(path.join(sourcesDir, 'osm'), undefined, reason);
+  const reject = (folder: string, reason: string) =>
+    log.reject(path.join(sourcesDir, folder), undefined, reason);
 
   return {
     collect: (feature) => found.collect(feature),
@@ -35,14 +38,18 @@ export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
       const [roadGraph, roadShapes] = [packGraph(ways, cut), packShapes(ways, cut)];
       const draft = startDraft(openNetwork(memorySource(roadGraph), memorySource(roadShapes)), cut);
 
+      for (const reason of findUnjoinedEdits(draft)) reject('edits', reason);
       settleFlow(draft);
       flagViaducts(draft);
       flagRoundabouts(draft);
       flagMappedPremises(draft, found.premises);
+      flagLayBys(draft);
       const interchanges = nameInterchanges(draft, found.nodes, bureau.sections);
       flagNamedRestAreas(draft, interchanges);
       const rules: RoadRules = {
-        restrictions: placeRestrictions(draft, found.restrictions, dataDate, rejectOsm),
+        restrictions: placeRestrictions(draft, found.restrictions, dataDate, (why) =>
+          reject('osm', why)
+        ),
         closures: listClosures(draft),
         gantries: placeGantries(draft, found.nodes.values(), bureau.gantries, log),
         interchanges: [...interchanges],
@@ -55,7 +62,7 @@ export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
       };
       const section = (name: string) => memorySource(sections[name]);
       const opened = previous?.has('roadGraph')
-        ? listNewRoads(openGraph({ section }), previous, dataDate)
+        ? listNewRoads(runToEnd(loadGraph(section)), previous, dataDate)
         : [];
       return {
         sections: { ...sections, newRoads: packJson(opened) },

@@ -13,6 +13,13 @@ const NAMED_TURNS: [RegExp, degrees: number][] = [
   [/u_turn/, 180],
 ];
 
+/** A turn further than this from what its sign names is another turn. */
+const SAME_TURN_DEG = 45;
+
+const wayOf = (draft: Draft, arc: number) => draft.edges[arc >> 1].way.id;
+const exitsAfter = (draft: Draft, arc: number) =>
+  [...draft.arcsFrom(draft.arcHead[arc])].filter(draft.isDrivable);
+
 /** The drivable arcs of each way that a restriction names. */
 function indexArcs(draft: Draft, relations: readonly RestrictionRelation[]) {
   const arcsOfWay = new Map<number, number[]>();
@@ -25,30 +32,60 @@ function indexArcs(draft: Draft, relations: readonly RestrictionRelation[]) {
   return (way: number) => arcsOfWay.get(way) ?? [];
 }
 
-/** The runs from an arc that pass along every one of the via ways and over nothing else. */
+/** The runs from an arc that go on along the via ways and nothing else, or stop there. */
 function runsVia(draft: Draft, from: number, viaWays: readonly number[]): number[][] {
-  const wayOf = (arc: number) => draft.edges[arc >> 1].way.id;
   const runs = [[from]];
   const reached = new Set([from]);
   for (const run of runs) {
     for (const next of draft.arcsAfter(run[run.length - 1])) {
-      if (reached.has(next) || !viaWays.includes(wayOf(next))) continue;
+      if (reached.has(next) || !viaWays.includes(wayOf(draft, next))) continue;
       reached.add(next);
       runs.push([...run, next]);
     }
   }
-  return runs.filter((run) => viaWays.every((way) => run.slice(1).map(wayOf).includes(way)));
+  return runs;
 }
 
-/** Where ways run on through the junction, only the sign tells which of their turns is meant. */
-function meantBy(draft: Draft, value: string, paths: number[][]): number[][] {
-  const named = NAMED_TURNS.find(([pattern]) => pattern.test(value))?.[1];
-  if (named === undefined) return paths;
-  const misfit = (path: number[]) =>
-    Math.abs(
-      turnDeg(named, startHeadingDeg(draft, path[path.length - 1]) - endHeadingDeg(draft, path[0]))
+/** How far a path's turn is from the one that its sign names, in degrees. */
+function misfit(draft: Draft, value: string, path: number[]): number {
+  const turn = turnDeg(
+    endHeadingDeg(draft, path[0]),
+    startHeadingDeg(draft, path[path.length - 1])
+  );
+  return Math.abs(turnDeg(NAMED_TURNS.find(([name]) => name.test(value))?.[1] ?? turn, turn));
+}
+
+interface Members {
+  /** The drivable arcs of each way. */
+  froms: number[][];
+  tos: number[][];
+  viaWays: number[];
+  viaNodes: number[];
+}
+
+/** The path that a rule means from each of its `from` ways to each of its `to` ways. */
+function findPaths(draft: Draft, value: string, { froms, tos, viaWays, viaNodes }: Members) {
+  const isAtVia = (arc: number) => viaNodes.includes(draft.nodeIds[draft.arcHead[arc]]);
+  const usesAllVias = (path: number[]) =>
+    viaWays.length > 0
+      ? viaWays.every((way) => path.slice(1, -1).some((arc) => wayOf(draft, arc) === way))
+      : viaNodes.length === 0 || isAtVia(path[0]);
+  // Some put all the bans of a large crossing into one relation. Only the sign pairs its members.
+  const isOneOfMany = (path: number[]) =>
+    misfit(draft, value, path) < SAME_TURN_DEG && (path.length > 2 || isAtVia(path[0]));
+  const fits = froms.length > 1 && tos.length > 1 ? isOneOfMany : usesAllVias;
+
+  return froms.flatMap((from) => {
+    const paths = from
+      .flatMap((arc) => runsVia(draft, arc, viaWays))
+      .flatMap((run) => exitsAfter(draft, run[run.length - 1]).map((arc) => [...run, arc]))
+      .filter(fits)
+      // Where ways run on through the junction, the sign tells which of their turns is meant.
+      .sort((a, b) => a.length - b.length || misfit(draft, value, a) - misfit(draft, value, b));
+    return tos.flatMap((to) =>
+      paths.filter((path) => to.includes(path[path.length - 1])).slice(0, 1)
     );
-  return paths.toSorted((a, b) => a.length - b.length || misfit(a) - misfit(b)).slice(0, 1);
+  });
 }
 
 function addWeek(weeks: Map<string, Week>, arcs: number[], when: Week): void {
@@ -63,7 +100,6 @@ export function placeRestrictions(
   reject: (reason: string) => void
 ): Restriction[] {
   const arcsOf = indexArcs(draft, relations);
-  const exits = (arc: number) => [...draft.arcsFrom(draft.arcHead[arc])].filter(draft.isDrivable);
   const banned = new Map<string, Week>();
   const required = new Map<string, Week>();
   const strayed = new Map<string, Week>();
@@ -79,30 +115,16 @@ export function placeRestrictions(
     // The rest are in another region, or on ways that no car drives.
     if ([rules, froms, tos, ...viaWays.map(arcsOf)].some(({ length }) => length === 0)) continue;
 
-    const endsAtVia = (arc: number) =>
-      viaWays.length > 0 ||
-      viaNodes.length === 0 ||
-      viaNodes.includes(draft.nodeIds[draft.arcHead[arc]]);
-    const pathsBetween = (from: number[], to: number[]) =>
-      from
-        .filter(endsAtVia)
-        .flatMap((arc) => runsVia(draft, arc, viaWays))
-        .flatMap((run) =>
-          exits(run[run.length - 1]).flatMap((arc) => (to.includes(arc) ? [[...run, arc]] : []))
-        );
-    const choices = froms.flatMap((from) => tos.map((to) => pathsBetween(from, to)));
-    if (choices.flat().length === 0) {
-      reject(`turn restriction ${id}: a car can't drive its ways in that order`);
-    }
-
     for (const { value, when } of rules) {
-      for (const path of choices.flatMap((paths) => meantBy(draft, value, paths))) {
+      const paths = findPaths(draft, value, { froms, tos, viaWays, viaNodes });
+      if (paths.length === 0) reject(`turn restriction ${id}: no car can make that turn`);
+      for (const path of paths) {
         if (value.startsWith('no_')) {
           addWeek(banned, path, when);
           continue;
         }
         for (let i = 1; i < path.length; i++) {
-          for (const arc of exits(path[i - 1])) {
+          for (const arc of exitsAfter(draft, path[i - 1])) {
             addWeek(arc === path[i] ? required : strayed, [...path.slice(0, i), arc], when);
           }
         }

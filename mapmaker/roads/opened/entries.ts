@@ -1,6 +1,6 @@
 import { nearestOnLine, pointAlong } from '@shunlu/engine/geo/line';
 import { turnDeg } from '@shunlu/engine/geo/point';
-import { RoadFlag, type NewRoad, type RoadGraph } from '@shunlu/engine/graph/types';
+import { RoadFlag, type NewRoad, type Road, type RoadGraph } from '@shunlu/engine/graph/types';
 import { encodePolyline } from '@shunlu/engine/routing/polyline';
 import { writtenRoad } from '@shunlu/engine/text/written';
 import type { Stretch } from './stretches';
@@ -12,24 +12,28 @@ const SHORTEST_M = { named: 50, unnamed: 100 };
 /** The two carriageways of a divided road lie within this of each other. */
 const DIVIDED_M = 60;
 
-const nameOf = ({ road }: Pick<Stretch, 'road'>) => road.name?.zh ?? writtenRoad(road);
+interface Named extends Stretch {
+  name: string;
+}
+
+const nameOf = (road: Road) => road.name?.zh ?? writtenRoad(road);
 const middleOf = ({ line }: Stretch) => pointAlong(line, line.lengthM / 2);
 
-function gather(graph: RoadGraph, stretches: readonly Stretch[]): Stretch[][] {
-  const onEdge = new Map<number, Stretch[]>();
+function gather(graph: RoadGraph, stretches: readonly Named[]): Named[][] {
+  const onEdge = new Map<number, Named[]>();
   for (const s of stretches) onEdge.set(s.edge, [...(onEdge.get(s.edge) ?? []), s]);
   const loose = new Set(stretches);
-  const groups: Stretch[][] = [];
+  const groups: Named[][] = [];
   for (const first of loose) {
     loose.delete(first);
     const group = [first];
-    const name = nameOf(first);
+    const { name } = first;
     const reachM = name ? ONE_ENTRY_M.named : ONE_ENTRY_M.unnamed;
     for (const { line } of group) {
       const near = [0, line.lengthM]
         .flatMap((atM) => graph.edgesNear(pointAlong(line, atM), reachM, (e) => onEdge.has(e)))
         .flatMap(({ edge }) => onEdge.get(edge) ?? []);
-      group.push(...near.filter((other) => nameOf(other) === name && loose.delete(other)));
+      group.push(...near.filter((other) => other.name === name && loose.delete(other)));
     }
     groups.push(group);
   }
@@ -58,10 +62,10 @@ function throughRoadName(graph: RoadGraph, group: readonly Stretch[]): string | 
   const joins = [...nodes]
     .map((node) => [...graph.arcsFrom(node)].filter((arc) => !own.has(arc >> 1)))
     .filter((arcs) => arcs.length > 0);
-  if (joins.length < 2) return undefined;
+  if (joins.length < 2 || lengthOf(graph, group) < SHORTEST_M.unnamed) return undefined;
   const near = graph.edgesNear(middleOf(group[0]), ONE_ENTRY_M.named).map(({ edge }) => edge * 2);
   const namesOf = (arcs: number[]) =>
-    [...new Set(arcs.map((arc) => nameOf({ road: graph.road(arc) })))].filter(Boolean);
+    [...new Set(arcs.map((arc) => nameOf(graph.road(arc))))].filter(Boolean);
   const byClass = (a: number, b: number) => graph.road(a).roadClass - graph.road(b).roadClass;
   const joined = namesOf(joins.flat().sort(byClass)).slice(0, 2).join('－');
   const isRamp = group.every(({ road }) => road.flags & RoadFlag.ramp);
@@ -70,12 +74,18 @@ function throughRoadName(graph: RoadGraph, group: readonly Stretch[]): string | 
 
 /** Gathers stretches into the roads that a driver would want to hear of. */
 export function describeNewRoads(graph: RoadGraph, stretches: Stretch[], openedOn: string) {
-  return gather(graph, stretches).flatMap((group): NewRoad[] => {
+  const all = stretches.map((stretch) => ({ ...stretch, name: nameOf(stretch.road) }));
+  const unnamed = all.filter(({ name }) => !name);
+  const through = gather(graph, unnamed).flatMap((group) => {
+    const name = throughRoadName(graph, group);
+    return name ? group.map((stretch) => ({ ...stretch, name })) : [];
+  });
+  const listed = [...all.filter(({ name }) => name), ...through];
+
+  return gather(graph, listed).flatMap((group): NewRoad[] => {
     const lengthM = lengthOf(graph, group);
     const [longest] = group.sort((a, b) => b.line.lengthM - a.line.lengthM);
-    if (lengthM < (nameOf(longest) ? SHORTEST_M.named : SHORTEST_M.unnamed)) return [];
-    const name = nameOf(longest) || throughRoadName(graph, group);
-    if (!name) return [];
+    if (lengthM < SHORTEST_M.named) return [];
     const isMostly = (flag: number) =>
       lengthOf(
         graph,
@@ -85,7 +95,7 @@ export function describeNewRoads(graph: RoadGraph, stretches: Stretch[], openedO
     const { lat, lon } = middleOf(longest);
     return [
       {
-        name,
+        name: longest.name,
         lengthM: Math.round(lengthM),
         lat: +lat.toFixed(6),
         lon: +lon.toFixed(6),

@@ -31,7 +31,6 @@ const ACCESS_BY_NAME: [RegExp, Access][] = [
   [/[汽氣]、?機車|汽車|小型車|禁[行止]機|機車禁/, 'open'],
   [/機慢?車(?!行|廠|庫|店)|(慢車|公車|客車|貨櫃車|自行車|行人)專用/, 'closed'],
   [/廢棄|緊急[連聯]絡道|避難坡道/, 'closed'],
-  [/中橫便道|臨37線/, 'endsOnly'],
 ];
 
 /** The least that lets an ordinary car through, in metres. */
@@ -91,8 +90,7 @@ function whenWithTheFlow(tags: Tags, direction: Direction, dataDate: string): We
 
 /** When a car may drive a way in one direction, and whether only at the ends of its trip. */
 export function wayAccess(tags: Tags, direction: Direction, dataDate: string) {
-  const implied = impliedAccess(tags);
-  if (implied === 'closed' || isTooTight(tags)) return { open: NEVER, endsOnly: false };
+  if (impliedAccess(tags) === 'closed' || isTooTight(tags)) return { open: NEVER, endsOnly: false };
   const { usual = 'open', conditionals } = taggedAccess(tags, direction, dataDate);
   const when = (test: (access?: Access) => boolean) =>
     whenTrue(test(usual), conditionals, (value) => test(ACCESS.get(value)));
@@ -100,7 +98,7 @@ export function wayAccess(tags: Tags, direction: Direction, dataDate: string) {
   // A road that is public at some hours is shut at the others, even to those with business there.
   const isPublic = usual === 'endsOnly' ? NEVER : when((access) => access === 'open');
   const open = flow & (isPublic || when((access) => access !== 'closed'));
-  return { open, endsOnly: open !== NEVER && (implied === 'endsOnly' || isPublic === NEVER) };
+  return { open, endsOnly: open !== NEVER && isPublic === NEVER };
 }
 
 /** The `NodeFlag` for a barrier. One of a kind that the table doesn't name stops cars. */

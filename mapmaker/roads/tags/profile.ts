@@ -57,7 +57,8 @@ const FLAG_TESTS: [flag: number, TagTest][] = [
   [RoadFlag.bridge, { bridge: /^(?!no$)/ }],
   [RoadFlag.viaduct, { bridge: /^viaduct$/ }],
   [RoadFlag.roundabout, { junction: /^(roundabout|circular)$/ }],
-  [RoadFlag.endsOnly, { service: /^(private|driving_learning)$/ }],
+  // 中橫便道 is open to permit holders alone, whatever a part of it may be tagged.
+  [RoadFlag.endsOnly, { service: /^(private|driving_learning)$/, name: /中橫便道|臨37線/ }],
   [
     RoadFlag.premises,
     {
@@ -126,7 +127,8 @@ export function profileOf(tags: Tags, dataDate: string): Profile | undefined {
 
   const name = nameOf(tags);
   const isNamed = (pattern: RegExp) => pattern.test(name?.zh ?? '');
-  const isFreeway = tags.highway === 'motorway';
+  const isMotorway = tags.highway === 'motorway';
+  const isFreeway = isMotorway && (Boolean(tags.ref) || !isNamed(/交流道|匝道/));
   const refs = refsOf(tags.ref ?? FREEWAY_NAMES.find(([p]) => isFreeway && isNamed(p))?.[1]);
   const postedKmh = DIRECTIONS.map((direction) => postedLimitKmh(tags, direction));
 
@@ -136,6 +138,7 @@ export function profileOf(tags: Tags, dataDate: string): Profile | undefined {
   const isTolled = tags.toll
     ? tags.toll !== 'no'
     : isFreeway && refs.some((ref) => TOLLED_FREEWAYS.includes(ref));
+  if (isMotorway && !isFreeway) flags |= RoadFlag.ramp;
   if (isTolled) flags |= RoadFlag.tolled;
   if (access.some(({ endsOnly }) => endsOnly)) flags |= RoadFlag.endsOnly;
   if (isOpen.every((open, side) => !open || postedKmh[side])) flags |= RoadFlag.limitPosted;
