@@ -53,20 +53,15 @@ function extend(spell: Spell | undefined, holds: boolean, t: number): Spell | un
   return spell && spell.since <= t ? { ...spell, fixes: spell.fixes + 1 } : { since: t, fixes: 1 };
 }
 
-function stillWaiting(
-  waiting: Deviation['waiting'],
-  graph: RoadGraph,
-  position: Position,
-  movedM: number
-) {
-  const { pose, match } = position;
-  if (!waiting || !pose) return waiting;
+function stillWaiting(waiting: Deviation['waiting'], graph: RoadGraph, position: Position) {
+  const { pose, match, motion } = position;
+  if (!waiting || !pose || !motion) return waiting;
   const arc = match.chosen?.misses === 0 ? pose.place?.arc : undefined;
   const onRoad =
     arc !== undefined &&
     ((classOf(graph, arc) !== RoadClass.service && !hasFlag(graph, arc, RoadFlag.premises)) ||
       distanceM(waiting.from, pose) > CAR_PARK_M);
-  const drivenM = onRoad ? waiting.drivenM + movedM : 0;
+  const drivenM = onRoad ? waiting.drivenM + Math.min(motion.drivenM, UNDER_WAY_M / 3) : 0;
   return drivenM < UNDER_WAY_M ? { from: waiting.from, drivenM } : undefined;
 }
 
@@ -91,11 +86,12 @@ function isAstray({ graph, route, travelledM }: Leg, pose: Pose, { chosen, candi
 export function weighDeviation(
   before: Deviation,
   leg: Leg,
-  { fix, position, movedM }: { fix: Fix; position: Position; movedM: number }
+  position: Position,
+  fix: Fix
 ): { deviation: Deviation; offRoute: boolean } {
   const { graph, route, travelledM } = leg;
   const { pose, motion, match } = position;
-  const waiting = stillWaiting(before.waiting, graph, position, movedM);
+  const waiting = stillWaiting(before.waiting, graph, position);
   const ignoredAtTunnel = (position.simulated || pose?.inTunnel) && motion?.fix !== fix;
   if (!pose || !motion || ignoredAtTunnel) return { deviation: { waiting }, offRoute: false };
 

@@ -27,6 +27,8 @@ export const initialGuidance: GuidanceState = {
   driving: { position: NOWHERE, roadside: QUIET_ROADSIDE, signalLost: false },
 };
 
+const isTurnPrompt = (event: GuidanceEvent) => event.type === 'voice' && event.priority === 'turn';
+
 function routeOf(session: Session): Route | undefined {
   return 'trip' in session ? session.trip.route : undefined;
 }
@@ -124,7 +126,8 @@ export function advance(
   const { roadside, events: alerts } = lookAhead(driving, session, context);
 
   const events = [
-    ...asked.events,
+    // A turn right at the start leaves no time to say how to set off.
+    ...(input.type === 'route' && tripEvents.some(isTurnPrompt) ? [] : asked.events),
     ...tripEvents,
     ...alerts,
     ...signalEvents(before.driving, moment, 'trip' in session),

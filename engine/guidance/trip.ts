@@ -12,6 +12,7 @@ import { announce } from './speech';
 import type { Driving, Session, Trip, TripSession } from './state';
 import type { Car, Fix, GuidanceEvent } from './types';
 
+/** Where a last turn lies within this, arrival waits for it as long as it safely can. */
 const ARRIVAL_M = 30;
 /** A driver who stops or turns in this close to the end has found somewhere to park. */
 const PARKED_M = 50;
@@ -56,7 +57,11 @@ export function giveUpReroute(trip: Trip, car: Car | undefined): TripSession {
 
 function hasArrived({ route, progress }: Trip, { car, signalLost }: Driving, onRoute: boolean) {
   if (!car || signalLost) return false;
-  if (onRoute) return progress.remainingM <= (car.speedMs === 0 ? PARKED_M : ARRIVAL_M);
+  const turnsFirst = progress.stepIndex < route.steps.length - 1;
+  const soonM = turnsFirst
+    ? Math.min(ARRIVAL_M, Math.max(ARRIVAL_M / 2, 2 * car.speedMs))
+    : ARRIVAL_M;
+  if (onRoute) return progress.remainingM <= (car.speedMs === 0 ? PARKED_M : soonM);
   return (
     progress.remainingM <= TURNED_IN_M &&
     car.speedMs < TURNING_IN_MS &&
@@ -114,11 +119,11 @@ export function followTrip(before: TripSession, moment: Moment): Outcome {
     return { session: { state: 'arrived' }, events: [farewell, { type: 'arrived' }] };
   }
   if (fix) {
-    const movedM = distanceM(earlierPose ?? pose, pose);
     const { deviation, offRoute } = weighDeviation(
       trip.deviation,
       { graph, route, travelledM },
-      { fix, position, movedM }
+      position,
+      fix
     );
     trip = { ...trip, deviation };
     if (offRoute) return askForRoute(trip, car, moment);

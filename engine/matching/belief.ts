@@ -41,6 +41,7 @@ export interface Fit {
 
 /** No one heading, however wrong, outweighs a few good fixes. */
 const MOST_HEADING_COST = 6;
+const LEAST_JOLT_M = 8;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** Student's t with four degrees of freedom: drivers change lanes, and maps draw curves as corners. */
@@ -80,6 +81,13 @@ export function predictBelief(belief: Belief, motion: Motion): Belief {
     eastNorth: keptSquare * (belief.eastNorth + slopeEast * slopeNorth * loosened),
     northNorth: keptSquare * (belief.northNorth + slopeNorth * slopeNorth * loosened) + fresh,
   };
+}
+
+/** For a drift that has changed at a stroke, as it does when a building hides a satellite. */
+export function shakeBelief(belief: Belief, { driftVariance }: Motion): Belief {
+  const { eastEast, northNorth } = belief;
+  const jolt = driftVariance + LEAST_JOLT_M ** 2;
+  return { ...belief, eastEast: eastEast + jolt, northNorth: northNorth + jolt };
 }
 
 /** The inverse of the covariance of a fix around the place where the belief expects it. */

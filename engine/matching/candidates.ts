@@ -7,6 +7,7 @@ import {
   headingCost,
   openBelief,
   predictBelief,
+  shakeBelief,
   type Belief,
   type Observation,
 } from './belief';
@@ -37,6 +38,7 @@ export const BEAM_COST = 22;
 /** Reflections come in bursts, so only the first outlier is a surprise. */
 const FIRST_MISS_COST = 6;
 const NEXT_MISS_COST = 2.5;
+const JOLT_COST = 4;
 /** A car that points this far from a road isn't driving along it. */
 const CROSSWISE_DEG = 100;
 /** It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off. */
@@ -113,48 +115,71 @@ function branchesOf(from: Candidate, windowM: number, scene: Scene): Branch[] {
   return reached;
 }
 
-/** What it costs to call the fix an outlier, and to carry on by speed and heading alone. */
-function missCost(from: Candidate, { arc, expectedM }: Branch, scene: Scene): number {
-  const { headingDeg } = scene.motion;
-  const line = scene.graph.line(arc);
-  if (expectedM < 0 || expectedM > line.lengthM) return Infinity;
-  const errorDeg =
-    headingDeg === undefined ? 0 : turnDeg(pointAlong(line, expectedM).headingDeg, headingDeg);
-  const surprise = from.misses > 0 ? NEXT_MISS_COST : FIRST_MISS_COST;
-  return surprise + headingCost(errorDeg, scene.headingVariance);
+/** One way of explaining a fix from a branch. */
+type Account = Pick<Candidate, 'offsetM' | 'cost' | 'belief' | 'misses'>;
+
+function asTrue(
+  belief: Belief,
+  branch: Branch,
+  windowM: number,
+  scene: Scene
+): Account | undefined {
+  const { graph, motion, headingVariance } = scene;
+  const fit = fitLine(graph.line(branch.arc), branch.expectedM, windowM, belief, scene);
+  if (!fit || fit.headingErrorDeg > CROSSWISE_DEG || fit.positionCost > BEAM_COST) return undefined;
+  const corrected = correctBelief(belief, fit, motion);
+  if (Math.hypot(corrected.driftEast, corrected.driftNorth) > strayLimitM(motion)) return undefined;
+  const cost = fit.positionCost + headingCost(fit.headingErrorDeg, headingVariance);
+  return { offsetM: fit.offsetM, cost, belief: corrected, misses: 0 };
 }
+
+/** After an outlier, a drift that has changed is little further surprise. */
+function asJolt(
+  belief: Belief,
+  branch: Branch,
+  windowM: number,
+  misses: number,
+  scene: Scene
+): Account | undefined {
+  const account = asTrue(shakeBelief(belief, scene.motion), branch, windowM, scene);
+  return account && { ...account, cost: account.cost + (misses > 0 ? JOLT_COST / 4 : JOLT_COST) };
+}
+
+/** The car is carried on by its speed and heading alone. */
+function asOutlier(
+  belief: Belief,
+  { arc, expectedM }: Branch,
+  misses: number,
+  scene: Scene
+): Account {
+  const roadDeg = pointAlong(scene.graph.line(arc), expectedM).headingDeg;
+  const errorDeg = turnDeg(roadDeg, scene.motion.headingDeg ?? roadDeg);
+  const cost =
+    (misses > 0 ? NEXT_MISS_COST : FIRST_MISS_COST) + headingCost(errorDeg, scene.headingVariance);
+  return { offsetM: expectedM, cost, belief, misses: misses + 1 };
+}
+
+const cheaper = (a: Account | undefined, b: Account | undefined) =>
+  a && b ? (a.cost <= b.cost ? a : b) : (a ?? b);
 
 /** Drives a candidate on to the new fix, along every road that it could have taken. */
 export function successorsOf(from: Candidate, scene: Scene): Candidate[] {
-  const { graph, motion, headingVariance } = scene;
   const { pacePaid, followed } = from;
-  const predicted = predictBelief(from.belief, motion);
+  const predicted = predictBelief(from.belief, scene.motion);
   const windowM = 10 + 3 * Math.sqrt(predicted.alongVariance);
   const successors: Candidate[] = [];
 
   for (const branch of branchesOf(from, windowM, scene)) {
-    const { arc, courseIndex } = branch;
-    const fit = fitLine(graph.line(arc), branch.expectedM, windowM, predicted, scene);
-    if (!fit) continue;
-    let { offsetM } = fit;
-    let belief = correctBelief(predicted, fit, motion);
-    const plausible =
-      fit.headingErrorDeg < CROSSWISE_DEG &&
-      Math.hypot(belief.driftEast, belief.driftNorth) < strayLimitM(motion);
-    let cost = plausible
-      ? fit.positionCost + headingCost(fit.headingErrorDeg, headingVariance)
-      : Infinity;
-    let misses = 0;
-
-    const asOutlier = cost > NEXT_MISS_COST ? missCost(from, branch, scene) : Infinity;
-    if (asOutlier < cost) {
-      cost = asOutlier;
-      offsetM = branch.expectedM;
-      belief = predicted;
-      misses = from.misses + 1;
+    const { arc, courseIndex, expectedM } = branch;
+    let best = asTrue(predicted, branch, windowM, scene);
+    const expectedHere = expectedM >= 0 && expectedM <= scene.graph.line(arc).lengthM;
+    if (expectedHere && (!best || best.cost > NEXT_MISS_COST)) {
+      best = cheaper(best, asJolt(predicted, branch, windowM, from.misses, scene));
+      best = cheaper(best, asOutlier(predicted, branch, from.misses, scene));
     }
-    if (cost > BEAM_COST) continue;
-    cost += branch.cost;
+    if (!best) continue;
+    const { offsetM, belief, misses } = best;
+    const cost = branch.cost + best.cost;
     successors.push({ arc, offsetM, courseIndex, cost, belief, pacePaid, misses, followed });
   }
   return successors;

@@ -8,9 +8,7 @@ export const LEAVE_ROUTE_COST = 9;
 export const TURN_ROUND_COST = 7;
 /** Appearing on a road that no candidate leads to. This is what lets a wrong match heal. */
 export const JUMP_COST = 12;
-export const DECK_JUMP_COST = 2;
-/** The receiver's error changing at a stroke, as it does when a building hides a satellite. */
-export const DRIFT_JUMP_COST = 7;
+export const DECK_JUMP_COST = 4;
 /** A route was planned from a guess at the car's road, so at first it is only a hint. */
 export const BESIDE_NEW_ROUTE_COST = 2;
 
@@ -36,7 +34,7 @@ export function turningCost(graph: RoadGraph, from: number, to: number): number 
 /** For a car of which nothing is known but that it is near this road. */
 export function firstGuessCost(graph: RoadGraph, arc: number): number {
   return (
-    (isMinor(graph, arc) ? 0.7 : 0) +
+    (isMinor(graph, arc) ? 0.3 : 0) +
     (hasFlag(graph, arc, RoadFlag.ramp) ? 1 : 0) +
     (hasFlag(graph, arc, RoadFlag.tunnel) ? 3 : levelOf(graph, arc) === 0 ? 0 : 0.3)
   );

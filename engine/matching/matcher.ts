@@ -6,7 +6,6 @@ import { BEAM_COST, newcomers, successorsOf, type Candidate, type Scene } from '
 import {
   BESIDE_NEW_ROUTE_COST,
   DECK_JUMP_COST,
-  DRIFT_JUMP_COST,
   JUMP_COST,
   LEAVE_ROUTE_COST,
   paceCost,
@@ -44,6 +43,12 @@ const LEAST_HEADING_ERROR_DEG = 2.5;
 const UNEXPECTED_ROAD_COST = 3;
 /** Among buildings a standing receiver keeps its error, so waiting says little about the road. */
 const STANDING_WEIGHT = 0.3;
+/**
+ * A map or a receiver can be off to one side for kilometres. So a rival that is well behind loses a
+ * little more with each fix, and only a bend, a speed or a wide gap can bring it back.
+ */
+const WELL_BEHIND_COST = 7;
+const FADING_COST = 0.15;
 
 function chargePace(candidates: Candidate[], { graph, motion }: Scene): void {
   const kept = Math.exp(-motion.drivenM / PACE_MEMORY_M);
@@ -120,8 +125,7 @@ function jumpCost({ candidates, fixes }: Match, to: Candidate, { graph, course }
   if (course.length > 0 && !isOnCourse(course, to)) cost += LEAVE_ROUTE_COST / 2;
   if (candidates[0] && levelOf(graph, candidates[0].arc) !== levelOf(graph, to.arc))
     cost += DECK_JUMP_COST;
-  const sameRoad = candidates.find(({ arc }) => arc === to.arc);
-  return Math.min(cost, (sameRoad?.cost ?? Infinity) + DRIFT_JUMP_COST);
+  return cost;
 }
 
 /** Carries the candidates along the road network to the next fix. */
@@ -133,6 +137,7 @@ export function matchFix(match: Match, graph: RoadGraph, course: Course, motion:
       if (motion.standing && next.misses === 0 && next.arc === candidate.arc) {
         next.cost = candidate.cost + (next.cost - candidate.cost) * STANDING_WEIGHT;
       }
+      if (candidate.cost > WELL_BEHIND_COST) next.cost += FADING_COST;
       if (next.misses <= MOST_KEPT_MISSES) all.push(next);
     }
   }

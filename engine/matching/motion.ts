@@ -5,6 +5,7 @@ import type { Fix } from '../guidance/types';
 export const DRIFT_TIME_S = 20;
 /** Taken for a fix that doesn't state its accuracy. */
 const USUAL_ACCURACY_M = 10;
+const WORST_ACCURACY_M = 100_000;
 /** How far a lane lies from the map's line, however good the fix is. */
 const MAP_ERROR_M = 4;
 /** Receivers flatter themselves, so a jittery one is taken to drift by up to this much. */
@@ -60,7 +61,7 @@ export function cleanFix({ t, lat, lon, speedMs, headingDeg, accuracyM }: Fix): 
     lon,
     speedMs: given(speedMs, 150),
     headingDeg: given(headingDeg, 720),
-    accuracyM: given(accuracyM, Infinity),
+    accuracyM: given(accuracyM && Math.min(accuracyM, WORST_ACCURACY_M), WORST_ACCURACY_M),
   };
 }
 
@@ -152,6 +153,7 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
   // Unseen, the car may have braked or sped up; and a car cuts the corner that the map draws.
   const unseenM = Math.max(0, elapsedS - 1) * Math.min(0.4 * elapsedS, 5);
   const corneringM = turnedDeg / 20;
+  const creepingM = standing ? 2 * measuredMs : 0;
 
   return {
     fix,
@@ -163,7 +165,7 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
       Math.min(20, Math.max(0, turnedDeg - 20) / 2),
     elapsedS,
     drivenM: ((speedMs + earlierMs) / 2) * elapsedS,
-    drivenVariance: speedErrorMs ** 2 * elapsedS + unseenM ** 2 + corneringM ** 2,
+    drivenVariance: speedErrorMs ** 2 * elapsedS + unseenM ** 2 + corneringM ** 2 + creepingM ** 2,
     ...positionError(fix, jitter),
     steps,
     traced,

@@ -1,0 +1,182 @@
+import { describe, expect, it } from 'vitest';
+import { drawMap } from '../../../dev/maps/drawMap';
+import { advance } from '../../guidance/guidance';
+import type { GuidanceState } from '../../guidance/state';
+import type { Fix, GuidanceInput } from '../../guidance/types';
+import {
+  SETTINGS,
+  across,
+  along,
+  altered,
+  changes,
+  eventsOf,
+  exact,
+  joined,
+  noisy,
+  play,
+  routeOf,
+  shifted,
+  standing,
+  street,
+} from './support';
+
+const town = await drawMap(
+  `
+    A-----------B-------C--H
+    |           |       |
+    |  1  2     |       |
+    |           |       |
+    |  4  3     |       |
+    |           |       |
+    |           |       |
+    F-----------E-------D
+                |       |
+                |       I
+                |
+                G5`,
+  {
+    gridM: 50,
+    ways: {
+      ABCH: street('忠孝路'),
+      BEG: street('復興路'),
+      CDI: street('敦化路'),
+      FED: street('仁愛路'),
+      AF: street('建國路'),
+    },
+  }
+);
+const route = routeOf(town, 'ABEG');
+const onRoute = exact(along(town, 'ABEG', 36));
+const rerouteSeconds = (track: typeof onRoute) =>
+  eventsOf(play(town, track, route), 'reroute').map(({ second }) => second);
+
+describe('more than 40 m off the route for 5 s', () => {
+  it.each([42, 60, 300])('reroutes at the fifth second when %i m off', (metres) => {
+    expect(rerouteSeconds(altered(onRoute, 10, 16, shifted(0, metres)))).toEqual([15]);
+  });
+
+  it('does not reroute for less time, or less distance', () => {
+    expect(rerouteSeconds(altered(onRoute, 10, 15, shifted(0, 60)))).toEqual([]);
+    expect(rerouteSeconds(altered(onRoute, 10, 50, shifted(0, 38)))).toEqual([]);
+  });
+
+  it('does not reroute on fixes too rough to tell', () => {
+    expect(
+      rerouteSeconds(altered(onRoute, 10, 30, (fix) => ({ ...shifted(0, 70)(fix), accuracyM: 90 })))
+    ).toEqual([]);
+  });
+});
+
+describe('a missed turn', () => {
+  const frames = play(town, exact(along(town, 'ABCDEG', 36)), route);
+  const [reroute, ...more] = eventsOf(frames, 'reroute');
+
+  it('gets one new route, from the road and heading of the car', () => {
+    expect(reroute.onRoad?.arc).toBe(town.arc('BC'));
+    expect(reroute.onRoad?.offsetM).toBeLessThanOrEqual(101);
+    expect(reroute.headingDeg).toBeCloseTo(90, 0);
+    expect(more).toEqual([]);
+    expect(frames.at(-1)?.state).toBe('arrived');
+  });
+
+  it('says nothing more of the old route', () => {
+    const said = eventsOf(frames, 'voice').filter(({ second }) => second > 60 && second < 100);
+    expect(said[0]).toMatchObject({ second: reroute.second, priority: 'notice' });
+    expect(said.slice(1).map(({ text }) => text.includes('敦化路'))).toEqual([true, true]);
+  });
+
+  it('reroutes again for a second wrong turn', () => {
+    expect(rerouteSeconds(exact(along(town, 'ABCDEF', 36)).slice(0, 190))).toHaveLength(2);
+  });
+});
+
+describe('waiting for the new route', () => {
+  const send = (state: GuidanceState, input: GuidanceInput) =>
+    advance(state, input, { atlas: town.atlas, settings: SETTINGS });
+  const fixes = exact(along(town, 'ABCD', 36)) as Fix[];
+  const feed = (state: GuidanceState, from: number, to: number) =>
+    fixes.slice(from, to).map((fix) => (state = send(state, { type: 'fix', fix }).state));
+  const asking = feed(play(town, fixes.slice(0, 60), route)[59].guidance, 60, 72).at(-1)!;
+
+  it('is the rerouting state, which a route ends', () => {
+    expect(asking.state).toBe('rerouting');
+    expect(
+      send(asking, { type: 'route', t: fixes[71].t, route: routeOf(town, 'BCDEG') }).state.state
+    ).toBe('guiding');
+  });
+
+  it('says so when there is none, and asks again further on', () => {
+    const { state, events } = send(asking, { type: 'rerouteFailed', t: fixes[71].t });
+    expect(events).toMatchObject([{ type: 'voice' }]);
+    expect(changes(feed(state, 72, 82).map((next) => next.state))).toEqual([
+      'guiding',
+      'rerouting',
+    ]);
+  });
+
+  it('asks again when no answer comes', () => {
+    expect(changes(feed(asking, 72, 98).map(({ state }) => state))).toEqual([
+      'rerouting',
+      'guiding',
+      'rerouting',
+    ]);
+  });
+});
+
+describe('other ways to leave a route', () => {
+  it('reroutes a car that turns round and drives it backwards', () => {
+    const track = exact(
+      joined(along(town, 'AB', 36).slice(0, 30), along(town, 'BAFEG', 36).slice(31))
+    );
+    const frames = play(town, track, route);
+    const reroutes = eventsOf(frames, 'reroute');
+    expect(reroutes.map(({ onRoad }) => onRoad?.arc)).toEqual([town.arc('BA')]);
+    expect(reroutes[0].second).toBeLessThanOrEqual(37);
+    expect(frames.at(-1)?.state).toBe('arrived');
+  });
+
+  it('does not reroute while the car finds its way out of a car park', () => {
+    expect(rerouteSeconds(noisy(across(town, '1234123412341', 15), 1))).toEqual([]);
+  });
+
+  it('reroutes only once when the car pulls into one and circles', () => {
+    expect(rerouteSeconds(noisy(across(town, 'A1234123412341', 15), 1))).toHaveLength(1);
+  });
+});
+
+describe('arriving', () => {
+  it('happens once, and free driving goes on', () => {
+    const frames = play(
+      town,
+      exact(joined(along(town, 'ABEG', 36), across(town, 'G5', 10), standing(town.at('5'), 20))),
+      route
+    );
+    expect(eventsOf(frames, 'arrived')).toHaveLength(1);
+    expect(eventsOf(frames, 'reroute')).toEqual([]);
+    expect(frames.at(-1)).toMatchObject({ state: 'arrived', progress: undefined });
+  });
+
+  it('does not happen on first passing the destination of a round trip', () => {
+    const frames = play(town, exact(along(town, 'ABEFA', 36)), routeOf(town, 'ABEFA'));
+    expect(eventsOf(frames, 'arrived')[0].second).toBeGreaterThan(frames.length - 6);
+  });
+});
+
+describe('a route that crosses itself', () => {
+  it.each([1, 2, 3])('skips no step (seed %i)', (seed) => {
+    const loop = routeOf(town, 'FEDCBEG');
+    const frames = play(town, noisy(along(town, 'FEDCBEG', 30), seed), loop);
+    expect(changes(frames.flatMap(({ progress }) => progress?.stepIndex ?? []))).toEqual([
+      1, 2, 3, 4,
+    ]);
+  });
+
+  it('tells the two passes of one road apart', () => {
+    const frames = play(town, exact(along(town, 'ABEDCBEG', 30)), routeOf(town, 'ABEDCBEG'));
+    const travelled = frames.flatMap(({ progress }) => progress?.travelledM ?? []);
+    expect(
+      travelled.every((metres, i) => i === 0 || Math.abs(metres - travelled[i - 1] - 8) < 8)
+    ).toBe(true);
+    expect(frames.at(-1)?.state).toBe('arrived');
+  });
+});
