@@ -11,6 +11,7 @@ const COMMANDS: Record<string, [summary: string, load: Loader]> = {
   route: ['plan a route on built packages', () => import('./commands/route')],
   search: ['search built packages', () => import('./commands/search')],
   drive: ['replay a track through guidance', () => import('./commands/drive')],
+  junctions: ['list junction pictures and their image keys', () => import('./commands/junctions')],
   serve: ['run the map and traffic server', () => import('./commands/serve')],
   publish: ['upload packages and switch the manifest', () => import('./commands/publish')],
   traffic: ['send live freeway speeds to the server', () => import('./commands/traffic')],
