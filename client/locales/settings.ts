@@ -46,7 +46,7 @@ export const zh: typeof en = {
   about: '關於順路',
   aboutHint: '資料來源、日期與數量',
   version: '版本 {{version}}',
-  privacy: '搜尋、路線規劃與導航都在手機上完成，你的位置與搜尋內容不會傳送出去。',
+  privacy: '搜尋、路線規劃與導航都在手機上完成，您的位置與搜尋內容不會傳送出去。',
   safety: '行車時請以現場的標誌、號誌與實際路況為準。',
   installed: '已安裝的地圖內容',
   counts: {
