@@ -1,5 +1,4 @@
 import type { RoadGraph } from '../graph/types';
-import { has } from '../maneuvers/arcs';
 import { approachViewpoint, gantryViewpoint, viewpointId, type Viewpoint } from './approach';
 import { branchesOf } from './fork';
 import { armsOf } from './intersection';

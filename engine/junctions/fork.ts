@@ -1,6 +1,6 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isConnector, isRamp, turnBetween } from '../maneuvers/arcs';
+import { hasFlag, isConnector, isRamp, turnBetween } from '../maneuvers/arcs';
 import { compareBranches } from '../maneuvers/choice';
 import { writtenRoad } from '../text/written';
 
@@ -17,7 +17,7 @@ export function branchesOf(graph: RoadGraph, arc: number): number[] {
     .filter(
       (next) =>
         classOf(graph, next) <= RoadClass.residential &&
-        (isFast || !has(graph, next, RoadFlag.premises)) &&
+        (isFast || !hasFlag(graph, next, RoadFlag.premises)) &&
         Math.abs(turnBetween(graph, arc, next)) <= BRANCH_DEG
     )
     .sort((a, b) => compareBranches(graph, a, b));

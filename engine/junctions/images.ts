@@ -2,7 +2,6 @@ import { memorySource } from '../format/bytes';
 import { openColumns, packColumns } from '../format/columns';
 import { perMap } from '../format/regionMap';
 import { blobAt, packBlobs, packStrings, stringAt } from '../format/strings';
-import { has } from '../maneuvers/arcs';
 import type { RouteJunction } from './types';
 
 /** Apart from the records, so that new images are all that a phone downloads. */

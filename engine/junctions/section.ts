@@ -3,7 +3,6 @@ import { openColumns, packColumns } from '../format/columns';
 import { perMap } from '../format/regionMap';
 import { packStrings, stringAt } from '../format/strings';
 import { lastAtMost } from '../geo/line';
-import { has } from '../maneuvers/arcs';
 import { COMPASS } from '../maneuvers/types';
 import type { Name } from '../text/language';
 import { SETTINGS, type Approach, type Course, type Setting } from './types';

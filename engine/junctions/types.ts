@@ -1,4 +1,3 @@
-import { has } from '../maneuvers/arcs';
 import type { Compass } from '../maneuvers/types';
 import type { Name } from '../text/language';
 

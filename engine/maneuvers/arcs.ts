@@ -4,17 +4,17 @@ import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 const DEGREES_PER_UNIT = 360 / 256;
 
 /** Whether the arc has any of these `RoadFlag`s. */
-export function has(graph: RoadGraph, arc: number, flags: number): boolean {
+export function hasFlag(graph: RoadGraph, arc: number, flags: number): boolean {
   return (flagsOf(graph, arc) & flags) !== 0;
 }
 
-export const isRamp = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.ramp);
+export const isRamp = (graph: RoadGraph, arc: number) => hasFlag(graph, arc, RoadFlag.ramp);
 export const isOneWay = (graph: RoadGraph, arc: number) =>
   graph.isDrivable(arc) !== graph.isDrivable(arc ^ 1);
 
 /** A street, and not a driveway, a car park's aisle or a track. */
 export function isPublic(graph: RoadGraph, arc: number): boolean {
-  return classOf(graph, arc) < RoadClass.service && !has(graph, arc, RoadFlag.premises);
+  return classOf(graph, arc) < RoadClass.service && !hasFlag(graph, arc, RoadFlag.premises);
 }
 
 /** From the end of one arc to the start of another: -180 (left) up to 180 (right). */

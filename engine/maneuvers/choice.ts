@@ -2,7 +2,7 @@ import { pointAlong } from '../geo/line';
 import { bearingDeg, turnDeg } from '../geo/point';
 import { classOf, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isRamp, isSameRoad, pastJunction, turnBetween } from './arcs';
+import { isRamp, isSameRoad, pastJunction, turnBetween } from './arcs';
 import type { Side } from './types';
 
 // Whether a driver needs telling at one node. Each way on has a reluctance, in degrees: its angle,

@@ -2,7 +2,7 @@ import { pointAlong } from '../geo/line';
 import { distanceM } from '../geo/point';
 import { classOf, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isOneWay, straightOn, turnBetween } from './arcs';
+import { hasFlag, isOneWay, straightOn, turnBetween } from './arcs';
 
 /** A ramp or an approach leaves the ground within this distance of its fork. */
 export const CLIMB_M = 350;
@@ -28,9 +28,10 @@ export function structureOn(
   let found: Structure | undefined;
   let spanM = 0;
   for (let i = first, goneM = 0; i < end && goneM < CLIMB_M; goneM += lengthOfM(graph, arcs[i++])) {
-    spanM = has(graph, arcs[i], OFF_GROUND) ? spanM + lengthOfM(graph, arcs[i]) : 0;
-    if (has(graph, arcs[i], RoadFlag.viaduct)) return 'up';
-    if (spanM >= LEAST_SPAN_M) found ??= has(graph, arcs[i], RoadFlag.tunnel) ? 'under' : 'bridge';
+    spanM = hasFlag(graph, arcs[i], OFF_GROUND) ? spanM + lengthOfM(graph, arcs[i]) : 0;
+    if (hasFlag(graph, arcs[i], RoadFlag.viaduct)) return 'up';
+    if (spanM >= LEAST_SPAN_M)
+      found ??= hasFlag(graph, arcs[i], RoadFlag.tunnel) ? 'under' : 'bridge';
   }
   return found;
 }
@@ -67,7 +68,7 @@ export function rivalOnOtherDeck(graph: RoadGraph, arcs: readonly number[], i: n
   const to = arcs[i];
   if (classOf(graph, from) > RoadClass.tertiary || classOf(graph, from) <= RoadClass.trunk)
     return undefined;
-  if (has(graph, from, OFF_GROUND | RoadFlag.ramp)) return undefined;
+  if (hasFlag(graph, from, OFF_GROUND | RoadFlag.ramp)) return undefined;
   const node = graph.arcHead[from];
   const turn = turnBetween(graph, from, to);
   for (let at = graph.firstArc[node]; at < graph.firstArc[node + 1]; at++) {

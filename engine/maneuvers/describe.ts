@@ -1,13 +1,13 @@
 import type { RegionMap } from '../format/regionMap';
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
-import { RoadClass, RoadFlag, type Interchange, type RoadGraph } from '../graph/types';
+import { RoadClass, type Interchange, type RoadGraph } from '../graph/types';
 import { junctionsOf } from '../junctions/section';
 import { labelOf, type RoadLabel } from '../text/roadNames';
-import { has, isOneWay, isRamp, isSameName, isSameRoad, pastJunction, turnOver } from './arcs';
+import { isOneWay, isRamp, isSameName, pastJunction, turnOver } from './arcs';
 import { TURN_DEG } from './choice';
 import { UTURN_DEG } from './collapse';
-import { runsAlongside, structureAfter, structureOn } from './decks';
+import { carriagewayOf, deckOf } from './deckChange';
 import { pastRamps, type Move } from './moves';
 import type { RouteStep } from './types';
 
@@ -74,89 +74,30 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   else if (side && angle < TURN_DEG) step.sharpness = 'slight';
   else if (side && angle > SHARP_DEG) step.sharpness = 'sharp';
 
-  step.deck = deckOf(graph, arcs, move, until);
-  if (end <= reached && label.written) step.headsFor = true;
-  if (form !== 'enter' && form !== 'exit' && !isRamp(graph, from) && label.written) {
+  if (label.written && end <= reached) step.headsFor = true;
+  else if (label.written && step.maneuver !== 'ramp' && !isRamp(graph, from)) {
     if (isSameName(label.written, labelOf(graph.road(from)).written)) step.staysOnRoad = true;
   }
-  if (form === 'fork' && !step.deck && (step.staysOnRoad || isSameRoad(graph, from, arcs[last])))
-    step.carriageway = carriagewayOf(graph, arcs, move);
-  if (isMainLine(graph, from) && form !== 'turn')
-    step.interchange = interchangeOf(graph, arcs[first]);
-  if (step.deck === 'down' && step.interchange?.name?.zh.endsWith('交流道')) step.deck = undefined;
+  if (form === 'turn') return step;
 
-  const signposted = graph.road(arcs[first]).destinations;
-  if (signposted.length > 0 && form !== 'turn') step.toward = signposted.slice(0, MOST_PLACES);
-  if (form === 'exit' || (form !== 'turn' && classOf(graph, arcs[last]) <= RoadClass.trunk)) {
-    const signed = isMainLine(graph, arcs[joined]) || !label.written ? joined : reached;
-    const course = junctionsOf(map).courseOf(arcs[signed]);
-    step.bound = course?.bound;
-    if (course?.places.length) step.toward ??= course.places;
-  }
+  if (isMainLine(graph, from)) step.interchange = interchangeOf(graph, arcs[first]);
+  const deck = deckOf(graph, arcs, move, until);
+  // 下堤頂交流道 says that it leads down already.
+  if (deck !== 'down' || !step.interchange?.name?.zh.endsWith('交流道')) step.deck = deck;
+  if (form === 'fork' && !deck) step.carriageway = carriagewayOf(graph, arcs, move);
+
+  const isSigned =
+    form === 'exit' || classOf(graph, arcs[last]) <= RoadClass.trunk || form === 'enter';
+  const signedArc = arcs[isMainLine(graph, arcs[joined]) || !label.written ? joined : reached];
+  const course = isSigned ? junctionsOf(map).courseOf(signedArc) : undefined;
+  const { destinations } = graph.road(arcs[first]);
+  const places = destinations.length > 0 ? destinations : (course?.places ?? []);
+  step.bound = course?.bound;
+  if (places.length > 0) step.toward = places.slice(0, MOST_PLACES);
   return step;
 }
 
 /** Tells a U-turn from a hairpin turn into another road. */
 function turnsBack(graph: RoadGraph, from: number, to: number): boolean {
   return to === (from ^ 1) || (isOneWay(graph, from) && isOneWay(graph, to));
-}
-
-function deckOf(graph: RoadGraph, arcs: readonly number[], move: Move, end: number) {
-  const { form, first, rival, peels } = move;
-  const from = arcs[first - 1];
-  const reached = arcs[pastRamps(graph, arcs, move.last)];
-  const isElevated = (arc: number) =>
-    classOf(graph, arc) === RoadClass.motorway
-      ? // Much of a freeway is on piers, but only a deck above another is called 高架.
-        /高架(道路)?$/.test(graph.road(arc).name?.zh ?? '')
-      : has(graph, arc, RoadFlag.viaduct);
-
-  if (form === 'merge' || isRamp(graph, from)) return undefined;
-  // A city's expressways have ramps, not interchanges.
-  const isCityExpressway =
-    classOf(graph, from) === RoadClass.trunk && graph.road(from).refs.length === 0;
-  if (isElevated(from) || (isCityExpressway && form === 'exit')) {
-    return form === 'exit' && !isElevated(reached) && !isMainLine(graph, reached)
-      ? 'down'
-      : undefined;
-  }
-  if (
-    isMainLine(graph, reached) &&
-    (form === 'enter' || classOf(graph, from) === RoadClass.motorway)
-  ) {
-    const isSystem = form === 'exit' && !isSameRoad(graph, from, reached);
-    if (isElevated(reached)) return isSystem ? undefined : 'up';
-    if (
-      form === 'enter' &&
-      classOf(graph, reached) === RoadClass.trunk &&
-      structureOn(graph, arcs, first, end) === 'up'
-    )
-      return 'up';
-    return peels && rival !== undefined && form === 'fork' && isElevated(rival)
-      ? 'ground'
-      : undefined;
-  }
-  if (form === 'exit' || has(graph, from, RoadFlag.bridge | RoadFlag.tunnel)) return undefined;
-  if (!peels || rival === undefined) return undefined;
-  const ours = structureOn(graph, arcs, first, end);
-  const theirs = structureAfter(graph, rival);
-  if (ours === theirs || !(isOneWay(graph, rival) || isOneWay(graph, arcs[first])))
-    return undefined;
-  if (ours && (ours !== 'bridge' || theirs !== 'up')) return ours;
-  return runsAlongside(graph, arcs[first], rival) ? 'ground' : undefined;
-}
-
-/** Both branches are carriageways of the road that the car is on, side by side. */
-function carriagewayOf(graph: RoadGraph, arcs: readonly number[], { side, rival, first }: Move) {
-  if (!side || rival === undefined || classOf(graph, arcs[first - 1]) <= RoadClass.trunk)
-    return undefined;
-  const isCarriageway = (arc: number) =>
-    isOneWay(graph, arc) && classOf(graph, arc) > RoadClass.trunk;
-  if (
-    !isCarriageway(arcs[first]) ||
-    !isCarriageway(rival) ||
-    !runsAlongside(graph, arcs[first], rival)
-  )
-    return undefined;
-  return side === 'left' ? 'inner' : 'outer';
 }

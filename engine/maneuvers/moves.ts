@@ -1,6 +1,6 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isConnector, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
+import { hasFlag, isConnector, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
 import {
   TURN_DEG,
   choiceAmong,
@@ -34,7 +34,6 @@ const ENTRY_M = 1000;
 /** Every place on a path where the driver has something to do, node by node. */
 export function movesAlong(graph: RoadGraph, arcs: readonly number[]): Move[] {
   const moves: Move[] = [];
-
   for (let i = 1; i < arcs.length; i++) {
     if (runsStraightOn(graph, arcs[i - 1], arcs[i])) continue;
     const move = moveAt(graph, arcs, i) ?? mergeAt(graph, arcs, i, moves[moves.length - 1]);
@@ -121,7 +120,7 @@ function rejoins(
 
 function isGradeSeparated(graph: RoadGraph, arc: number): boolean {
   if (isRamp(graph, arc)) return false;
-  return classOf(graph, arc) === RoadClass.motorway || has(graph, arc, RoadFlag.viaduct);
+  return classOf(graph, arc) === RoadClass.motorway || hasFlag(graph, arc, RoadFlag.viaduct);
 }
 
 function rampFormAt(graph: RoadGraph, arcs: readonly number[], i: number) {
@@ -131,12 +130,14 @@ function rampFormAt(graph: RoadGraph, arcs: readonly number[], i: number) {
     // A main line may start without a ramp, or with one that is tagged as itself.
     if (!isMainLine(graph, arcs[i]) || isMainLine(graph, from)) return undefined;
     const climbs =
-      !has(graph, from, RoadFlag.bridge | RoadFlag.viaduct) && structureOn(graph, arcs, i) === 'up';
+      graph.arcsAfter(from).length > 1 &&
+      !hasFlag(graph, from, RoadFlag.bridge | RoadFlag.viaduct) &&
+      structureOn(graph, arcs, i) === 'up';
     return climbs || classOf(graph, arcs[i]) === RoadClass.motorway
       ? ('enter' as const)
       : undefined;
   }
-  if (isMainLine(graph, from) || has(graph, from, RoadFlag.viaduct)) return 'exit' as const;
+  if (isMainLine(graph, from) || hasFlag(graph, from, RoadFlag.viaduct)) return 'exit' as const;
   return isMainLine(graph, arcs[pastRamps(graph, arcs, i)]) ? ('enter' as const) : undefined;
 }
 
@@ -144,7 +145,7 @@ function rampFormAt(graph: RoadGraph, arcs: readonly number[], i: number) {
 function slipTurnAt(graph: RoadGraph, arcs: readonly number[], first: number, move?: Move) {
   const isLink = (arc: number) => {
     if (isRamp(graph, arc)) return true;
-    if (!isOneWay(graph, arc) || has(graph, arc, RoadFlag.roundabout)) return false;
+    if (!isOneWay(graph, arc) || hasFlag(graph, arc, RoadFlag.roundabout)) return false;
     const { name, refs, roadClass } = graph.road(arc);
     return name ? /迴[轉車]/.test(name.zh) : refs.length === 0 && roadClass <= RoadClass.tertiary;
   };
@@ -156,7 +157,7 @@ function slipTurnAt(graph: RoadGraph, arcs: readonly number[], first: number, mo
     if (goneM > mostM || ++last === arcs.length) return undefined;
   }
   if (last === first || isGradeSeparated(graph, arcs[last])) return undefined;
-  if (has(graph, arcs[last], RoadFlag.roundabout)) return undefined;
+  if (hasFlag(graph, arcs[last], RoadFlag.roundabout)) return undefined;
   const turn = turnOver(graph, arcs, first, last);
   const side = sideOfTurn(turn);
   // A jug handle leaves on the right to turn left, and needs both instructions.

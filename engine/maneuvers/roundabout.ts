@@ -1,7 +1,7 @@
 import { turnDeg } from '../geo/point';
 import { classOf, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { has, isOneWay, isPublic, turnOver } from './arcs';
+import { hasFlag, isOneWay, isPublic, turnOver } from './arcs';
 import { TURN_DEG, compareBranches, sideOfTurn } from './choice';
 import type { Move } from './moves';
 
@@ -12,7 +12,7 @@ const ONE_ROAD_M = 40;
 const ONE_ROAD_DEG = 20;
 const BRUSH_DEG = 10;
 
-export const isRing = (graph: RoadGraph, arc: number) => has(graph, arc, RoadFlag.roundabout);
+export const isRing = (graph: RoadGraph, arc: number) => hasFlag(graph, arc, RoadFlag.roundabout);
 
 /** The roundabout's arc that leaves a node, if the node is on one. */
 export function ringFrom(graph: RoadGraph, node: number): number | undefined {

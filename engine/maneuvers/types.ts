@@ -1,7 +1,6 @@
 import type { LatLon } from '../geo/point';
 import type { Interchange, LaneArrow } from '../graph/types';
 import type { Name } from '../text/language';
-import { has } from './arcs';
 
 export type Maneuver = 'left' | 'right' | 'straight' | 'ramp' | 'uturn' | 'arrive';
 export type Side = 'left' | 'right';

@@ -14,6 +14,7 @@ export interface RoadLabel {
 
 /** Mappers' remarks: 民族路匝道(限往國道一號南下方向), 基隆港西岸聯外道路／忠孝隧道. */
 const REMARK = /(?!^)\s*[(（／/;].*$/;
+export const ELEVATED_NAME = /高架(道路)?$/;
 const DISTRICT_ROAD = /^(\p{Script=Han}{1,2})(\d{1,3})(?:-(\d{1,2}))?$/u;
 
 export function withoutRemark(name: string): string {
@@ -72,7 +73,7 @@ function makeLabel({ name, refs, roadClass }: Road): RoadLabel {
   if (!name) return shield ? numberLabel(shield) : districtRoadLabel(refs[0]);
   // Nobody says 福爾摩沙高速公路, but 五股楊梅高架 has to be told from the freeway below it.
   const goesByNumber =
-    (shield?.kind === 'freeway' && !/高架(道路)?$/.test(name.zh)) ||
+    (shield?.kind === 'freeway' && !ELEVATED_NAME.test(name.zh)) ||
     (shield?.kind === 'expressway' && roadClass === RoadClass.trunk);
   if (shield && goesByNumber) return numberLabel(shield);
   const written = withoutRemark(name.zh);

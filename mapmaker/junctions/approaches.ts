@@ -3,7 +3,7 @@ import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types'
 import { branchesOf, roadsOff, roadsReached } from '@shunlu/engine/junctions/fork';
 import { armsOf, crossesMedian } from '@shunlu/engine/junctions/intersection';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { has, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { hasFlag, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
 import { structureAfter } from '@shunlu/engine/maneuvers/decks';
 import { interchangeOf } from '@shunlu/engine/maneuvers/describe';
 
@@ -11,7 +11,7 @@ import { interchangeOf } from '@shunlu/engine/maneuvers/describe';
 export function pictureKindOf(graph: RoadGraph, arc: number): Approach['kind'] | undefined {
   if (classOf(graph, arc) > RoadClass.tertiary || !graph.isDrivable(arc)) return undefined;
   const around = graph.arcsFrom(graph.arcHead[arc]);
-  if (around.length < 3 || around.some((way) => has(graph, way, RoadFlag.roundabout)))
+  if (around.length < 3 || around.some((way) => hasFlag(graph, way, RoadFlag.roundabout)))
     return undefined;
   if (isPicturedFork(graph, arc)) return 'ramp';
   return isBigIntersection(graph, arc) ? 'intersection' : undefined;
@@ -23,9 +23,10 @@ function isPicturedFork(graph: RoadGraph, arc: number): boolean {
   if (branches.length < 2 || !branches.some((branch) => isOneWay(graph, branch))) return false;
   // A weigh station or a lay-by leads nowhere.
   const isWay = (branch: number) =>
-    roadsOff(graph, arc, branch).length > 0 || interchangeOf(graph, branch);
+    (!hasFlag(graph, branch, RoadFlag.premises) && roadsOff(graph, arc, branch).length > 0) ||
+    interchangeOf(graph, branch);
   if (branches.filter(isWay).length < 2) return false;
-  if (classOf(graph, arc) <= RoadClass.trunk || has(graph, arc, RoadFlag.viaduct)) return true;
+  if (classOf(graph, arc) <= RoadClass.trunk || hasFlag(graph, arc, RoadFlag.viaduct)) return true;
   const entersHighway = (branch: number) =>
     roadsReached(graph, branch).some((road) => isMainLine(graph, road));
   const structures = new Set(branches.map((branch) => structureAfter(graph, branch)));

@@ -2,7 +2,7 @@ import { classOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { PLACES_PER_COURSE } from '@shunlu/engine/junctions/section';
 import type { Course } from '@shunlu/engine/junctions/types';
-import { has, isPublic, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
+import { isPublic, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
 import type { Compass, Shield } from '@shunlu/engine/maneuvers/types';
 import type { Name } from '@shunlu/engine/text/language';
 import { labelOf, shortInterchange } from '@shunlu/engine/text/roadNames';

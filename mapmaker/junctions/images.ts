@@ -4,7 +4,6 @@ import { distanceM, turnDeg } from '@shunlu/engine/geo/point';
 import type { Viewpoint } from '@shunlu/engine/junctions/approach';
 import type { Junction } from '@shunlu/engine/junctions/catalogue';
 import type { JunctionImage } from '@shunlu/engine/junctions/images';
-import { has } from '@shunlu/engine/maneuvers/arcs';
 import sharp from 'sharp';
 import type { BuildLog } from '../build/part';
 import { sourceFiles } from '../sources/folder';

@@ -1,4 +1,3 @@
-import { has } from '../../maneuvers/arcs';
 // iOS draws SVG with a system library whose features are not documented, and Android with
 // AndroidSVG. So a picture uses only what every decoder has: paths of straight lines, flat fills and
 // strokes, fill opacity, and opaque linear gradients. Text is left to the app.

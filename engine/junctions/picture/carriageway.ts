@@ -1,23 +1,15 @@
 import type { CarriagewayScene } from '../scene/types';
 import { drawRouteArrow } from './arrows';
 import { drawBackdrop } from './backdrop';
-import { WIDTH, box, type Framing, type Spot } from './canvas';
-import { mix } from './palette';
+import type { Framing, Spot } from './canvas';
 import { drawLamps } from './props';
 import { SPLIT, START, layRoadways, type Roadway, type Roadways } from './roadways';
 import { drawAmongScenery } from './scenery';
 import { stageFor, type PictureOptions, type Stage } from './stage';
-import {
-  HEADROOM_M,
-  drawBarrier,
-  drawNose,
-  drawPortal,
-  drawSupports,
-  drawTollGantry,
-  drawTrench,
-} from './structures';
-import type { Barrier, Span } from './structures';
+import { drawBarrier, drawNose, drawSupports, type Barrier, type Span } from './structures';
+import { drawTollGantry } from './tollGantry';
 import { LANE_M, clamp, stations } from './track';
+import { drawPortal, drawTrench, drawTrenchLips, drawVault } from './tunnels';
 
 const NEAR_M = 19;
 const DECK_HEIGHT_M = 7;
@@ -194,16 +186,7 @@ function drawGore(
     const [a, b] = edges(s);
     return { x: (a.x + b.x) / 2, y: 0, z: (a.z + b.z) / 2 };
   };
-  const infill = stations(SPLIT, nose + 0.3).map(edges);
-  stage.canvas.faces(
-    [
-      [
-        ...infill.map(([a]) => ({ ...a, x: a.x + 0.1 })),
-        ...infill.map(([, b]) => ({ ...b, x: b.x - 0.1 })).reverse(),
-      ].slice(2, -2),
-    ],
-    stage.asphalt
-  );
+
   const chevrons = left.track.every(SPLIT + 6, nose - 0.6, 2.6).map((s) => {
     const [[a, b], [c, d]] = [edges(s), edges(s + 1)];
     return [middle(s - 1.8), a, c, middle(s - 0.8), d, b];
@@ -232,38 +215,4 @@ function drawOncoming(stage: Stage, scene: CarriagewayScene, span: Span & { lane
   if (scene.deck !== 'ground') return;
   canvas.faces(track.wall(from, to, right + MEDIAN_M - 0.6, 0, 1.25), palette.leaf);
   canvas.faces(track.flat(from, to, right + 0.6, right + MEDIAN_M - 0.6, 1.25), palette.leafLit);
-}
-
-/** The land on both sides of a sunken road, which hides what lies below it. */
-function drawTrenchLips(
-  { canvas, palette, ground }: Stage,
-  { track, from, to, left, right }: Span
-): void {
-  const above = (metres: number) => (s: number) => metres - track.at(s).y;
-  for (const [edge, outward] of [
-    [left, -1],
-    [right, 1],
-  ]) {
-    canvas.faces(track.flat(from - 12, to, edge, edge + outward * 14, above(0)), ground);
-    canvas.faces(track.wall(from, to, edge, above(0), above(0.9)), palette.concrete);
-    canvas.faces(
-      track.flat(from, to, edge, edge + outward * 0.35, above(0.9)),
-      palette.concreteLit
-    );
-  }
-}
-
-/** The roof and lights of a tunnel, in place of the sky. */
-function drawVault({ canvas, palette }: Stage, list: Roadway[]): void {
-  const roof = [
-    [0, mix(palette.concreteShade, palette.shadow, 0.55)],
-    [1, palette.shadow],
-  ] as const;
-  canvas.fill([box(0, 0, WIDTH, canvas.height)], canvas.gradient(0, canvas.horizon, roof));
-  const lights = list.flatMap(({ track }) =>
-    track
-      .every(START, 200, 6)
-      .flatMap((s) => track.flat(s, s + 3, -0.25, 0.25, canvas.eye.y + HEADROOM_M))
-  );
-  canvas.faces(lights, palette.lamp);
 }

@@ -1,4 +1,3 @@
-import { has } from '../../maneuvers/arcs';
 import type { Branch, CarriagewayScene } from '../scene/types';
 import { LANE_M, Track, clamp, ease, headingOn, stations } from './track';
 

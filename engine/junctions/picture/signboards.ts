@@ -1,10 +1,10 @@
-import { has } from '../../maneuvers/arcs';
 import type { Sign } from '../scene/types';
 import { turnArrow } from './arrows';
 import { WIDTH, box, rounded, type Point } from './canvas';
 import { SIGN_COLORS, mix } from './palette';
 import { emsOf, shieldArt } from './shields';
 import type { Stage } from './stage';
+import { TRUSS_FOOT } from './tollGantry';
 
 // A sign's measures, in its own heights.
 const PADDING = 0.14;
@@ -84,7 +84,7 @@ export function drawSignboards(stage: Stage, signs: readonly Sign[]): void {
 /** A toll gantry's own sign, which stands on its truss. */
 export function drawGantrySign(stage: Stage, sign: Sign): void {
   const board = measure(sign);
-  const foot = stage.canvas.horizon * 0.64 - WIDTH * 0.04;
+  const foot = stage.canvas.horizon * TRUSS_FOOT - WIDTH * 0.04;
   const height = Math.min(foot - MARGIN * 0.7, WIDTH * 0.17);
   drawBoard(stage, board, (WIDTH - board.width * height) / 2, foot - height, height);
 }

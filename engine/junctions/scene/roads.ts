@@ -2,7 +2,7 @@ import { measureLine, pointAlong } from '../../geo/line';
 import { bearingDeg, movedBy, turnDeg } from '../../geo/point';
 import { isMainLine, levelOf } from '../../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
-import { has, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import { hasFlag, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
 import type { Viewpoint } from '../approach';
 import { CURVE_STEP_M } from './types';
 
@@ -50,7 +50,7 @@ export function viaductOver(
 ): number | undefined {
   const isAbove = (edge: number) =>
     levelOf(graph, edge * 2) > level &&
-    (has(graph, edge * 2, RoadFlag.viaduct) || isMainLine(graph, edge * 2));
+    (hasFlag(graph, edge * 2, RoadFlag.viaduct) || isMainLine(graph, edge * 2));
   const [hit] = graph.edgesNear(viewpoint, OVERHEAD_M, isAbove);
   const runsOn = (metres: number) =>
     graph.edgesNear(movedBy(hit, hit.headingDeg, metres), 8, isAbove).length > 0;

@@ -4,7 +4,7 @@ import type { RegionMap } from '../../format/regionMap';
 import { classOf, lengthOfM, levelOf } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
-import { has, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import { hasFlag, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
 import { standingOf } from '../../maneuvers/choice';
 import { CLIMB_M, runsAlongside, structureAfter } from '../../maneuvers/decks';
 import { approachViewpoint, gantryViewpoint, type Viewpoint } from '../approach';
@@ -45,11 +45,11 @@ function surroundingsOf(map: RegionMap, arc: number) {
 
 function carriagewayOf(graph: RoadGraph, arc: number) {
   const isElevated =
-    has(graph, arc, RoadFlag.viaduct) ||
-    (has(graph, arc, RoadFlag.bridge) && lengthOfM(graph, arc) >= LONG_BRIDGE_M);
+    hasFlag(graph, arc, RoadFlag.viaduct) ||
+    (hasFlag(graph, arc, RoadFlag.bridge) && lengthOfM(graph, arc) >= LONG_BRIDGE_M);
   return {
     highway: classOf(graph, arc) <= RoadClass.trunk || isElevated,
-    deck: has(graph, arc, RoadFlag.tunnel) ? 'tunnel' : isElevated ? 'elevated' : 'ground',
+    deck: hasFlag(graph, arc, RoadFlag.tunnel) ? 'tunnel' : isElevated ? 'elevated' : 'ground',
     oncoming: !isOneWay(graph, arc) ? 'beside' : isRamp(graph, arc) ? 'none' : 'divided',
   } as const;
 }
@@ -72,7 +72,7 @@ function riseOf(
     return structure === 'up' || (structure && !isThrough) ? 1 : 0;
   }
   const ahead = straightOn(graph, branch, BRANCH_M);
-  const lands = ahead.some((arc) => !has(graph, arc, RoadFlag.viaduct | RoadFlag.bridge));
+  const lands = ahead.some((arc) => !hasFlag(graph, arc, RoadFlag.viaduct | RoadFlag.bridge));
   if (ahead.some((arc) => levelOf(graph, arc) > levelOf(graph, approach)) && !lands) return 1;
   return lands && isRamp(graph, branch) ? -1 : 0;
 }
@@ -80,7 +80,7 @@ function riseOf(
 function tunnelAlong(graph: RoadGraph, branch: number): number | undefined {
   let atM = 0;
   for (const arc of straightOn(graph, branch, CLIMB_M)) {
-    if (has(graph, arc, RoadFlag.tunnel)) return atM;
+    if (hasFlag(graph, arc, RoadFlag.tunnel)) return atM;
     atM += lengthOfM(graph, arc);
   }
   return undefined;

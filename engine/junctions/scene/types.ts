@@ -1,5 +1,4 @@
 import type { LaneArrow } from '../../graph/types';
-import { has } from '../../maneuvers/arcs';
 import type { Shield } from '../../maneuvers/types';
 import type { Setting } from '../types';
 
