@@ -96,9 +96,10 @@ export function createCar(start: Pose, underWay?: Route) {
 
     /** Moves on by one second. */
     drive({ map, route, speedKmh }: Orders): void {
-      const graph = graphOf(map);
       join(route);
-      place ??= speedKmh === 0 ? undefined : nearestRoad(graph, pose);
+      if (speedKmh === 0) return void (speedMs = 0);
+      const graph = graphOf(map);
+      place ??= nearestRoad(graph, pose);
       if (!place) return;
       speedMs = speedKmh === undefined ? naturalSpeedMs(map, place) : speedKmh * KMH;
       let { arc } = place;

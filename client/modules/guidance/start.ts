@@ -40,7 +40,7 @@ export async function startGuidance(store: AppStore, services: Services): Promis
         dispatch(tripEnded());
         dispatch(showToast(i18n.t('guidance.stopped')));
       }
-      dispatch(reportMapError(error));
+      report(error);
     },
   });
 
@@ -51,8 +51,12 @@ export async function startGuidance(store: AppStore, services: Services): Promis
       announce({ type: 'fasterRoute', savedS });
       dispatch(showToast(i18n.t('guidance.fasterRoute', { minutes: Math.round(savedS / 60) })));
     },
-    onError: (error) => dispatch(reportMapError(error)),
+    onError: report,
   });
+
+  function report(error: unknown): void {
+    if (!dispatch(reportMapError(error))) console.warn(error);
+  }
 
   function announce(notice: Notice): void {
     if (!getState().settings.voiceOn) return;

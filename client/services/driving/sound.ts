@@ -11,15 +11,16 @@ import { TONE_FILES } from './tones';
 import type { SoundService } from './types';
 import { voicesFor } from './voices';
 
-const SILENCE: number = require('../../assets/sounds/silence.wav');
+const FILES = { ...TONE_FILES, silence: require('../../assets/sounds/silence.wav') as number };
 
-const players = new Map<number, AudioPlayer>();
+const players = new Map<string, AudioPlayer>();
 const voices = new Map<Language, Speech.Voice>();
 
-function playerOf(file: number): AudioPlayer {
+function playerOf(name: keyof typeof FILES): AudioPlayer {
   // Left to itself, a player ends iOS's audio session as it stops, under a prompt or a recording.
-  const player = players.get(file) ?? createAudioPlayer(file, { keepAudioSessionActive: true });
-  players.set(file, player);
+  const player =
+    players.get(name) ?? createAudioPlayer(FILES[name], { keepAudioSessionActive: true });
+  players.set(name, player);
   return player;
 }
 
@@ -39,7 +40,7 @@ export const sound: SoundService = {
   async duckOthers(ducked, recording) {
     // iOS has one audio session for the app. Changing or ending it would cut the dashcam's sound.
     const ownsSession = !(recording && Platform.OS === 'ios');
-    const silence = playerOf(SILENCE);
+    const silence = playerOf('silence');
     if (!ducked) {
       silence.pause();
       if (ownsSession && Platform.OS === 'ios') await setIsAudioActiveAsync(false);
@@ -72,7 +73,7 @@ export const sound: SoundService = {
   },
 
   async playTone(tone, volume, stop) {
-    const player = playerOf(TONE_FILES[tone]);
+    const player = playerOf(tone);
     player.volume = volume;
     await player.seekTo(0);
     if (stop.aborted) return;

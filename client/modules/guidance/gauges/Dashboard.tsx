@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SPACE } from '@/constants/theme';
 import { useLandscape } from '@/hooks/useLandscape';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectView } from '../slice';
 import { CameraGauge } from './CameraGauge';
 import { GAUGE_HEIGHT, SpeedGauge } from './SpeedGauge';
 
@@ -17,7 +19,9 @@ export interface OverlayProps {
 
 interface DashboardProps extends OverlayProps {
   hints: ReactNode;
-  buttons?: ReactNode;
+  button?: ReactNode;
+  /** Gives its place to a camera's gauge, where both don't fit. */
+  spareButton?: ReactNode;
   /** It reaches the screen's right edge, and must keep clear of what is there. */
   insetRight?: number;
 }
@@ -30,12 +34,16 @@ export function Dashboard({
   onClearLayout,
   onRecentre,
   hints,
-  buttons,
+  button,
+  spareButton,
   insetRight = 0,
 }: DashboardProps) {
   const { t } = useTranslation();
   const { left } = useSafeAreaInsets();
   const landscape = useLandscape();
+  const watched = useAppSelector(
+    (state) => !!(selectView(state).camera ?? selectView(state).averageZone)
+  );
   const clear = landscape
     ? { marginLeft: left + BESIDE_GAUGE, marginBottom: 0 }
     : { marginLeft: 0, marginBottom: GAUGE_HEIGHT + SPACE.m };
@@ -53,7 +61,7 @@ export function Dashboard({
         </View>
         <View style={styles.foot}>
           <SpeedGauge />
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, landscape ? styles.column : styles.row]}>
             {onRecentre ? (
               <RoundButton
                 look="accent"
@@ -62,9 +70,9 @@ export function Dashboard({
                 onPress={() => onRecentre()}
               />
             ) : (
-              buttons
+              button
             )}
-            {!landscape && <CameraGauge />}
+            {watched && !landscape ? <CameraGauge /> : spareButton}
           </View>
         </View>
       </View>
@@ -74,7 +82,7 @@ export function Dashboard({
 
 const styles = StyleSheet.create({
   clear: { flex: 1, pointerEvents: 'box-none' },
-  whole: { position: 'absolute', top: SPACE.s, right: SPACE.m, pointerEvents: 'box-none' },
+  whole: { position: 'absolute', top: SPACE.s, right: SPACE.l, pointerEvents: 'box-none' },
   hints: { gap: SPACE.s, pointerEvents: 'box-none' },
   foot: {
     position: 'absolute',
@@ -84,5 +92,14 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  buttons: { flex: 1, alignItems: 'flex-end', gap: SPACE.s, pointerEvents: 'box-none' },
+  buttons: { flex: 1, gap: SPACE.s, pointerEvents: 'box-none' },
+  row: {
+    minHeight: GAUGE_HEIGHT,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
+  // The map's credit lies under the column.
+  column: { flexDirection: 'column-reverse', alignItems: 'flex-end', paddingBottom: SPACE.m },
 });

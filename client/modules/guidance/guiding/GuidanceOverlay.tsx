@@ -14,27 +14,33 @@ import { TurnPanel } from './TurnPanel';
 
 const VIEW_ICONS = { '2d': 'video-2d', '3d': 'video-3d', split: 'view-split-horizontal' } as const;
 
-function Buttons() {
+function ViewButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { voiceOn, mapView } = useAppSelector((state) => state.settings);
+  const mapView = useAppSelector((state) => state.settings.mapView);
   const nextView = MAP_VIEWS[(MAP_VIEWS.indexOf(mapView) + 1) % MAP_VIEWS.length];
   return (
-    <>
-      <RoundButton
-        look="floating"
-        tone="accentText"
-        icon={VIEW_ICONS[mapView]}
-        label={t('guidance.view.change', { view: t(`guidance.view.${mapView}`) })}
-        onPress={() => dispatch(settingsChanged({ mapView: nextView }))}
-      />
-      <RoundButton
-        look={voiceOn ? 'accent' : 'floating'}
-        icon={voiceOn ? 'volume-high' : 'volume-off'}
-        label={t(voiceOn ? 'guidance.mute' : 'guidance.unmute')}
-        onPress={() => dispatch(settingsChanged({ voiceOn: !voiceOn }))}
-      />
-    </>
+    <RoundButton
+      look="floating"
+      tone="accentText"
+      icon={VIEW_ICONS[mapView]}
+      label={t('guidance.view.change', { view: t(`guidance.view.${mapView}`) })}
+      onPress={() => dispatch(settingsChanged({ mapView: nextView }))}
+    />
+  );
+}
+
+function MuteButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const voiceOn = useAppSelector((state) => state.settings.voiceOn);
+  return (
+    <RoundButton
+      look={voiceOn ? 'accent' : 'floating'}
+      icon={voiceOn ? 'volume-high' : 'volume-off'}
+      label={t(voiceOn ? 'guidance.mute' : 'guidance.unmute')}
+      onPress={() => dispatch(settingsChanged({ voiceOn: !voiceOn }))}
+    />
   );
 }
 
@@ -48,7 +54,9 @@ export function GuidanceOverlay(props: OverlayProps) {
       <AccessNotice floating />
     </>
   );
-  const dashboard = <Dashboard {...props} hints={hints} buttons={<Buttons />} />;
+  const dashboard = (
+    <Dashboard {...props} hints={hints} button={<MuteButton />} spareButton={<ViewButton />} />
+  );
 
   if (!landscape) {
     return (
