@@ -37,8 +37,13 @@ export interface Area {
 const OTHER_NAMES: Record<string, string[]> = {
   臺北市: ['北市'], 新北市: ['臺北縣', '北縣'], 桃園市: ['桃園縣', '桃市', '桃縣'], 基隆市: ['基市'],
   臺中市: ['臺中縣', '中市', '中縣'], 臺南市: ['臺南縣', '南市', '南縣'], 高雄市: ['高雄縣', '高市', '高縣'],
-  新竹市: ['竹市'], 新竹縣: ['竹縣'], 嘉義市: ['嘉市'], 嘉義縣: ['嘉縣'], 連江縣: ['馬祖', 'Matsu'],
-  那瑪夏區: ['三民鄉'], 琉球鄉: ['小琉球'],
+  新竹市: ['竹市'], 新竹縣: ['竹縣'], 嘉義市: ['嘉市'], 嘉義縣: ['嘉縣'],
+  那瑪夏區: ['三民鄉'], 中西區: ['中區', '西區'],
+};
+
+export const EVERYDAY_NAMES: Record<string, string[]> = {
+  連江縣: ['馬祖', 'Matsu'],
+  琉球鄉: ['小琉球'],
 };
 
 /** A district that was promoted, as 板橋市 was to 板橋區, still gets mail under the old ending. */
@@ -71,8 +76,9 @@ export const areaNamesOf = perMap((map): AreaNames => {
       for (const ending of endings) add(stem + ending, code, level, true);
       for (const other of [en, ...(OTHER_NAMES[zh] ?? [])]) add(other, code, level, true);
       if (stem.length < 2) continue;
-      add(stem, code, level, false);
-      add(en.replace(ENGLISH_ENDING, ''), code, level, false);
+      for (const short of [stem, en.replace(ENGLISH_ENDING, ''), ...(EVERYDAY_NAMES[zh] ?? [])]) {
+        add(short, code, level, false);
+      }
     }
   }
   return names;

@@ -13,7 +13,12 @@ import { PlaceFlag, placesOf } from './places';
 import { distancePoints, importancePoints, listResults, parsePlaceId } from './ranking';
 import { damagedIndex } from './storage/varints';
 import { fold } from './text/fold';
-import type { GuideCategory, PlaceDetails, SearchResult } from './types';
+import {
+  GUIDE_CATEGORIES,
+  type GuideCategory,
+  type PlaceDetails,
+  type SearchResult,
+} from './types';
 
 export const GUIDE_LAYOUT = {
   /** The entries of the `places` section that are attractions, ascending. */
@@ -49,7 +54,8 @@ const guideOf = perMap((map) => {
   const attractions = Array.from(entries, (entry) => ({
     places,
     entry,
-    category: places.category(entry),
+    category:
+      GUIDE_CATEGORIES.find((chapter) => chapter === places.category(entry)) ?? 'attraction',
     county: districtAt(places.districts, places.district[entry]).county,
   }));
 

@@ -43,6 +43,8 @@ export const PlaceFlag = {
   english: 4,
   county: 8,
   district: 16,
+  /** Its name only says what it is, as 夜市 or 天后宮 does, and ends many fuller names. */
+  plainName: 32,
 } as const;
 
 export const NAME_END = '\n';

@@ -19,6 +19,8 @@ export const Match = {
   midWord: -6,
   /** Added where a reading matched rather than the character itself. */
   bySound: -5,
+  /** Added for the whole of a name such as 夜市, which is no better than the end of 士林夜市. */
+  plainName: -22,
 } as const;
 
 const POINTS_PER_IMPORTANCE = 0.3;

@@ -7,7 +7,7 @@ import { Doubt } from './addresses/candidates';
 import { doorHits, findDoors, isExact } from './addresses/doors';
 import { parseEnglishAddress } from './addresses/english';
 import { partialAddressHits } from './addresses/nextParts';
-import { parseAddress, type TypedAddress } from './addresses/parse';
+import { afterLeadingWords, parseAddress, type TypedAddress } from './addresses/parse';
 import { streetsOf } from './addresses/streets';
 import { areaNamesOf, districtsOf } from './areas';
 import { formatCoordinates, parseCoordinates } from './coordinates';
@@ -78,7 +78,11 @@ export function search(atlas: Atlas, { query, near }: SearchRequest): SearchAnsw
 
   const areaNames = areaNamesOf(atlas[0]);
   const typed = parseEnglishAddress(areaNames, query) ?? parseAddress(areaNames, query);
-  const addresses = addressHits(atlas, typed, near);
+  let addresses = addressHits(atlas, typed, near);
+  for (const rest of addresses.length === 0 ? afterLeadingWords(query) : []) {
+    addresses = addressHits(atlas, parseAddress(areaNames, rest), near);
+    if (addresses.length > 0) break;
+  }
   const missingRegion = missingRegionOf(atlas, typed);
   const names = findByName(atlas, query, near, addresses.length === 0 && !missingRegion);
   const results = listResults([...addresses, ...names.hits()], near, MAX_RESULTS);

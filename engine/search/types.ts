@@ -15,7 +15,7 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
-/** The chapters of the attractions guide. Every attraction has one of these categories. */
+/** The chapters of the attractions guide. An attraction of another category, such as a station, is in the last. */
 // prettier-ignore
 export const GUIDE_CATEGORIES = [
   'nature', 'heritage', 'hotSpring', 'worship', 'museum', 'market', 'park', 'beach', 'farm',

@@ -11,7 +11,7 @@ import type { DistrictTable } from './districtTable';
 import { compact, parseNeighbourhood, type Register } from './register';
 
 // prettier-ignore
-const TABLE = {
+export const COUNTY_TABLE = {
   headings: {
     district: ['鄉鎮市區代碼', '鄉鎮市代碼', 'areacode', 'towncode'],
     village: ['村里', 'village'],
@@ -27,7 +27,7 @@ const TABLE = {
   optional: ['village', 'neighbourhood', 'hamlet'],
 } as const;
 
-type Row = Record<keyof typeof TABLE.headings, string>;
+export type CountyRow = Record<keyof typeof COUNTY_TABLE.headings, string>;
 
 /** Cells repeat so much that each distinct one is worked out only once. */
 function once<T>(work: (cell: string) => T): (cell: string) => T {
@@ -61,7 +61,7 @@ function rowReader(register: Register, districts: DistrictTable) {
   const villageOf = once((cell) => compact(cell).replace(/^.{3}[^里村]$/, '$&里'));
   const neighbourhoodOf = once(parseNeighbourhood);
 
-  return (row: Row): string | undefined => {
+  return (row: CountyRow): string | undefined => {
     const district = districtOf(row.district);
     if (district === undefined) return `no district has the code "${row.district}"`;
     const number = numberOf(row.number);
@@ -70,7 +70,7 @@ function rowReader(register: Register, districts: DistrictTable) {
     const [x, y] = [Number(row.x), Number(row.y)];
     if (!x || !y || !Number.isFinite(x + y)) return `"${row.x}, ${row.y}" is not a position`;
     const point = fromGrid(grid, x, y);
-    if (!districts.mayHold(district, point)) return 'its position is outside its district';
+    if (!districts.countyMayHold(district, point)) return 'its position is outside its county';
 
     const village = villageOf(row.village);
     const rest = laneOf(row.lane) + alleyOf(row.alley) + number.before;
@@ -100,7 +100,7 @@ export async function readCountyFiles(
     const readRow = rowReader(register, districts);
     let hasDoors = false;
     let firstFault: string | undefined;
-    await readTable(file, TABLE, (row, line) => {
+    await readTable(file, COUNTY_TABLE, (row, line) => {
       const fault = readRow(row);
       hasDoors ||= !fault;
       const isSecondHeader = !hasDoors && /^\D+$/.test(row.district + row.number);

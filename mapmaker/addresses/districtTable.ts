@@ -29,6 +29,12 @@ function tabulate({ all, at, byCode, credit }: Districts) {
     at: (point: LatLon) => indexes.get(at(point)),
     byCode: (code: string) => indexes.get(byCode(code)),
     mayHold,
+    /** A village that was resettled after a landslide keeps its old township's addresses. */
+    countyMayHold: (index: number, point: LatLon) =>
+      mayHold(index, point) ||
+      rows.some(
+        ({ county }, other) => county.zh === rows[index].county.zh && mayHold(other, point)
+      ),
     named: (name: string | undefined, point: LatLon) =>
       byName.get(name?.replace('台', '臺'))?.find((index) => mayHold(index, point)),
     pack: () => packJson(rows.map(({ bounds: _, ...stored }): StoredDistrict => stored)),

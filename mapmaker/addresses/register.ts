@@ -3,7 +3,7 @@ import type { HouseNumber } from '@shunlu/engine/search/addresses/houseNumber';
 import {
   addressKey,
   tidyAddress,
-  withSignedSection,
+  withSignedNumerals,
 } from '@shunlu/engine/search/addresses/spelling';
 import type { Door, Spot } from '@shunlu/engine/search/addresses/streetRecord';
 import { toPoint } from '@shunlu/engine/search/addresses/streets';
@@ -78,7 +78,7 @@ export class Register {
   }
 
   locate(district: number, path: string): { street: Street; way: Way } | undefined {
-    const tidy = withSignedSection(tidyAddress(path).replace(/(?<![a-z.]) +| +(?![a-z])/gi, ''));
+    const tidy = withSignedNumerals(tidyAddress(path).replace(/(?<![a-z.]) +| +(?![a-z])/gi, ''));
     const laneAt = tidy.replaceAll('衕', '衖').search(NUMBERED_LANE);
     const [name, lane] = [tidy.slice(0, laneAt), tidy.slice(laneAt).replaceAll('衕', '衖')];
     const key = addressKey(name);

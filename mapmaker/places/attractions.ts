@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { splitHouseNumber, writeHouseNumber } from '@shunlu/engine/search/addresses/houseNumber';
-import { withSignedSection } from '@shunlu/engine/search/addresses/spelling';
+import { withSignedNumerals } from '@shunlu/engine/search/addresses/spelling';
 import { fold } from '@shunlu/engine/search/text/fold';
 import {
   GUIDE_CATEGORIES,
@@ -78,6 +78,7 @@ function cleanDescription(text: string): string {
     .replace(/\s+/g, (gap) => (gap.length > 2 || gap.includes('\n') ? '\n' : ' '))
     .replace(/(?!\n)[\p{Cc}\p{Cf}]/gu, '')
     .replace(/[，、。]+。/g, '。')
+    .replace(/^[，、。]+\n?/gm, '')
     .trim();
 }
 
@@ -116,7 +117,7 @@ export function readAttractions({ sourcesDir, log }: BuildContext, districts: Di
       category: chapterOf(name, record.AttractionClasses),
       importance: IMPORTANCE,
       district,
-      street: hasDoor ? withSignedSection(door.before) + writeHouseNumber(door.house) : undefined,
+      street: hasDoor ? withSignedNumerals(door.before) + writeHouseNumber(door.house) : undefined,
       extentM: EXTENT_M,
       attraction: { id: record.AttractionID, description },
     };

@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '@shunlu/engine/search/types';
+import { GUIDE_CATEGORIES, type PlaceCategory } from '@shunlu/engine/search/types';
 import type { Tags } from '../osm/feature';
 
 export interface Kind {
@@ -19,7 +19,6 @@ const BY_TAG: [PlaceCategory, number, Record<string, string>][] = [
   ['busStation', 28, { amenity: 'bus_station' }],
   ['port', 36, { amenity: 'ferry_terminal', leisure: 'marina', landuse: 'harbour port', harbour: 'yes' }],
   ['restArea', 44, { highway: 'services rest_area' }],
-  ['interchange', 42, { highway: 'motorway_junction' }],
   ['town', 50, { place: 'city town' }],
   ['town', 34, { place: 'suburb island' }],
   ['town', 22, { place: 'village quarter' }],
@@ -115,6 +114,7 @@ const BY_NAME: [PlaceCategory, number, RegExp][] = [
   ['office', 6, /..(公司|工廠|工業|科技|企業|農會|電子|廠)$/],
 ];
 
+const SIGHTS = new Set<PlaceCategory>(GUIDE_CATEGORIES);
 const PLAIN_BUILDING: Kind = { category: 'building', importance: 4 };
 
 /** A named object with one of these keys, and none of the values above, is street furniture or a line. */
@@ -165,6 +165,9 @@ export function kindOf(tags: Tags, name: string): (Kind & { isMinor: boolean }) 
   // These tags cover both a district office and a city hall, or a car park and a service area.
   if (major && /attraction|government|parking|hospital/.test(major.category)) {
     const named = kindByName(name);
+    if (named && major.category === 'attraction' && SIGHTS.has(named.category)) {
+      return { ...named, importance: Math.max(named.importance, major.importance), isMinor: false };
+    }
     const isBetter = named && (named.importance > major.importance || named.category === 'clinic');
     return { ...(isBetter ? named : major), isMinor: false };
   }

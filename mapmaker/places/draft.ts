@@ -16,6 +16,8 @@ export interface Draft extends LatLon {
   /** How far away another object of the same name is still this place. */
   extentM: number;
   attraction?: { id: string; description: string };
+  /** Its importance is settled. */
+  isWellKnown?: boolean;
   /** It stands for a whole county or district. */
   seat?: 'county' | 'district';
 }

@@ -21,7 +21,7 @@ export function addFame(drafts: Draft[], mentions: (LatLon & { name: string })[]
   for (const draft of drafts) {
     const key = fold(draft.name);
     if (key.length < (draft.category === 'town' ? 2 : 3) || draft.importance < 12) continue;
-    if (draft.category === 'road') continue;
+    if (draft.category === 'road' || draft.isWellKnown) continue;
     if (!owners.get(key)?.push(draft)) owners.set(key, [draft]);
     starts.add(key.slice(0, 2));
   }

@@ -10,13 +10,20 @@ const LOOSE_TWIN_M = 200;
 /** The list's point for a lake or a trail can be far from the map's. */
 const FARTHEST_TWIN_M = 2000;
 
+/** A sight that the map has too is likelier to be a known one. */
+const MAPPED_POINTS = 4;
+
 /** These go by the name of whatever they stand beside. */
 const NAMESAKES = /^(town|road|metro|parking|toilets|busStation|interchange)$/;
+
+/** To a driver these are what they are first, and sights second. */
+const FIRST_OF_ALL = /^(station|airport|restArea|university|hospital|mall|hotel)$/;
 
 function absorb(kept: Draft, twin: Draft): void {
   kept.otherNames.push(twin.name, ...twin.otherNames);
   kept.nameEn ??= twin.nameEn;
   kept.street ??= twin.street;
+  kept.isWellKnown ??= twin.isWellKnown;
   kept.importance = Math.max(kept.importance, twin.importance);
   const longest = kept.attraction?.description.length ?? -1;
   if (twin.attraction && twin.attraction.description.length > longest)
@@ -27,6 +34,9 @@ function mayBeOne(a: Draft, b: Draft): boolean {
   if (a.category === b.category) return true;
   const categories = [a.category, b.category];
   if (categories.includes('town') || categories.includes('road')) return false;
+  if (categories.includes('metro') && categories.includes('station')) {
+    return !a.name.endsWith('車站');
+  }
   return categories.includes('building') || !categories.some((one) => NAMESAKES.test(one));
 }
 
@@ -34,7 +44,7 @@ function mayBeOne(a: Draft, b: Draft): boolean {
 export function mergeDuplicates(drafts: Draft[]): Draft[] {
   const byName = new Map<string, Draft[]>();
   for (const draft of drafts.toSorted((a, b) => b.importance - a.importance)) {
-    const key = chainOf(draft)?.[0] ?? fold(draft.name);
+    const key = chainOf(draft)?.[0] ?? fold(draft.name.replace(/^捷運(?=.+站$)/, ''));
     if (!byName.get(key)?.push(draft)) byName.set(key, [draft]);
   }
   const absorbed = new Set<Draft>();
@@ -45,14 +55,28 @@ export function mergeDuplicates(drafts: Draft[]): Draft[] {
     for (const draft of namesakes) {
       if (absorbed.has(draft)) continue;
       kept.add(draft);
-      for (const twin of around(draft, draft.extentM)) {
-        if (kept.has(twin) || absorbed.has(twin) || !mayBeOne(draft, twin)) continue;
-        absorb(draft, twin);
-        absorbed.add(twin);
+      // A large lake comes in pieces, each of which reaches only the next.
+      const pieces = [draft];
+      for (const piece of pieces) {
+        for (const twin of around(piece, piece.extentM)) {
+          if (kept.has(twin) || absorbed.has(twin) || !mayBeOne(draft, twin)) continue;
+          absorb(draft, twin);
+          absorbed.add(twin);
+          if (twin.category === 'nature') pieces.push(twin);
+        }
       }
     }
   }
   return drafts.filter((draft) => !absorbed.has(draft));
+}
+
+const folded = new WeakMap<Draft, string[]>();
+
+function foldedNames(place: Draft): string[] {
+  const { name, otherNames } = place;
+  const names = folded.get(place) ?? [name, name.replace(/^國立/, ''), ...otherNames].map(fold);
+  folded.set(place, names);
+  return names;
 }
 
 function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
@@ -60,17 +84,12 @@ function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
   const metres = distanceM(attraction, place);
   if (metres > Math.max(attraction.extentM, place.extentM)) return false;
   const isSight = asGuideCategory(place.category) !== undefined || place.category === 'building';
-  return [place.name, ...place.otherNames]
-    .map(fold)
-    .some(
-      (name) =>
-        name === keys[0] ||
-        (isSight && name.length > 2 && keys.includes(name)) ||
-        (isSight &&
-          name.length > 2 &&
-          metres < LOOSE_TWIN_M &&
-          (keys[0].endsWith(name) || name.endsWith(keys[0])))
-    );
+  const isLonger = (name: string) => keys[0].endsWith(name) || name.endsWith(keys[0]);
+  const isAlike = (name: string) =>
+    keys.includes(name) || (metres < LOOSE_TWIN_M && isLonger(name));
+  return foldedNames(place).some(
+    (name) => name === keys[0] || (isSight && name.length > 2 && isAlike(name))
+  );
 }
 
 /** Folds each attraction's twins on the map into it. */
@@ -88,7 +107,8 @@ export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[]
     }
     const [best] = twins;
     if (!best) continue;
-    attraction.importance += 4;
+    if (!attraction.isWellKnown) attraction.importance += MAPPED_POINTS;
+    if (FIRST_OF_ALL.test(best.category)) attraction.category = best.category;
     if (attraction.category === 'attraction') {
       attraction.category = asGuideCategory(best.category) ?? 'attraction';
     }

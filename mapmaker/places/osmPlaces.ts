@@ -18,7 +18,7 @@ const OTHER_NAME_KEYS =
 /** How far apart two objects of one name are still one place. Two branches can be 60 m apart. */
 // prettier-ignore
 const EXTENT_M: Partial<Record<PlaceCategory, number>> = {
-  airport: 3000, interchange: 3000, nature: 2000, town: 800, university: 700, restArea: 700,
+  airport: 3000, interchange: 3000, nature: 3000, town: 800, university: 700, restArea: 700,
   beach: 700, port: 500, station: 400, metro: 400, attraction: 400, hospital: 300, school: 300,
   park: 300, farm: 300, entertainment: 300, museum: 200, market: 200, heritage: 200, mall: 150,
   government: 150, building: 150, office: 150, sports: 150, hotel: 100, worship: 100,

@@ -10,6 +10,8 @@ const MAX_NAMES = 24;
 const OWNER_AT_START =
   /^(?:.*[財社]團法人|國立|私立|(?:..)?[縣市]立|..[縣市](?:私立|.{1,3}[區鄉鎮市]立?(?=...)))/;
 
+const CAMPUS_AT_END = /(?<=大學|醫院).{0,4}(校區|校本部|院區|總院)$/;
+
 function shortener(forms: Record<string, string>): (name: string) => string {
   const long = new RegExp(Object.keys(forms).join('|'), 'g');
   return (name) => name.replaceAll('台', '臺').replace(long, (form) => forms[form]);
@@ -33,13 +35,17 @@ export function chainOf({ name, category }: Draft): string[] | undefined {
   return chains.get(category)?.find(({ keys }) => keys.some(begins))?.names;
 }
 
-/** The names within a name: 翁山英故居(九份茶坊), 最完整老街‧湖口老街, 松浦 Songpu, 國立臺灣文學館. */
-export function partsOfName(name: string): string[] {
-  const pieces = name
+function piecesOf(name: string): string[] {
+  return name
     .split(
       /[()（）﹙﹚‧．˙·・/_]|(?<=\p{Script=Han}) ?[-－—] ?|(?<=\p{Script=Han}) (?=[A-Z][a-z])/u
     )
     .map((piece) => piece.trim());
+}
+
+/** The names within a name: 翁山英故居(九份茶坊), 最完整老街‧湖口老街, 松浦 Songpu, 國立臺灣文學館. */
+export function partsOfName(name: string): string[] {
+  const pieces = piecesOf(name).filter((piece, at) => at === 0 || piece.length > 2);
   return [...pieces, ...pieces.map((piece) => piece.replace(OWNER_AT_START, ''))].filter(
     (piece) => piece.length > 1 && piece !== name
   );
@@ -48,16 +54,21 @@ export function partsOfName(name: string): string[] {
 /** Every distinct name that finds a place: its own, its English one if it has one, then the rest. */
 export function allNames(draft: Draft, { name: town, county }: District): string[] {
   const { name, nameEn, otherNames, category } = draft;
-  if (category === 'road') return [name];
-  const parts = partsOfName(name);
-  // Locals leave out their own town: 鹿港天后宮 is 天后宮.
+  if (category === 'road')
+    return [...new Set([name, name.replace(/(?<=..)[一二三四五六七八九]段$/, '')])];
+  // A shop's brackets hold its branch, but a sight's hold another name for it.
+  const [first] = piecesOf(name);
+  const parts = partsOfName(draft.attraction ? name : first).concat(
+    first,
+    first.replace(CAMPUS_AT_END, '')
+  );
+  // Locals leave out their own town: 板橋文德國小 is 文德國小.
   const local = [town, county].flatMap(({ zh }) => {
-    const stem = zh.slice(0, -1);
     const rest = name.replace('台', '臺').replace(new RegExp(`^${zh}?`), '');
-    return stem.length > 1 && rest.length > 2 && /worship|school|market/.test(category) ? rest : [];
+    return category === 'school' && zh.length > 2 && /^..+國[小中]$/.test(rest) ? rest : [];
   });
-  const short = [name, ...parts].flatMap((long) =>
-    OWNER_AT_START.test(long) ? [] : SHORTENERS.map((shorten) => shorten(long))
+  const short = parts.flatMap((long) =>
+    SHORTENERS.map((shorten) => shorten(long.replace(OWNER_AT_START, '')))
   );
   const names = nameEn ? [name, nameEn] : [name];
   const seen = new Set(['', ...names.map(fold)]);
@@ -78,7 +89,10 @@ export function markWellKnown(drafts: Draft[], districts: readonly District[]): 
     rows.flatMap((row) => row.names.map((name, order) => [fold(name), { row, order }] as const))
   );
   for (const draft of drafts) {
-    if (/road|metro|parking|toilets|shop|restaurant|cafe/.test(draft.category) || draft.seat)
+    if (
+      /road|metro|busStation|parking|toilets|shop|restaurant|cafe/.test(draft.category) ||
+      draft.seat
+    )
       continue;
     for (const [at, name] of [
       draft.name,
@@ -96,6 +110,7 @@ export function markWellKnown(drafts: Draft[], districts: readonly District[]): 
     );
     if (!best) continue;
     best.draft.importance = importance;
+    best.draft.isWellKnown = true;
     best.draft.otherNames.unshift(...names);
     best.draft.nameEn ??= names.find((name) => /[a-z]{3}/.test(name));
   }

@@ -27,12 +27,12 @@ export const placesPart: PartFactory = (context) => {
       const isHere = ({ district }: Draft) => districts.rows[district].region === region;
       const mapped = osm.named().filter(isHere);
       mapped.forEach(nameStation);
-      const merged = mergeAttractions(
-        mergeDuplicates(attractions.filter(isHere)),
-        mergeDuplicates([...mapped, ...interchangeDrafts(graph, districts), ...streetDrafts(map)])
-      );
+      const sights = mergeDuplicates(attractions.filter(isHere));
+      const roads = [...interchangeDrafts(graph, districts), ...streetDrafts(map)];
+      const others = mergeDuplicates([...mapped, ...roads]);
+      markWellKnown([...others, ...sights], districts.rows);
+      const merged = mergeAttractions(sights, others);
       addFame(merged, osm.mentions);
-      markWellKnown(merged, districts.rows);
       const entries = inEntryOrder(withSeats(merged, districts.rows, graph));
 
       return {

@@ -8,6 +8,7 @@ import { cleanName, type Draft } from './draft';
 import { extentOf } from './osmPlaces';
 
 const INTERCHANGE_IMPORTANCE = 42;
+const CITY_EXIT_IMPORTANCE = 10;
 /** A place farther than this from any named road is given only its district. */
 const FRONTAGE_M = 60;
 
@@ -43,7 +44,9 @@ export function interchangeDrafts(graph: RoadGraph, districts: DistrictTable): D
       nameEn: cleanName(name.en),
       otherNames: [],
       category,
-      importance: INTERCHANGE_IMPORTANCE,
+      importance: /(交流道|區|站|端)$/.test(name.zh)
+        ? INTERCHANGE_IMPORTANCE
+        : CITY_EXIT_IMPORTANCE,
       district,
       extentM: extentOf('interchange'),
     });

@@ -7,7 +7,7 @@ import { PLACE_CATEGORIES } from '@shunlu/engine/search/types';
 import { Interned, compareTexts } from '../text/interned';
 import type { Draft } from './draft';
 import { indexNames } from './nameIndex';
-import { allNames } from './otherNames';
+import { allNames, chainOf } from './otherNames';
 
 const categoryOrder = ({ category }: Draft) => PLACE_CATEGORIES.indexOf(category);
 
@@ -19,8 +19,26 @@ export function inEntryOrder(drafts: Draft[]): Draft[] {
     .map(({ draft }) => draft);
 }
 
-function flagsOf({ attraction, street, nameEn, seat }: Draft): number {
+/** A name that ends this many others is a kind of place rather than a name. */
+const PLAIN_ENDING_COUNT = 12;
+
+function plainNames(entries: Draft[]): Set<string> {
+  const counts = new Map(entries.map(({ name }) => [name, 0]));
+  for (const name of counts.keys()) {
+    for (let start = 1; start < name.length; start++) {
+      const count = counts.get(name.slice(start));
+      if (count !== undefined) counts.set(name.slice(start), count + 1);
+    }
+  }
+  return new Set([...counts].flatMap(([name, count]) => (count >= PLAIN_ENDING_COUNT ? name : [])));
+}
+
+function flagsOf(draft: Draft, plain: Set<string>): number {
+  const { name, category, attraction, street, nameEn, seat, isWellKnown } = draft;
+  const isPlain =
+    plain.has(name) && !isWellKnown && !seat && category !== 'road' && !chainOf(draft);
   return (
+    (isPlain ? PlaceFlag.plainName : 0) |
     (attraction ? PlaceFlag.attraction : 0) |
     (street ? PlaceFlag.addressed : 0) |
     (nameEn ? PlaceFlag.english : 0) |
@@ -38,6 +56,7 @@ export function packPlaces(
   const streets = new Interned();
   const street = entries.map((draft) => streets.indexOf(draft.street ?? streetBeside(draft) ?? ''));
   const streetTexts = packTexts(streets.texts);
+  const plain = plainNames(entries);
   const orders = entries.map(categoryOrder);
   const ends = PLACE_CATEGORIES.map((_, at) => orders.findLastIndex((order) => order <= at) + 1);
 
@@ -47,7 +66,7 @@ export function packPlaces(
     lon: entries.map(({ lon }) => Math.round(lon * UNITS_PER_DEGREE)),
     district: entries.map(({ district }) => district),
     importance: entries.map(({ importance }) => Math.min(importance, 100)),
-    flags: entries.map(flagsOf),
+    flags: entries.map((draft) => flagsOf(draft, plain)),
     nameStarts: names.starts,
     nameUnits: names.units,
     street,

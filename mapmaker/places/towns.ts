@@ -1,12 +1,12 @@
 import { distanceM, type LatLon } from '@shunlu/engine/geo/point';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import type { District } from '@shunlu/engine/search/areas';
+import { EVERYDAY_NAMES, type District } from '@shunlu/engine/search/areas';
 import { fold } from '@shunlu/engine/search/text/fold';
 import type { Name } from '@shunlu/engine/text/language';
 import { nearestToMean } from './centre';
 import type { Draft } from './draft';
 
-const IMPORTANCE = { county: 88, district: 66 };
+const IMPORTANCE = { county: 88, district: 70 };
 const NOT_A_STREET =
   RoadFlag.ramp | RoadFlag.tunnel | RoadFlag.bridge | RoadFlag.endsOnly | RoadFlag.premises;
 const SEARCH_RADII_M = [200, 1000, 5000];
@@ -80,7 +80,11 @@ export function withSeats(drafts: Draft[], districts: readonly District[], graph
       const isHere = distanceM(place, point) < SEARCH_RADII_M[1] * 2;
       if (key === keys[0] || (isHere && keys.includes(key))) replaced.add(place);
     }
-    const names = { name: name.zh, nameEn: name.en, otherNames: short };
+    const names = {
+      name: name.zh,
+      nameEn: name.en,
+      otherNames: [...short, ...(EVERYDAY_NAMES[name.zh] ?? [])],
+    };
     const { district } = centre;
     return [
       {

@@ -21,7 +21,7 @@ function loadDictionaries() {
 let dictionaries: ReturnType<typeof loadDictionaries> | undefined;
 
 /** Toneless pinyin for each character of a run of Chinese characters, as Taiwan reads it. */
-function syllablesOf(run: string): string[] {
+export function syllablesOf(run: string): string[] {
   const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
   const read = pinyin(simplify(run), { type: 'array', toneType: 'none', v: true });
   const syllables = [...run].map((character, at) => CHARACTER_READINGS[character] ?? read[at]);

@@ -4,17 +4,15 @@ import { districtAt } from '../areas';
 import { allWords } from '../names/matchers';
 import { patternsOf, soundAlikePattern } from '../names/patterns';
 import { Shortlist } from '../names/shortlist';
-import { withChineseWords } from '../names/vocabulary';
 import { placesOf } from '../places';
 import { MAX_RESULTS } from '../ranking';
-import { withoutSpaces } from '../text/fold';
 import { Doubt, splitLane } from './candidates';
 import { isVillage } from './describe';
 import { doorsOnStreet, type FoundDoor } from './doorOnStreet';
 import { findDoors, isExact } from './doors';
 import { streetsAround } from './nearby';
 import type { AddressReading, TypedAddress } from './parse';
-import { addressKey } from './spelling';
+import { addressKey, withSignedNumerals } from './spelling';
 import { streetsOf, toPoint, type Streets } from './streets';
 
 /** The doors of a hamlet lie within this of the point that marks it. */
@@ -46,7 +44,7 @@ export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: 
   for (const { area, village, path } of typed.readings) {
     const [street, lane] = splitLane(path);
     const [, stem, section = ''] = /^(.*?)(.段)?$/.exec(street) ?? [];
-    const word = withoutSpaces(withChineseWords(stem));
+    const word = withSignedNumerals(stem);
     if (word.length < 2) continue;
     const list = new Shortlist(regions, MAX_RESULTS);
     const matcher = allWords([[...patternsOf(word), soundAlikePattern(regions[0], word)]]);

@@ -1,5 +1,6 @@
 import { leadingAreas, type AreaNames } from '../areas';
-import { foldWords } from '../text/fold';
+import { withChineseWords } from '../names/vocabulary';
+import { foldWords, withoutSpaces } from '../text/fold';
 import type { TypedAddress } from './parse';
 
 // The post office's English form: 3F., No. 7-1, Aly. 3, Ln. 27, Sec. 2, Zhongshan N. Rd., Taipei City.
@@ -14,7 +15,7 @@ const COMPASS: Record<string, string> = { e: 'east', w: 'west', s: 'south', n: '
 
 const tidy = (words: string) => words.replace(/ +/g, ' ').trim();
 
-/** The street's path is left in English, for the name index to find by its readings. */
+/** The street's path is left in pinyin, for the name index to find by its readings. */
 export function parseEnglishAddress(areaNames: AreaNames, text: string): TypedAddress | undefined {
   const lower = text.normalize('NFKC').toLowerCase();
   const number = NUMBER.exec(lower);
@@ -29,21 +30,16 @@ export function parseEnglishAddress(areaNames: AreaNames, text: string): TypedAd
   const parts = STREET.exec(tidy(words.replace(NOT_A_PLACE, '')));
   if (!parts) return undefined;
 
-  const numeral = (digit: string) => '〇一二三四五六七八九'[Number(digit)];
   const street = parts[1]
     .replace(/\b[ewsn]\b/, (letter) => COMPASS[letter])
-    .replace(/\b(\d)(st|nd|rd|th)\b/, (_, digit: string) => numeral(digit));
-  const path = [
-    street,
-    section && `${numeral(section)}段`,
-    lane && `${lane}巷`,
-    alley && `${alley}弄`,
-  ];
+    .replace(/\b(\d)(st|nd|rd|th)\b/, '$1');
+  const numbered = [section && `${section}段`, lane && `${lane}巷`, alley && `${alley}弄`];
+  const path = withoutSpaces(withChineseWords(street)) + numbered.join('');
   const area = leadingAreas(areaNames, tidy(parts[2].replace(/\bdist\b/, 'district'))).sort(
     (a, b) => a.rest.length - b.rest.length
   )[0]?.area;
   return {
-    readings: [{ area, path: path.join('') }],
+    readings: [{ area, path }],
     houses: [{ number: +number[1], sub: +(number[2] ?? 0), isSubLast: false, mark: '' }],
     isUnfinished: false,
   };

@@ -16,7 +16,7 @@ const PREFIXES = '臨建特';
 
 // 建 and 特 also end names, so they are marks only straight after a street or on their own.
 const WRITTEN =
-  /^(.*?)(臨|(?:^|[路街段巷弄道里村鄰])[建特])?(\d+)(?:之(\d{1,4}))?((?:之\d{1,4}){0,3}[a-z]?(?:附\d{1,3})?)號(?:之(\d{1,4}))?(附\d{1,3}|臨)?(.*)$/i;
+  /^(.*?)(臨|(?:^|[路街段巷弄道里村鄰])[建特])?(\d+)(?:之(\d{1,4}))?((?:之\d{1,4}){0,3}[a-z甲乙丙丁]?(?:附\d{1,3})?)號(?:之(\d{1,4}))?(附\d{1,3}|臨)?(.*)$/i;
 
 const LARGEST_NUMBER = 99_999;
 

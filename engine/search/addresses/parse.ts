@@ -29,6 +29,7 @@ const NUMBER_AT_END = /(\d)之?$/;
 /** The rest of a list of doors, as in 8、10號. */
 const LISTED_NUMBERS = /(\d)(?: \d+)+號/;
 const LONGEST_VILLAGE = 5;
+const MAX_LEADING_WORDS = 4;
 
 /** With no space after 8號之1, the digits of a floor run on from those of the sub-number. */
 function withoutFloorDigits(house: HouseNumber, after: string): HouseNumber[] {
@@ -46,6 +47,14 @@ function withVillages(area: Area | undefined, path: string): AddressReading[] {
     readings.push({ area, path: village + (path[end] === '里' ? '村' : '里') + rest });
   }
   return readings;
+}
+
+/** Where the address may begin in pasted text that has a name or a label before it. */
+export function afterLeadingWords(text: string): string[] {
+  return [...text.matchAll(/[\s,，:：;；。]+|.(?=..[縣市].{1,3}[區鄉鎮市])/g)]
+    .map(({ 0: skipped, index }) => text.slice(index + skipped.length))
+    .filter((rest) => /[路街道里村].*[號号]/.test(rest))
+    .slice(0, MAX_LEADING_WORDS);
 }
 
 export function parseAddress(areaNames: AreaNames, text: string): TypedAddress {

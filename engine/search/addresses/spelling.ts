@@ -54,7 +54,7 @@ export function addressKey(text: string): string {
     .replace(/(\d) +(?=\d)| +/g, (_, digit?: string) => (digit ? `${digit} ` : ''));
 }
 
-/** A street's name as it is signed: 中山北路2段 is 中山北路二段. */
-export function withSignedSection(street: string): string {
-  return street.replace(/(\D)([1-9])段/, (_, before, digit) => `${before}${DIGITS[digit]}段`);
+/** A street's name as it is signed: 中山北路2段 is 中山北路二段, and 中山2路 is 中山二路. */
+export function withSignedNumerals(street: string): string {
+  return street.replace(/(\D)([1-9])(?=[段路街])/g, (_, before, digit) => before + DIGITS[digit]);
 }

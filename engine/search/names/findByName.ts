@@ -11,7 +11,6 @@ import { kindNamed, withChineseWords } from './vocabulary';
 
 /** How sure each reading of the text is, beside taking all of it as one name. */
 const Trust = {
-  separateWords: 1,
   /** 中油加油站 as 中油 among filling stations. */
   nameAndKind: 0.8,
   /** 全家 礁溪, or 礁溪鄉全家. */
@@ -25,6 +24,7 @@ const Trust = {
 const AROUND_M = 2000;
 /** A best score below this is a scrap of a name, far away. */
 const POOR_SCORE = 0;
+const NOTABLE_SCORE = 20;
 const LONGEST_KIND = 16;
 const NEARBY = /^(最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
 const LINKING_WORDS = /附近的?| (near|in|at) /g;
@@ -50,10 +50,7 @@ function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
   gatherName(list, words, kind ? { ...scope, trust: scope.trust / 2 } : scope);
   if (kind) return;
 
-  if (word !== words) {
-    const trust = scope.trust * Trust.separateWords;
-    list.gather(allWords(words.split(' ').map(patternsOf)), { ...scope, trust });
-  }
+  if (word !== words) list.gather(allWords(words.split(' ').map(patternsOf)), scope);
   for (const [name, last] of cuts(words)) {
     const categories = last.length <= LONGEST_KIND && kindNamed(withoutSpaces(last));
     if (!categories || name.length < 2) continue;
@@ -66,10 +63,12 @@ function gatherInAreas(list: Shortlist, areaNames: AreaNames, words: string, ori
     ...leadingAreas(areaNames, words),
     ...trailingAreas(areaNames, words.replace(BRANCH_ENDING, '')),
   ];
+  // 台北車站 is one station's name, not a request for all of Taipei's.
+  const isOneName = list.ranked[0]?.isWhole && list.ranked[0].score > NOTABLE_SCORE;
   for (const { area, rest } of splits) {
     const isStated = area.isFormal || words.endsWith(` ${rest}`) || words.startsWith(`${rest} `);
     if (rest.length < (isStated ? 1 : 2)) continue;
-    const trust = isStated ? Trust.statedArea : Trust.joinedArea;
+    const trust = (isStated ? Trust.statedArea : Trust.joinedArea) / (isOneName ? 3 : 1);
     gatherSubject(list, rest, { origin, area, trust });
   }
 }
@@ -94,9 +93,20 @@ function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
   gatherSubject(list, best.subject, { origin, radiusM: AROUND_M, trust: Trust.joinedArea });
 }
 
+/** Reads 全家礁溪溫泉店 as a chain, a district, and a branch's name that the map may lack. */
+function gatherBranches(list: Shortlist, areaNames: AreaNames, words: string, origin?: LatLon) {
+  for (const [name, branch] of cuts(words)) {
+    for (const { area, rest } of name.length > 1 ? leadingAreas(areaNames, branch) : []) {
+      if (BRANCH_ENDING.test(rest))
+        gatherName(list, name, { origin, area, trust: Trust.joinedArea });
+    }
+  }
+}
+
 /** For a name that is in the map, but not as typed. */
-export function gatherNearMisses(list: Shortlist, word: string, scope: Scope): void {
-  if (word.length < 2 || !word.split('').some((unit) => isHan(unit.charCodeAt(0)))) return;
+function gatherNearMisses(list: Shortlist, word: string, scope: Scope): void {
+  const chinese = word.split('').filter((unit) => isHan(unit.charCodeAt(0))).length;
+  if (chinese < 2 || chinese * 2 <= word.length) return;
   const soundsAlike = allWords([[soundAlikePattern(list.regions[0], word)]]);
   list.gather(soundsAlike, { ...scope, trust: Trust.soundAlike });
   list.gather(mostCharacters(word), scope);
@@ -108,19 +118,19 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   const typed = foldWords(text);
   if (!typed) return list;
   const scope = { origin: near, trust: 1 };
+  const areaNames = areaNamesOf(atlas[0]);
   const plain = typed.replace(NEARBY, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
   const phrasings = [...new Set([typed, plain, withChineseWords(plain)])].filter(Boolean);
   for (const words of phrasings) {
     gatherSubject(list, words, scope);
-    gatherInAreas(list, areaNamesOf(atlas[0]), words, near);
+    gatherInAreas(list, areaNames, words, near);
   }
 
-  const [best] = list.ranked;
-  if (!isLastResort || best?.isWhole) return list;
-  const words = phrasings[phrasings.length - 1];
-  if (!best || words.includes(' ')) gatherAround(list, plain, near);
-  if (!best || list.ranked[0].score < POOR_SCORE) {
-    gatherNearMisses(list, withoutSpaces(words), scope);
+  if (!isLastResort || list.ranked[0]?.isWhole) return list;
+  if (list.ranked.length === 0 || plain.includes(' ')) gatherAround(list, plain, near);
+  if (list.ranked.length === 0) gatherBranches(list, areaNames, plain, near);
+  if (!(list.ranked[0]?.score >= POOR_SCORE)) {
+    gatherNearMisses(list, withoutSpaces(plain), { ...scope, ceiling: list.ranked[0]?.score });
   }
   return list;
 }

@@ -69,7 +69,8 @@ export function matchPattern(places: Places, entry: number, pattern: Pattern, ma
     for (let rest = at; rest < last && nameUnits[rest] !== END_UNIT; rest++) {
       if (folds[nameUnits[rest]] !== 0) after++;
     }
-    if (before === 1 && after === 0) {
+    // One initial is no sign that a one-character name is meant.
+    if (before === 1 && after === 0 && (slots > 1 || points === 0)) {
       points += Match.whole;
     } else {
       const previous = before === 1 ? 0 : folds[nameUnits[start - 1]];

@@ -5,7 +5,7 @@ import {
   type LatLon,
 } from '../../geo/point';
 import type { Area } from '../areas';
-import type { Places } from '../places';
+import { PlaceFlag, type Places } from '../places';
 import { Match, distancePoints, importancePoints, type Hit } from '../ranking';
 import type { PlaceCategory } from '../types';
 import { joinMarks, type Marks } from './match';
@@ -19,6 +19,8 @@ export interface Scope {
   categories?: readonly PlaceCategory[];
   /** From 0 to 1: how sure it is that the text was meant this way. */
   trust: number;
+  /** Its matches are guesses, to be listed only below this score. */
+  ceiling?: number;
 }
 
 export interface Ranked {
@@ -45,14 +47,14 @@ export class Shortlist {
   }
 
   gather(matcher: Matcher, scope: Scope): void {
-    const { origin, radiusM = Infinity, area, categories, trust } = scope;
+    const { origin, radiusM = Infinity, area, categories, trust, ceiling = Infinity } = scope;
     const northM = origin ? METRES_PER_DEGREE_LAT / UNITS_PER_DEGREE : 0;
     const eastM = origin ? metresPerDegreeLon(origin.lat) / UNITS_PER_DEGREE : 0;
     const originLat = (origin?.lat ?? 0) * UNITS_PER_DEGREE;
     const originLon = (origin?.lon ?? 0) * UNITS_PER_DEGREE;
     const { mostPoints } = matcher;
-    // Whoever asks for a kind of place wants the nearest one.
-    const isByDistance = origin !== undefined && mostPoints === Match.kind;
+    // Whoever asks for a kind of place wants the nearest one, unless they name its town.
+    const isByDistance = origin !== undefined && !area && mostPoints === Match.kind;
 
     for (const places of this.regions) {
       const { lat, lon, district, districts } = places;
@@ -67,9 +69,12 @@ export class Shortlist {
         const most = (mostPoints + importancePoints(importance, true)) * trust + distance;
         if (!(most > this.floor)) return;
         if (categories && !categories.includes(places.category(entry))) return;
-        const points = matcher.points(places, entry);
+        let points = matcher.points(places, entry);
+        const isPlain = places.flags[entry] & PlaceFlag.plainName;
+        if (isPlain && points >= WHOLE_POINTS && points <= Match.whole) points += Match.plainName;
         const isWhole = points >= WHOLE_POINTS;
-        const score = (points + importancePoints(importance, isWhole)) * trust + distance;
+        const earned = (points + importancePoints(importance, isWhole)) * trust + distance;
+        const score = earned < ceiling ? earned : ceiling - 1 / (2 + earned - ceiling);
         if (score > this.floor) this.add({ places, entry, score, isWhole, matcher });
       });
     }
