@@ -22,7 +22,7 @@ const SETTLEMENTS = new Map<string | undefined, [kind: LabelKind, zoom: number]>
   ['county', ['city', 6]],
   ['town', ['town', 9]],
   ['island', ['town', 10]],
-  ['suburb', ['town', 10]],
+  ['suburb', ['village', 12]],
   ['village', ['village', 12]],
   ['islet', ['village', 13]],
   ['hamlet', ['village', 14]],
@@ -48,7 +48,9 @@ function nodeLabel({ tags, lat, lon }: OsmNode, name: string): Label | undefined
     const [, zoom] = PEAK_ZOOMS.find(([leastM]) => weight >= leastM)!;
     return { kind: 'peak', name, lat, lon, zoom, weight };
   }
-  const [kind, zoom] = SETTLEMENTS.get(tags.place) ?? [];
+  // A city's district is mapped as a suburb, but ranks with a county's town.
+  const place = tags.place === 'suburb' && name.endsWith('區') ? 'town' : tags.place;
+  const [kind, zoom] = SETTLEMENTS.get(place) ?? [];
   if (!kind || !zoom) return undefined;
   const weight = kind === 'city' ? CHIEF_CITIES.indexOf(name) : Number(tags.population) || 0;
   return { kind, name, en: tags['name:en'], lat, lon, zoom, weight };

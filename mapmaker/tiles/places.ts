@@ -29,7 +29,7 @@ const FIRST_ZOOMS = [
   [0, 17],
 ];
 const LAST_ZOOM = 18;
-const spacingPoints = (zoom: number) => (zoom < 13 ? 150 : zoom < 17 ? 96 : 56);
+const spacingPoints = (zoom: number) => (zoom < 13 ? 140 : zoom < 15 ? 90 : zoom < 17 ? 68 : 48);
 /** A place with a landmark's name, this near to it, is that landmark. */
 const TWIN_M = 300;
 /** A longer name would cover the streets around it. */

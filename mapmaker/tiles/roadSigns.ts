@@ -14,12 +14,15 @@ const FIRST_ZOOM: Record<Shield['kind'], number> = {
   county: 10,
 };
 /** A route's shield repeats about once on a phone's screen. */
-const SHIELD_SPACING_POINTS = 240;
+const shieldSpacingPoints = (zoom: number) => (zoom < 13 ? 260 : 440);
 const LAST_SHIELD_ZOOM = 15;
 const SHIELD_STEP_M = 300;
 /** Exits with one name that lie this close belong to the same interchange. */
 const INTERCHANGE_LENGTH_M = 4000;
 const INTERCHANGE_ZOOM = 12;
+
+/** A branch, such as 2甲, waits two zooms longer than a main route. */
+const firstZoom = ({ kind, ref }: Shield) => FIRST_ZOOM[kind] + (/\D/.test(ref) ? 2 : 0);
 
 function shieldsOn(graph: RoadGraph, edge: number): Shield[] | undefined {
   const type = graph.edgeType[edge];
@@ -42,11 +45,11 @@ export function drawShields(drawing: Drawing, graph: RoadGraph): void {
       const { lat, lon } = pointAlong(line, (((step + count / 2) % count) / count) * line.lengthM);
       const key = shield.kind + shield.ref;
       if (!routes.has(key)) routes.set(key, []);
-      routes.get(key)!.push({ ...shield, lat, lon, zoom: FIRST_ZOOM[shield.kind] });
+      routes.get(key)!.push({ ...shield, lat, lon, zoom: firstZoom(shield) });
     }
   }
   for (const candidates of routes.values()) {
-    const spaced = thin(candidates, () => SHIELD_SPACING_POINTS, LAST_SHIELD_ZOOM);
+    const spaced = thin(candidates, shieldSpacingPoints, LAST_SHIELD_ZOOM);
     for (const { lat, lon, ...sign } of spaced) {
       drawing.add('shield', [[{ lat, lon }]], sign, sign.zoom);
     }

@@ -43,6 +43,7 @@ export interface Scene {
   pin: LatLon | null;
   aim: CameraAim;
   padding: Edges;
+  creditBottom: number;
   threeD: boolean;
   night: boolean;
   hot: boolean;

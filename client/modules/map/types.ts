@@ -22,6 +22,8 @@ export interface MapCanvasProps {
   threeD?: boolean;
   /** The edges that controls cover, in points. The aim, the compass and the credit stay clear. */
   padding?: Edges;
+  /** How far above the view's bottom edge the credit stands; by default, the padding there. */
+  creditBottom?: number;
   carFeed?: CarFeed;
   routes?: readonly Route[];
   selectedRouteId?: string;

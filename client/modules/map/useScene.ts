@@ -42,6 +42,7 @@ export function useScene(props: MapCanvasProps): Scene {
     pin: pin ? { lat: pin.lat, lon: pin.lon } : null,
     aim,
     padding,
+    creditBottom: props.creditBottom ?? padding.bottom,
     threeD,
     night: useTheme().night,
     hot: false,

@@ -17,12 +17,12 @@ export const flatBuildingLayers: LayerSpecification[] = [
     id: 'building plan',
     type: 'fill',
     ...from('building'),
-    minzoom: 14.5,
+    minzoom: 14,
     layout: FLAT,
     paint: {
       'fill-color': ink('building'),
       'fill-outline-color': ink('buildingEdge'),
-      'fill-opacity': byZoom([14.5, 0], [15.5, 1]),
+      'fill-opacity': byZoom([14, 0], [15, 1]),
     },
   },
   {
@@ -30,8 +30,18 @@ export const flatBuildingLayers: LayerSpecification[] = [
     type: 'fill',
     ...from('landmark'),
     minzoom: 14,
+    filter: ['!', is('tone', 'lesser')],
     layout: FLAT,
     paint: { 'fill-color': ink('landmarkPlan') },
+  },
+  {
+    id: 'lesser landmark plan',
+    type: 'fill',
+    ...from('landmark'),
+    minzoom: 15,
+    filter: is('tone', 'lesser'),
+    layout: FLAT,
+    paint: { 'fill-color': ink('lesserPlan') },
   },
 ];
 

@@ -53,7 +53,7 @@ export const groundLayers: LayerSpecification[] = [
       'hillshade-illumination-direction': 315,
       'hillshade-shadow-color': ink('slopeShadow'),
       'hillshade-highlight-color': ink('slopeLight'),
-      'hillshade-exaggeration': byZoom([6, 0.3], [12, 0.35], [15, 0.25], [17, 0]),
+      'hillshade-exaggeration': byZoom([6, 0.3], [12, 0.35], [14, 0.22], [16, 0.15], [17, 0]),
     },
   },
   {

@@ -1,8 +1,9 @@
 import { RoadClass } from '@shunlu/engine/graph/types';
+import type { PlaceCategory } from '@shunlu/engine/search/types';
 import type { LabelKind } from '@shunlu/engine/tiles/schema';
 import type { SymbolLayerSpecification } from 'maplibre-gl';
 import { byHour, ink, type Ink } from './inks';
-import { byZoom, from, is, state, when, type Expression, type Stops } from './parts';
+import { byZoom, from, is, nearerThan, state, when, type Expression, type Stops } from './parts';
 
 type Layer = SymbolLayerSpecification;
 type Sizes = [zoom: number, points: number][];
@@ -43,7 +44,12 @@ function named(kind: LabelKind, colour: Ink, maxzoom: number, layout: Layer['lay
     type: 'symbol',
     ...from('label'),
     maxzoom,
-    filter: ['all', is('kind', kind), hasRoom],
+    filter: [
+      'all',
+      is('kind', kind),
+      hasRoom,
+      nearerThan(kind === 'city' || kind === 'peak' ? 5 : 2.8),
+    ],
     layout: {
       'text-field': translated,
       'symbol-sort-key': ['get', 'zoom'],
@@ -55,12 +61,13 @@ function named(kind: LabelKind, colour: Ink, maxzoom: number, layout: Layer['lay
 }
 
 function roadNames(id: string, minzoom: number, filter: Expression, font: Layer['layout']): Layer {
+  const isMain = id === 'road name';
   return {
     id,
     type: 'symbol',
     ...from('road'),
     minzoom,
-    filter: ['all', ['has', 'name'], filter],
+    filter: ['all', ['has', 'name'], filter, nearerThan(isMain ? 2.2 : 1.5)],
     layout: {
       ...font,
       'text-field': asSigned,
@@ -71,12 +78,20 @@ function roadNames(id: string, minzoom: number, filter: Expression, font: Layer[
       'text-padding': 6,
       'text-pitch-alignment': 'viewport',
     },
-    paint: written(id === 'road name' ? 'roadText' : 'mutedText'),
+    paint: written(isMain ? 'roadText' : 'mutedText'),
   };
 }
 
 const roadClass: Expression = ['get', 'class'];
 const isLandmark = is('category', 'landmark');
+
+const ROADSIDE: PlaceCategory[] = ['fuel', 'charging', 'parking', 'restArea', 'convenience'];
+/** Beside a route, shops and restaurants make way for what a driver stops at or steers by. */
+const isOfUse: Expression = [
+  'any',
+  ['<=', ['get', 'zoom'], when('lines', 14, 24)],
+  ['in', ['get', 'category'], ['literal', ROADSIDE]],
+];
 
 /** Least important first: a later layer takes room from an earlier one. */
 export const labelLayers: Layer[] = [
@@ -112,7 +127,7 @@ export const labelLayers: Layer[] = [
     id: 'place',
     type: 'symbol',
     ...from('place'),
-    filter: ['all', ['!', isLandmark], hasRoom],
+    filter: ['all', ['!', isLandmark], hasRoom, isOfUse, nearerThan(1.7)],
     layout: {
       ...type('Medium', [13, 11], [18, 12]),
       ...UNDER_ICON,
@@ -139,10 +154,10 @@ export const labelLayers: Layer[] = [
     id: 'shield',
     type: 'symbol',
     ...from('shield'),
-    filter: hasRoom,
+    filter: ['all', hasRoom, nearerThan(2.4)],
     layout: {
       'icon-image': ['concat', 'shield/', ['get', 'kind'], '/', ['get', 'ref']],
-      'icon-size': byZoom([6, 0.8], [14, 1]),
+      'icon-size': byZoom([6, 0.66], [11, 0.82], [15, 0.95]),
       'icon-padding': ['step', ['zoom'], 16, 13, 6],
       'symbol-sort-key': [
         'match',
@@ -167,7 +182,13 @@ export const labelLayers: Layer[] = [
     id: 'landmark name',
     type: 'symbol',
     ...from('place'),
-    filter: ['all', isLandmark, hasRoom],
+    filter: [
+      'all',
+      isLandmark,
+      hasRoom,
+      nearerThan(['step', ['get', 'height'], 3, 240, 12]),
+      ['!', nearerThan(0.5)],
+    ],
     layout: {
       ...type('Bold', [13, 11.5], [17, 13]),
       'text-field': translated,
@@ -201,6 +222,7 @@ export const labelLayers: Layer[] = [
     id: 'cameras',
     type: 'symbol',
     source: 'cameras',
+    filter: nearerThan(2.6),
     minzoom: 13,
     layout: {
       'icon-image': ['concat', 'camera/', ['get', 'limitKmh']],

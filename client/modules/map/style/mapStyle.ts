@@ -5,7 +5,7 @@ import { groundLayers, railLayers } from './ground';
 import { byHour, ink } from './inks';
 import { labelLayers } from './labels';
 import { OVERLAYS } from './parts';
-import { oneWayLayer, streetLayers, tunnelLayers, viaductLayers } from './roads';
+import { streetLayers, tunnelLayers, viaductLayers } from './roads';
 import { arrowheadLayer, routeLayers } from './routes';
 
 /** The section that each source of tiles reads. MapLibre wants shading and 3D ground kept apart. */
@@ -47,7 +47,7 @@ export function mapStyle(addressOf: (section: TileSection) => string): StyleSpec
       ground: heights,
       ...Object.fromEntries(overlays),
     },
-    light: { anchor: 'map', position: [1.2, 235, 42], intensity: byHour(0.22, 0.3) },
+    light: { anchor: 'viewport', position: [1.2, 220, 40], intensity: byHour(0.22, 0.34) },
     sky: {
       'sky-color': ink('sky'),
       'horizon-color': ink('horizon'),
@@ -65,7 +65,6 @@ export function mapStyle(addressOf: (section: TileSection) => string): StyleSpec
       ...streetLayers,
       ...railLayers,
       ...viaductLayers,
-      oneWayLayer,
       ...raisedBuildingLayers,
       ...routeLayers,
       ...labelLayers,

@@ -30,6 +30,16 @@ export const from = (layer: TileLayer | 'sea') => ({ source: 'tiles', 'source-la
 
 export const is = (key: string, value: string | number): Expression => ['==', ['get', key], value];
 
+/**
+ * Keeps a tilted view's distance calm: true for a symbol less than so many times as far off as the
+ * view's centre. Seen from above, that is every symbol.
+ */
+export const nearerThan = (times: number | Expression): Expression => [
+  '<',
+  ['distance-from-camera'],
+  times,
+];
+
 export const byZoom = (...stops: Stops) =>
   ['interpolate', ['linear'], ['zoom'], ...stops.flat()] as Expression;
 

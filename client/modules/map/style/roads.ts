@@ -101,9 +101,9 @@ function shadow(deck: number): LayerSpecification {
     minzoom: 13,
     paint: {
       'line-color': ink('deckShadow'),
-      'line-width': widthWith(6),
+      'line-width': widthWith(8),
       'line-blur': byZoom([13, 3], [18, 9]),
-      'line-translate': byScale([13, drop(lift)], [16, drop(3.5 * lift)], [20, drop(30 * lift)]),
+      'line-translate': byScale([13, drop(lift)], [16, drop(5 * lift)], [20, drop(30 * lift)]),
     },
   });
 }
@@ -128,6 +128,15 @@ function laneMarks(deck: number): LayerSpecification[] {
   });
 }
 
+/** A pattern and not symbols, so that a street's arrows stay under the viaduct that covers it. */
+function oneWayArrows(deck: number): LayerSpecification {
+  const least: Expression = ['step', ['zoom'], RoadClass.alley, 17, RoadClass.service];
+  return line('one way', deck, ['all', ['has', 'oneway'], ['<=', ['get', 'class'], least]], {
+    minzoom: 16,
+    paint: { 'line-pattern': 'oneWay', 'line-width': byZoom([16, 7], [20, 18]) },
+  });
+}
+
 function surface(deck: number): LayerSpecification[] {
   const raised = deck > 0;
   return [
@@ -138,7 +147,7 @@ function surface(deck: number): LayerSpecification[] {
         layout: raised ? { 'line-join': 'round' } : ROUND,
         paint: {
           'line-color': ink(`${rank}Edge`),
-          'line-width': widthWith(raised ? 2.6 : 1.5),
+          'line-width': widthWith(raised ? 3 : 1.5),
           'line-opacity': rank === 'street' ? byZoom([12, 0.45], [15, 1]) : 1,
         },
       })
@@ -150,28 +159,10 @@ function surface(deck: number): LayerSpecification[] {
       })
     ),
     ...laneMarks(deck),
+    oneWayArrows(deck),
   ];
 }
 
 export const tunnelLayers = DECKS.filter((deck) => deck < 0).flatMap(tunnel);
 export const streetLayers = surface(0);
 export const viaductLayers = DECKS.filter((deck) => deck > 0).flatMap(surface);
-
-export const oneWayLayer: LayerSpecification = {
-  id: 'one way',
-  type: 'symbol',
-  ...from('road'),
-  minzoom: 16,
-  filter: [
-    'all',
-    ['has', 'oneway'],
-    ['>=', ['get', 'deck'], 0],
-    ['<=', ['get', 'class'], ['step', ['zoom'], RoadClass.alley, 17, RoadClass.service]],
-  ],
-  layout: {
-    'symbol-placement': 'line',
-    'symbol-spacing': 170,
-    'icon-image': 'oneWay',
-    'icon-size': byZoom([16, 0.7], [19, 1.3]),
-  },
-};

@@ -1,6 +1,6 @@
 import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
 import { SIGN_INKS, ink } from './inks';
-import { ROUND, byZoom, when, type Expression, type Overlay } from './parts';
+import { ROUND, byZoom, when, type Expression, type Overlay, type Stops } from './parts';
 
 /** With terrain, these layers take a pass of their own, which a map without lines is spared. */
 const WITH_LINES = { visibility: when('lines', 'visible', 'none') };
@@ -8,16 +8,22 @@ const WITH_LINES = { visibility: when('lines', 'visible', 'none') };
 const ROUTE_POINTS = [
   [6, 4],
   [12, 6],
-  [15, 9],
-  [18, 13],
+  [14, 9],
+  [17, 13],
   [20, 22],
 ];
 const EDGE_POINTS = 3;
 /** The width of route that the arrowhead's picture is drawn for. */
 const ARROWHEAD_ROUTE_POINTS = 13;
 
+/** A tilt foreshortens a line that runs across the view, so there it is drawn wider. */
 const scaled = (share: number, extra = 0) =>
-  byZoom(...ROUTE_POINTS.map(([zoom, width]): [number, number] => [zoom, width * share + extra]));
+  byZoom(
+    ...ROUTE_POINTS.map(([zoom, width]): Stops[number] => [
+      zoom,
+      ['*', width * share + extra, when('threeD', 1.4, 1)],
+    ])
+  );
 
 function edged(
   source: Overlay,

@@ -13,7 +13,7 @@ interface FurnitureProps {
 
 /** What stands on the map: the car, the pin, the compass and the data's credit. */
 export function Furniture({ scene, elements, onCompassPress }: FurnitureProps) {
-  const { words, padding, night, aim, threeD } = scene;
+  const { words, padding, night, aim } = scene;
   const colors = night ? PALETTES.night : PALETTES.day;
   const compass: CSSProperties = {
     top: padding.top + SPACE.s,
@@ -25,12 +25,11 @@ export function Furniture({ scene, elements, onCompassPress }: FurnitureProps) {
   };
   const credit: CSSProperties = {
     right: padding.right + SPACE.xs,
-    bottom: padding.bottom + SPACE.xs,
+    bottom: scene.creditBottom + SPACE.xs,
     color: colors.muted,
     background: inkAt('halo', night),
   };
-  // A tilt foreshortens the car, so it is drawn larger there.
-  const carPoints = threeD && aim.mode !== 'fit' ? 58 : aim.mode === 'fit' ? 32 : 44;
+  const carPoints = aim.mode === 'fit' ? 32 : 44;
   return (
     <>
       {createPortal(

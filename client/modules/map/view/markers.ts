@@ -12,11 +12,18 @@ export class Markers {
   private readonly map: maplibre.Map;
   private readonly car: maplibre.Marker;
   private readonly pin: maplibre.Marker;
+  private readonly compass: HTMLElement;
 
   constructor(map: maplibre.Map, { car, pin, compass }: MarkerElements) {
     this.map = map;
+    this.compass = compass;
     const steady = { subpixelPositioning: true, opacityWhenCovered: 1 };
-    this.car = new maplibre.Marker({ ...steady, element: car, rotationAlignment: 'map' });
+    this.car = new maplibre.Marker({
+      ...steady,
+      element: car,
+      rotationAlignment: 'map',
+      pitchAlignment: 'viewport',
+    });
     this.pin = new maplibre.Marker({ ...steady, element: pin, anchor: 'bottom' });
     map.on('move', () => {
       const bearing = map.getBearing();
@@ -30,7 +37,9 @@ export class Markers {
   }
 
   showCar(car: ShownCar | undefined): void {
-    this.car.getElement().toggleAttribute('data-heading', car?.headingDeg !== undefined);
+    for (const element of [this.car.getElement(), this.compass]) {
+      element.toggleAttribute('data-heading', car?.headingDeg !== undefined);
+    }
     this.place(this.car.setRotation(car?.headingDeg ?? 0), car);
   }
 

@@ -9,7 +9,7 @@ import { inkAt, type Ink } from '../style/inks';
 import type { Expression, Overlay } from '../style/parts';
 import { routeLayers } from '../style/routes';
 
-const ARROW = { firstZoom: 13, beforePoints: 34, afterPoints: 24 };
+const ARROW = { firstZoom: 13, beforePoints: 36, afterPoints: 28 };
 /** Half of the least that a thumb can hit. */
 const TAP_REACH_POINTS = 24;
 

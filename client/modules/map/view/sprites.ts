@@ -117,10 +117,10 @@ const SPRITES: Record<string, (...words: string[]) => ImageData | Promise<ImageD
   },
   landmark: () => picture(10, 10, (pen) => shape(pen, disc(3), INK.accent, [INK.white, 1.4])),
   peak: () => picture(10, 10, (pen) => shape(pen, 'M0-4L4.5 3.5H-4.5Z', INK.outdoors)),
-  oneWay: () => picture(16, 8, (pen) => shape(pen, 'M-7-.7H2V-3L7 0L2 3V.7H-7Z', INK.grey)),
+  oneWay: () => picture(192, 8, (pen) => shape(pen, 'M-64-.6h6V-2.8l4 2.8-4 2.8V.6h-6Z', INK.grey)),
   arrowhead: () =>
-    picture(32, 40, (pen) => {
-      shape(pen, 'M0-15L11.5 1H-11.5Z', INK.white, [INK.arrowEdge, 1.6]);
+    picture(32, 42, (pen) => {
+      shape(pen, 'M0-17L13 1H-13Z', INK.white, [INK.arrowEdge, 1.6]);
       // Opens the rim where the shaft comes in.
       shape(pen, 'M-4 0h8v4h-8Z', INK.white);
     }),

@@ -40,7 +40,7 @@ export const STYLE_SHEET = `${texts.css}
 }
 
 [data-turned] > .shunlu-compass,
-.shunlu-compass[data-following='true'] {
+[data-heading] > .shunlu-compass[data-following='true'] {
   display: block;
 }
 
