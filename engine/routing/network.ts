@@ -1,5 +1,5 @@
 import { perMap, type RegionMap } from '../format/regionMap';
-import { graphOf } from '../graph/roadGraph';
+import { graphOf, openGraph } from '../graph/roadGraph';
 import type { RoadGraph } from '../graph/types';
 import type { Job } from '../work/job';
 import { hierarchyOf, type Hierarchy } from './hierarchy';
@@ -23,7 +23,7 @@ const networkOf = perMap((map): Network => {
 
 /** The first call for a map reads tens of megabytes, so it takes them in turns. */
 export function* openNetwork(map: RegionMap): Job<Network> {
-  graphOf(map);
+  yield* openGraph(map);
   yield;
   hierarchyOf(map);
   yield;

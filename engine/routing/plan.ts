@@ -12,11 +12,12 @@ import type { RouteFailure, RouteKind, RouteRequest } from './types';
 import type { Weights } from './weights';
 
 /**
- * How far from a point its road may be. That must be less than the water between a region's
- * islands: Taiwan's are 10 km or more out, but those of Penghu, Kinmen and Matsu lie close together.
+ * How far a point may be from its first road, and how much further from the next if that one is cut
+ * off. The second is less than the water between a region's islands: Taiwan's are 12 km or more
+ * out, but those of Penghu, Kinmen and Matsu lie close together.
  */
-const MAIN_ISLAND_REACH_M = 8000;
-const SMALL_ISLAND_REACH_M = 600;
+const MAIN_ISLAND = { reachM: 20_000, furtherM: 11_000 };
+const SMALL_ISLANDS = { reachM: 1200, furtherM: 600 };
 
 /** An end may always be moved this far to leave a cut-off road, and up to half the trip's length. */
 const SHORT_WALK_M = 100;
@@ -60,10 +61,6 @@ function trimmed({ graph }: Network, way: Way, keepFirst: boolean): Way {
   return { arcs, startOffsetM, endOffsetM, cost: way.cost };
 }
 
-function reachOn({ map }: Network): number {
-  return map.header.region === 'taiwan' ? MAIN_ISLAND_REACH_M : SMALL_ISLAND_REACH_M;
-}
-
 /** Snaps both ends and joins them. An end that proves to be cut off moves to the next best road. */
 export function* planWay(
   conditions: Conditions,
@@ -72,26 +69,37 @@ export function* planWay(
 ): Job<Way | RouteFailure> {
   const { network, timer } = conditions;
   const weights = conditions.weights(kind);
-  const reachM = reachOn(network);
-  const shunned = { start: new Set<number>(), destination: new Set<number>() };
-  let mostOffRoadM = Infinity;
+  const { reachM, furtherM } = network.map.header.region === 'taiwan' ? MAIN_ISLAND : SMALL_ISLANDS;
+  const shunned = { start: new Set<number>(), end: new Set<number>() };
+  const start = yield* snapStart(network, request, { reachM, shunned: shunned.start });
+  const end = yield* snapEnd(network, request, { reachM, shunned: shunned.end });
+  if (!start || !end) return { error: 'no-route' };
 
+  const first = { start, end };
+  const snaps = { start, end };
+  const mostOffRoadM =
+    start.distanceM +
+    end.distanceM +
+    Math.max(SHORT_WALK_M, distanceM(request.from, request.to) / 2);
   for (let pockets = 0; pockets <= MAX_POCKETS; pockets++) {
-    const start = snapStart(network, request, { reachM, shunned: shunned.start });
-    const end = snapEnd(network, request, { reachM, shunned: shunned.destination });
-    if (!start || !end)
-      return pockets > 0 ? { error: 'no-route', acrossWater: true } : { error: 'no-route' };
-    const offRoadM = start.distanceM + end.distanceM;
-    if (pockets === 0)
-      mostOffRoadM = offRoadM + Math.max(SHORT_WALK_M, distanceM(request.from, request.to) / 2);
-    if (offRoadM > mostOffRoadM) break;
-
-    const trip = { starts: start.positions, targets: end.positions, atMs: request.atMs, timer };
+    const trip = {
+      starts: snaps.start.positions,
+      targets: snaps.end.positions,
+      atMs: request.atMs,
+      timer,
+    };
     const found = directWay(trip, weights) ?? (yield* connect(network, weights, trip));
     if (!found) break;
     if ('cost' in found) return trimmed(network, found, found.arcs[0] === request.onRoad?.arc);
-    for (const arc of found.arcs) shunned[found.end].add(arc);
+
+    const { side, arcs } = found;
+    for (const arc of arcs) shunned[side].add(arc);
     yield;
+    const limits = { reachM: first[side].distanceM + furtherM, shunned: shunned[side] };
+    const next = yield* (side === 'start' ? snapStart : snapEnd)(network, request, limits);
+    if (!next) return { error: 'no-route', acrossWater: true };
+    snaps[side] = next;
+    if (snaps.start.distanceM + snaps.end.distanceM > mostOffRoadM) break;
   }
   return { error: 'no-route' };
 }

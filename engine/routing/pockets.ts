@@ -1,4 +1,5 @@
 import { lengthOfM } from '../graph/arcs';
+import type { RoadPosition } from '../graph/types';
 import type { Job } from '../work/job';
 import { BARRIER_COST } from './costs';
 import type { Network } from './network';
@@ -11,48 +12,48 @@ const LARGEST_POCKET_ARCS = 20_000;
 
 /** The roads about one end of a trip, from which no legal way leads to the other. */
 export interface Pocket {
-  end: 'start' | 'destination';
+  side: 'start' | 'end';
   arcs: Set<number>;
+}
+
+function spreadFrom(side: Pocket['side'], positions: readonly RoadPosition[]) {
+  const arcs = new Set(positions.map(({ arc }) => arc));
+  return { side, arcs, waiting: arcs.values(), coveredM: 0 };
 }
 
 /**
  * Spreads from both ends of a trip at the same rate, and gives the first that runs out of road.
- * Timed rules all count as binding. With `publicOnly`, so does the ban on driving through enclaves.
+ * With `publicOnly` it enters no private road. The time of arrival is unknown, so at that end every
+ * timed rule counts as binding.
  */
 export function* findPocket(
   { graph, hierarchy, rules, turnAt }: Network,
-  { starts, targets }: Pick<Trip, 'starts' | 'targets'>,
+  { starts, targets, atMs }: Trip,
   publicOnly: boolean
 ): Job<Pocket | undefined> {
-  const mayFollow = (from: number, to: number) =>
+  const mayFollow = (from: number, to: number, clockMs?: () => number) =>
     graph.isDrivable(from) &&
     graph.isDrivable(to) &&
     turnAt(from, to) !== Turn.impossible &&
-    rules.follow(from, to) !== FORBIDDEN;
-  const armsOf = (node: number) =>
-    Array.from(graph.arcsFrom(node)).filter(
+    rules.follow(from, to, clockMs) !== FORBIDDEN;
+  const armsAtEndOf = (arc: number) =>
+    Array.from(graph.arcsFrom(graph.arcHead[arc])).filter(
       (arm) => !publicOnly || hierarchy.costs.quick.entry(arm) < BARRIER_COST
     );
 
-  // The spread from the destination goes against the traffic, so it flips each arc.
-  const sides = (
-    [
-      ['destination', targets, 1],
-      ['start', starts, 0],
-    ] as const
-  ).map(([end, positions, flip]) => {
-    const arcs = new Set(positions.map(({ arc }) => arc));
-    return { end, arcs, flip, waiting: arcs.values(), spreadM: 0 };
-  });
+  const ahead = spreadFrom('start', starts);
+  const behind = spreadFrom('end', targets);
   for (let count = 1; count <= LARGEST_POCKET_ARCS * 2; count++) {
     if (count % ARCS_PER_SLICE === 0) yield;
-    const side = sides[sides[0].spreadM <= sides[1].spreadM ? 0 : 1];
-    const { end, arcs, flip } = side;
-    const arc = side.waiting.next().value;
-    if (arc === undefined) return { end, arcs };
-    side.spreadM += lengthOfM(graph, arc);
-    for (const arm of armsOf(graph.arcHead[arc ^ flip])) {
-      if (flip ? mayFollow(arm ^ 1, arc) : mayFollow(arc, arm)) arcs.add(arm ^ flip);
+    const spread = ahead.coveredM < behind.coveredM ? ahead : behind;
+    const { side, arcs } = spread;
+    const arc = spread.waiting.next().value;
+    if (arc === undefined) return { side, arcs };
+    spread.coveredM += lengthOfM(graph, arc);
+    if (side === 'start') {
+      for (const arm of armsAtEndOf(arc)) if (mayFollow(arc, arm, () => atMs)) arcs.add(arm);
+    } else {
+      for (const arm of armsAtEndOf(arc ^ 1)) if (mayFollow(arm ^ 1, arc)) arcs.add(arm ^ 1);
     }
   }
   return undefined;

@@ -7,6 +7,8 @@ import { measurePath } from './timing';
 import type { Route, RoutePath, RouteRequest } from './types';
 
 const WORTH_CHANGING_S = 5 * 60;
+/** A driver needs this long to hear of a change and move over for its exit. */
+const NOTICE_S = 15;
 
 /** Where a car is after `travelledM` of a path, and how long the rest takes. */
 function progressOn({ arcs, arcEndM, arcEndS, startOffsetM }: RoutePath, travelledM: number) {
@@ -36,12 +38,13 @@ export function* reviewRoute(
   const { index, onRoad, remainingS } = progressOn(kept.route.path, travelledM);
   const way = yield* planWay(conditions, { ...request, onRoad }, route.kind);
   if ('error' in way) return kept;
-  const savedS = Math.round(
-    remainingS - measurePath(conditions.network, conditions.timer, way).arcEndS.at(-1)!
-  );
+  const { arcEndS } = measurePath(conditions.network, conditions.timer, way);
+  const savedS = Math.round(remainingS - arcEndS.at(-1)!);
   if (savedS < WORTH_CHANGING_S) return kept;
 
   const ahead = new Set(route.path.arcs.slice(index));
+  const parting = way.arcs.findIndex((arc) => !ahead.has(arc));
+  if (arcEndS[parting - 1] < NOTICE_S) return kept;
   const givenUp = new Set(abandoned.flatMap(({ path }) => path.arcs));
   if (way.arcs.some((arc) => !ahead.has(arc) && givenUp.has(arc))) return kept;
   return { route: yield* assembleRoute(conditions, way, request, route.kind), savedS };

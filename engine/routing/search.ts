@@ -12,9 +12,9 @@ import type { Weights } from './weights';
 
 /**
  * The estimate knows nothing of turns, so it is a little low, and the search would try every road
- * that is nearly as good. Raising it by 2^-7 ends that, for a route at most 0.8% dearer.
+ * that is nearly as good. Raising it by 2^-8 ends that, for a route at most 0.4% dearer.
  */
-const ESTIMATE_RAISE_SHIFT = 7;
+const ESTIMATE_RAISE_SHIFT = 8;
 
 /** A few milliseconds of work without a JIT. */
 export const ARCS_PER_SLICE = 256;

@@ -7,6 +7,7 @@ import {
   type RoadGraph,
   type RoadPosition,
 } from '../graph/types';
+import type { Job } from '../work/job';
 import type { Network } from './network';
 import type { RouteRequest } from './types';
 
@@ -23,6 +24,8 @@ export interface SnapLimits {
 }
 
 const FIRST_RADIUS_M = 40;
+/** A wider step, from a point at sea, could take in a whole town at once. */
+const WIDEST_RING_M = 500;
 const TIE_M = 0.5;
 /** Further than this from a road, a car is not on it, and its heading says nothing about it. */
 const ON_ROAD_M = 50;
@@ -30,9 +33,12 @@ const ON_ROAD_M = 50;
 const ADDRESS_ROAD_M = 150;
 /** How much further away a road counts as, if it is less likely to be the one meant. */
 const UNLIKELY_M = 10;
+const UNLIKELY_FACTOR = 10;
 const OFF_THE_GROUND_M = 30;
+const METRES_PER_DEGREE_OFF = 1 / 3;
 
 const OTHER_DECK = RoadFlag.tunnel | RoadFlag.viaduct;
+const UNWELCOMING = RoadFlag.narrow | RoadFlag.endsOnly;
 
 /** A road on which nobody parks, and from which no door is reached. */
 function isNoStopping(graph: RoadGraph, arc: number): boolean {
@@ -44,12 +50,12 @@ function isNoStopping(graph: RoadGraph, arc: number): boolean {
 /** Metres added to an arc's distance; Infinity rules it out. */
 type Handicap = (position: RoadPosition, hit: EdgeHit) => number;
 
-function nearest(
+function* nearest(
   graph: RoadGraph,
   point: LatLon,
   { reachM, shunned }: SnapLimits,
   handicap: Handicap
-): Snap | undefined {
+): Job<Snap | undefined> {
   const usable = (arc: number) => graph.isDrivable(arc) && !shunned.has(arc);
   const wanted = (edge: number) => usable(edge * 2) || usable(edge * 2 + 1);
   for (let radiusM = FIRST_RADIUS_M; ;) {
@@ -71,38 +77,44 @@ function nearest(
       const best = options.filter(({ score }) => score <= least + TIE_M);
       return { positions: best.map(({ position }) => position), distanceM: best[0].distanceM };
     }
-    radiusM = Math.min(radiusM * 3, least, reachM);
+    radiusM = Math.min(radiusM * 3, radiusM + WIDEST_RING_M, least, reachM);
+    yield;
   }
 }
 
-export function snapStart(
+export function* snapStart(
   { graph, rules }: Network,
   { from, headingDeg, onRoad, atMs }: RouteRequest,
   limits: SnapLimits
-): Snap | undefined {
+): Job<Snap | undefined> {
   if (onRoad && graph.isDrivable(onRoad.arc) && !limits.shunned.has(onRoad.arc)) {
     return { positions: [onRoad], distanceM: 0 };
   }
-  return nearest(graph, from, limits, ({ arc }, hit) => {
+  return yield* nearest(graph, from, limits, ({ arc }, hit) => {
     if (rules.isClosed(arc, () => atMs)) return Infinity;
     const noStopping = isNoStopping(graph, arc);
     if (hit.distanceM > ON_ROAD_M) return noStopping ? limits.reachM : 0;
     // A parked car is on the street beneath a viaduct. A moving one may well be on either.
-    if (headingDeg === undefined) return noStopping ? UNLIKELY_M + hit.distanceM * 4 : 0;
+    const onOtherDeck = flagsOf(graph, arc) & OTHER_DECK;
+    if (headingDeg === undefined) {
+      return noStopping
+        ? (onOtherDeck ? OFF_THE_GROUND_M : UNLIKELY_M) + hit.distanceM * UNLIKELY_FACTOR
+        : 0;
+    }
     const offDeg = Math.abs(turnDeg(headingDeg, hit.headingDeg + (arc & 1) * 180));
     // A car that faces across a road, as from a garage, can set off either way.
     const acrossRoad = Math.abs(offDeg - 90) < 15;
-    return (acrossRoad ? 90 : offDeg) / 3 + (flagsOf(graph, arc) & OTHER_DECK ? 2 : 0);
+    return (acrossRoad ? 90 : offDeg) * METRES_PER_DEGREE_OFF + (onOtherDeck ? 2 * TIE_M : 0);
   });
 }
 
 const foldName = (name: string) => name.normalize('NFKC').replaceAll('臺', '台');
 
-export function snapEnd(
+export function* snapEnd(
   { graph }: Network,
   { to, toRoadName }: RouteRequest,
   limits: SnapLimits
-): Snap | undefined {
+): Job<Snap | undefined> {
   const handicap: Handicap = ({ arc, offsetM }, hit) => {
     if (isNoStopping(graph, arc)) {
       // A freeway that stops here does not pass by. Any other is the last resort.
@@ -111,7 +123,7 @@ export function snapEnd(
     }
     const flags = flagsOf(graph, arc);
     if (flags & (RoadFlag.bridge | RoadFlag.ramp)) return OFF_THE_GROUND_M;
-    return flags & RoadFlag.narrow || classOf(graph, arc) === RoadClass.track ? UNLIKELY_M : 0;
+    return flags & UNWELCOMING || classOf(graph, arc) === RoadClass.track ? UNLIKELY_M : 0;
   };
 
   const onAddressRoad = (name: string) =>
@@ -122,6 +134,7 @@ export function snapEnd(
         : Infinity
     );
   return (
-    (toRoadName && onAddressRoad(foldName(toRoadName))) || nearest(graph, to, limits, handicap)
+    (toRoadName && (yield* onAddressRoad(foldName(toRoadName)))) ||
+    (yield* nearest(graph, to, limits, handicap))
   );
 }

@@ -1,5 +1,5 @@
 import { mapAt, type Atlas, type RegionMap } from '../format/regionMap';
-import { graphOf } from '../graph/roadGraph';
+import { openGraph } from '../graph/roadGraph';
 import type { Job } from '../work/job';
 import type { CameraStatus } from './cameraStatus';
 import { carriagewayOf } from './carriageway';
@@ -34,7 +34,7 @@ export function* placeFeed(
 
     const placeKey = JSON.stringify([lat, lon, roadName, headingDeg, from, to]);
     if (!known.has(placeKey)) {
-      known.set(placeKey, carriagewayOf(graphOf(map), status));
+      known.set(placeKey, carriagewayOf(yield* openGraph(map), status));
       yield;
     }
     if (!placed.has(map)) placed.set(map, []);

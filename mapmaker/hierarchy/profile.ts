@@ -35,9 +35,9 @@ const CLASSES: Record<RoadClass, ClassProfile> = {
   [RoadClass.tertiary]:     { usualKmh: 45,  topKmh: 50,  townKmh: 38,  rampKmh: 30, bendS: 0.07,  quick: 1, easy: 1.25 },
   [RoadClass.unclassified]: { usualKmh: 33,  topKmh: 38,  townKmh: 29,  rampKmh: 25, bendS: 0.075, quick: 1, easy: 1.5 },
   [RoadClass.residential]:  { usualKmh: 28,  topKmh: 30,  townKmh: 26,  rampKmh: 25, bendS: 0.06,  quick: 1, easy: 1.5 },
-  [RoadClass.alley]:        { usualKmh: 15,  topKmh: 15,  townKmh: 15,  rampKmh: 15, bendS: 0.05,  quick: 3, easy: 4 },
-  [RoadClass.service]:      { usualKmh: 18,  topKmh: 20,  townKmh: 15,  rampKmh: 18, bendS: 0.05,  quick: 3, easy: 4 },
-  [RoadClass.track]:        { usualKmh: 12,  topKmh: 12,  townKmh: 12,  rampKmh: 12, bendS: 0.05,  quick: 4, easy: 6 },
+  [RoadClass.alley]:        { usualKmh: 15,  topKmh: 15,  townKmh: 15,  rampKmh: 15, bendS: 0.05,  quick: 3, easy: 6 },
+  [RoadClass.service]:      { usualKmh: 18,  topKmh: 20,  townKmh: 15,  rampKmh: 18, bendS: 0.05,  quick: 3, easy: 6 },
+  [RoadClass.track]:        { usualKmh: 12,  topKmh: 12,  townKmh: 12,  rampKmh: 12, bendS: 0.05,  quick: 3, easy: 7 },
 };
 
 const TOWN_LIMIT_KMH = 50;
@@ -47,8 +47,8 @@ const SHARE_OF_LIMIT = 0.95;
 /** Roads that are slower, and less to be wished for, than their class says. */
 // prettier-ignore
 const HANDICAPS = [
-  { flag: RoadFlag.premises,   topKmh: 20, quick: 5,   easy: 7 },
-  { flag: RoadFlag.narrow,     topKmh: 15, quick: 5,   easy: 7 },
+  { flag: RoadFlag.premises,   topKmh: 20, quick: 4,   easy: 8 },
+  { flag: RoadFlag.narrow,     topKmh: 15, quick: 4,   easy: 8 },
   { flag: RoadFlag.unpaved,    topKmh: 20, quick: 1.5, easy: 3 },
   { flag: RoadFlag.roundabout, topKmh: 30, quick: 1,   easy: 1 },
 ];
@@ -71,7 +71,7 @@ const END_SECONDS: Record<End, { open: number; town: number } & Record<Metric, n
   [End.lights]:       { open: 7,   town: 10,  quick: 0,  easy: 1 },
   [End.partOfLights]: { open: 3.5, town: 5,   quick: 0,  easy: 0.5 },
   [End.mainLine]:     { open: 5,   town: 5,   quick: 0,  easy: 10 },
-  [End.mouth]:        { open: 4,   town: 4,   quick: 25, easy: 40 },
+  [End.mouth]:        { open: 4,   town: 4,   quick: 25, easy: 55 },
   [End.barrier]:      { open: 10,  town: 10,  quick: Infinity, easy: Infinity },
 };
 

@@ -74,7 +74,15 @@ describe('a status record', () => {
 
   it('follows its own direction and ends where it gives them', () => {
     expect(stretches(status(at('1'), 'jam', { headingDeg: 270 }))).toEqual([]);
-    expect(stretches(status(at('3'), 'jam', { from: at('D'), to: at('G') }))).toEqual(['jam DEFG']);
+    expect(stretches(status(at('4'), 'jam', { from: at('D'), to: at('G') }))).toEqual(['jam DEFG']);
+  });
+
+  it('is not moved onto another road when the map lacks its own', () => {
+    const beside = (mark: string) => movedBy(at(mark), 180, 300);
+    expect(stretches(status(beside('1'), 'jam', { from: beside('C'), to: beside('D') }))).toEqual(
+      []
+    );
+    expect(stretches(status(beside('1'), 'jam'))).toEqual(['jam CDE']);
   });
 
   it('yields to a worse record on the same stretch', () => {
@@ -144,6 +152,12 @@ describe('a trip under way', () => {
     expect(savedS).toBe(0);
     expect(route).toMatchObject({ id: detour.id, polyline: detour.polyline });
     expect(route.durationS).toBeGreaterThan(detour.durationS + 120);
+  });
+
+  it('does not spring an exit on the driver at the last moment', () => {
+    const exitM = planned.path.arcEndM[planned.path.arcs.indexOf(drawn.arc('DE'))];
+    expect(review(planned, jamAhead, exitM - 100).route.id).toBe(planned.id);
+    expect(review(planned, jamAhead, exitM - 600).route.id).not.toBe(planned.id);
   });
 
   it('never changes a route of another kind', () => {
