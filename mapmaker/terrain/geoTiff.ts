@@ -3,7 +3,7 @@ import { TERRAIN } from '@shunlu/engine/tiles/schema';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { fromGrid, toGrid, type Grid } from '../sources/projection';
 import { latOfY, lonOfX } from '../tiles/mercator';
-import { isHeight, tilesOf, type HeightGrid, type HeightSource } from './heightGrid';
+import { isHeight, type HeightGrid, type HeightSource } from './heightGrid';
 
 const SIZE = TERRAIN.tileSize;
 const GEOGRAPHIC_MODEL = 2;
@@ -35,33 +35,44 @@ function georeference(image: GeoTIFFImage) {
   };
 }
 
-/** Each of our pixels takes the mean of the picture's pixels under it. */
-async function paintTile(grid: HeightGrid, image: GeoTIFFImage, x: number, y: number) {
+/** Paints one row of our tiles. Each of our pixels takes the mean of the picture's under it. */
+async function paintBand(grid: HeightGrid, image: GeoTIFFImage, firstRow: number) {
   const { pixelAt } = georeference(image);
-  const corner = (east: number, south: number) =>
-    pixelAt({
-      lon: lonOfX((x + east) / 2 ** grid.zoom),
-      lat: latOfY((y + south) / 2 ** grid.zoom),
-    });
+  const world = SIZE * 2 ** grid.zoom;
   // Over one tile the two projections differ from a straight blend of its corners by about 3 m.
-  const [nw, ne, sw, se] = [corner(0, 0), corner(1, 0), corner(0, 1), corner(1, 1)];
-  const blend = (axis: 0 | 1, u: number, v: number) =>
-    (nw[axis] * (1 - u) + ne[axis] * u) * (1 - v) + (sw[axis] * (1 - u) + se[axis] * u) * v;
+  const [upper, lower] = [firstRow, firstRow + SIZE].map((row) =>
+    Array.from({ length: grid.width / SIZE + 1 }, (_, tile) =>
+      pixelAt({
+        lon: lonOfX((grid.left + tile * SIZE) / world),
+        lat: latOfY((grid.top + row) / world),
+      })
+    )
+  );
+  const blend = (axis: 0 | 1, x: number, y: number) => {
+    const tile = Math.floor(x / SIZE);
+    const u = ((x % SIZE) + 0.5) / SIZE;
+    const along = (edge: Pixel[]) => edge[tile][axis] * (1 - u) + edge[tile + 1][axis] * u;
+    return along(upper) + ((along(lower) - along(upper)) * (y + 0.5)) / SIZE;
+  };
 
-  const left = Math.max(Math.floor(Math.min(nw[0], sw[0])), 0);
-  const top = Math.max(Math.floor(Math.min(nw[1], ne[1])), 0);
-  const right = Math.min(Math.ceil(Math.max(ne[0], se[0])) + 1, image.getWidth());
-  const bottom = Math.min(Math.ceil(Math.max(sw[1], se[1])) + 1, image.getHeight());
+  const extent = (axis: 0 | 1, size: number) => {
+    const corners = [...upper, ...lower].map((pixel) => pixel[axis]);
+    return [
+      Math.max(Math.floor(Math.min(...corners)), 0),
+      Math.min(Math.ceil(Math.max(...corners)) + 1, size),
+    ];
+  };
+  const [left, right] = extent(0, image.getWidth());
+  const [top, bottom] = extent(1, image.getHeight());
   if (left >= right || top >= bottom) return;
 
   const window = [left, top, right, bottom];
   const values = await image.readRasters({ window, samples: [0], interleave: true });
   const noData = image.getGDALNoData();
-  const reach = Math.max((ne[0] - nw[0]) / SIZE, 1) / 2;
-  for (let at = 0; at < SIZE * SIZE; at++) {
-    const [east, south] = [at % SIZE, Math.floor(at / SIZE)];
-    const column = blend(0, (east + 0.5) / SIZE, (south + 0.5) / SIZE);
-    const row = blend(1, (east + 0.5) / SIZE, (south + 0.5) / SIZE);
+  const reach = Math.max((upper[1][0] - upper[0][0]) / SIZE, 1) / 2;
+  for (let at = 0; at < grid.width * SIZE; at++) {
+    const column = blend(0, at % grid.width, Math.floor(at / grid.width));
+    const row = blend(1, at % grid.width, Math.floor(at / grid.width));
     let sum = 0;
     let count = 0;
     for (let r = Math.max(Math.ceil(row - reach), top); r < Math.min(row + reach, bottom); r++) {
@@ -73,8 +84,7 @@ async function paintTile(grid: HeightGrid, image: GeoTIFFImage, x: number, y: nu
         count++;
       }
     }
-    const target = (y * SIZE + south - grid.top) * grid.width + x * SIZE + east - grid.left;
-    if (count > 0) grid.metres[target] = sum / count;
+    if (count > 0) grid.metres[firstRow * grid.width + at] = sum / count;
   }
 }
 
@@ -91,7 +101,7 @@ async function withImage<T>(file: string, work: (image: GeoTIFFImage) => T | Pro
   }
 }
 
-/** Reads a tile's worth at a time, since the whole island at 20 m is 760 MB. */
+/** Reads one band at a time, since the whole island at 20 m is 760 MB. */
 export async function openGeoTiff(file: string): Promise<HeightSource> {
   const bounds = await withImage(file, (image) => {
     const corners = [0, image.getWidth()].flatMap((column) =>
@@ -101,7 +111,7 @@ export async function openGeoTiff(file: string): Promise<HeightSource> {
   });
   const paint = (grid: HeightGrid) =>
     withImage(file, async (image) => {
-      for (const { x, y } of tilesOf(grid)) await paintTile(grid, image, x, y);
+      for (let row = 0; row < grid.height; row += SIZE) await paintBand(grid, image, row);
     });
   return { bounds, paint };
 }

@@ -1,19 +1,19 @@
 import type { DOMProps } from 'expo/dom';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useReducer, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAppStore } from '@/hooks/useStore';
 import { reportMapError } from '@/modules/packages/actions';
 import { selectAtlas } from '@/modules/packages/atlas';
-import type { CarFix, ViewCommands } from './bridge';
-import { readArchive } from './scene';
+import type { ViewCommands } from './bridge';
+import { fixOf, readArchive } from './scene';
 import { inkAt } from './style/inks';
-import type { CarFrame, MapCanvasProps } from './types';
+import type { MapCanvasProps } from './types';
 import { useScene } from './useScene';
 import MapSurface from './view/MapSurface';
 import { ViewLink } from './viewLink';
 
-/** The map runs under the status bar, and moves itself: the web view must not inset or scroll it. */
+/** The map runs under the status bar and moves itself, so the web view mustn't inset or bounce it. */
 const WEB_VIEW: DOMProps = {
   style: { flex: 1 },
   bounces: false,
@@ -23,21 +23,49 @@ const WEB_VIEW: DOMProps = {
   showsVerticalScrollIndicator: false,
 };
 
-function fixOf({ car, travelledM, stepIndex }: CarFrame): CarFix | null {
-  if (!car) return null;
-  const { lat, lon, headingDeg, speedMs } = car;
-  return { lat, lon, headingDeg, speedMs, travelledM, stepIndex };
+interface LinkedViewProps {
+  link: ViewLink;
+  owner: RefObject<MapCanvasProps>;
+  onGone(): void;
 }
+
+/** Renders only once, since each render of a DOM component sends its props across again. */
+const LinkedView = memo(function LinkedView({ link, owner, onGone }: LinkedViewProps) {
+  const store = useAppStore();
+  const view = useRef<ViewCommands>(null);
+
+  async function read(checksum: string, offset: number, length: number) {
+    try {
+      return readArchive(selectAtlas(store.getState()), checksum, offset, length);
+    } catch (error) {
+      store.dispatch(reportMapError(error));
+      throw error;
+    }
+  }
+
+  return (
+    <MapSurface
+      ref={view}
+      dom={{ ...WEB_VIEW, onRenderProcessGone: onGone }}
+      readArchive={read}
+      onStarted={() => link.connect(view.current!)}
+      onLeftAt={(pose) => link.leftAt(pose)}
+      onMovedByUser={() => void owner.current.onMovedByUser?.()}
+      onLongPress={(point) => void owner.current.onLongPress?.(point)}
+      onRoutePress={(routeId) => void owner.current.onRoutePress?.(routeId)}
+    />
+  );
+});
 
 /** The map, drawn from the installed packages. */
 export function MapCanvas(props: MapCanvasProps) {
   const { carFeed, style } = props;
-  const store = useAppStore();
   const scene = useScene(props);
+  const owner = useRef(props);
   const [link] = useState(() => new ViewLink(scene));
   const [touches] = useState(() => Gesture.Native());
-  const view = useRef<ViewCommands>(null);
-  const owner = useRef(props);
+  // iOS reloads a web view whose process it has ended, but Android's can't be used again.
+  const [generation, replaceView] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
     owner.current = props;
@@ -49,35 +77,11 @@ export function MapCanvas(props: MapCanvasProps) {
     link.moveCar(null);
   }, [carFeed, link]);
 
-  // Made once, since each render of a DOM component sends its props across the bridge again.
-  const surface = useMemo(
-    () => (
-      <MapSurface
-        ref={view}
-        dom={WEB_VIEW}
-        readArchive={async (...range) => {
-          try {
-            return readArchive(selectAtlas(store.getState()), ...range);
-          } catch (error) {
-            store.dispatch(reportMapError(error));
-            throw error;
-          }
-        }}
-        onStarted={() => link.connect(view.current!)}
-        onLeftAt={(pose) => link.leftAt(pose)}
-        onMovedByUser={() => void owner.current.onMovedByUser?.()}
-        onLongPress={(point) => void owner.current.onLongPress?.(point)}
-        onRoutePress={(routeId) => void owner.current.onRoutePress?.(routeId)}
-      />
-    ),
-    [link, store]
-  );
-
   const backgroundColor = inkAt('land', scene.night);
   return (
     <GestureDetector gesture={touches}>
       <View collapsable={false} style={[styles.frame, { backgroundColor }, style]}>
-        {surface}
+        <LinkedView key={generation} link={link} owner={owner} onGone={replaceView} />
       </View>
     </GestureDetector>
   );

@@ -3,7 +3,8 @@ import type { Atlas } from '@shunlu/engine/format/regionMap';
 import type { Route } from '@shunlu/engine/routing/types';
 import { TERRAIN, TILES, type TileSection } from '@shunlu/engine/tiles/schema';
 import { strFromU8 } from 'fflate';
-import type { RouteShape, Scene } from './bridge';
+import type { CarFix, RouteShape, Scene } from './bridge';
+import type { CarFrame } from './types';
 
 /** The part of a scene that follows from the installed maps. */
 export function atlasScene(atlas: Atlas): Pick<Scene, 'archives' | 'coverage' | 'cameras'> {
@@ -28,6 +29,12 @@ export function shapeOf({ id, polyline, distanceM, congestion, steps }: Route): 
     congestion: congestion.map(({ level, fromM, toM }) => ({ level, fromM, toM })),
     stepsAtM: steps.map(({ atM }) => atM),
   };
+}
+
+export function fixOf({ car, travelledM, stepIndex }: CarFrame): CarFix | null {
+  if (!car) return null;
+  const { lat, lon, headingDeg, speedMs } = car;
+  return { lat, lon, headingDeg, speedMs, travelledM, stepIndex };
 }
 
 /** Bytes of the section with this checksum, as base64. A read may ask for more than is left. */

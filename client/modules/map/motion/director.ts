@@ -52,6 +52,12 @@ export class Director {
     this.ease = { from, startMs: nowMs, carAtStart };
   }
 
+  /** A view that opens in the user's hands starts where they left it, or else at the car. */
+  opening(stage: Stage, left: Pose | null, nowMs: number): Pose {
+    const { car, pose } = this.shot(stage, nowMs);
+    return pose ?? left ?? this.following(stage, car);
+  }
+
   shot(stage: Stage, nowMs: number): Shot {
     const car = this.glide.at(nowMs);
     const swinging = this.swing(car?.headingDeg, nowMs);
@@ -73,10 +79,15 @@ export class Director {
   }
 
   private goal(stage: Stage, car?: ShownCar): Pose | undefined {
-    const { aim, coverage } = this;
+    const { aim } = this;
     if (aim.mode === 'free') return undefined;
     if (aim.mode === 'fit') return poseOver(stage, aim.bounds);
     if (aim.mode === 'point') return poseAround(stage, aim.point, aim.spanM);
+    return this.following(stage, car);
+  }
+
+  private following(stage: Stage, car?: ShownCar): Pose {
+    const { coverage } = this;
     if (!car || !coverage.some((bounds) => isNear(bounds, car))) {
       return poseOver(stage, coverage[0] ?? TAIWAN);
     }

@@ -34,7 +34,8 @@ export const metresPerPoint = (zoom: number, lat: number) =>
 
 function zoomFor(metres: number, points: number, lat: number): number {
   const zoom = Math.log2((metresPerPoint(0, lat) * Math.max(points, LEAST_ROOM_POINTS)) / metres);
-  return Math.min(Math.max(zoom, ZOOMS.least), ZOOMS.most);
+  // Rounded, so that driving north doesn't change the zoom, and so restyle the map, on every frame.
+  return Math.min(Math.max(Math.round(zoom * 100) / 100, ZOOMS.least), ZOOMS.most);
 }
 
 function uncovered({ width, height, padding }: Stage, downShare = 0.5) {

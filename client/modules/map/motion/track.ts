@@ -5,18 +5,15 @@ import {
   type Line,
   type PointOnLine,
 } from '@shunlu/engine/geo/line';
-import { metresPerDegreeLon, type LatLon } from '@shunlu/engine/geo/point';
+import type { LatLon } from '@shunlu/engine/geo/point';
 import { decodePolyline } from '@shunlu/engine/routing/polyline';
+import type { Congestion } from '@shunlu/engine/routing/types';
 import type { RouteShape } from '../bridge';
-
-export type Going = 'passed' | 'route' | 'slow' | 'jam';
 
 /** A route's line, addressed by the metres that guidance counts along it. */
 export class Track {
   readonly shape: RouteShape;
   readonly line: Line;
-  /** Each point's distance along the line as Mercator stretches it, which gradients go by. */
-  private readonly drawn = [0];
 
   constructor(shape: RouteShape) {
     this.shape = shape;
@@ -24,10 +21,6 @@ export class Track {
     // The graph rounds each road's length, and over a long route the two measures drift apart.
     const scale = shape.distanceM / (lengthM || 1);
     this.line = { points, offsetsM: offsetsM.map((m) => m * scale), lengthM: lengthM * scale };
-    for (let i = 1; i < points.length; i++) {
-      const stretch = 1 / metresPerDegreeLon((points[i - 1].lat + points[i].lat) / 2);
-      this.drawn.push(this.drawn[i - 1] + (offsetsM[i] - offsetsM[i - 1]) * stretch);
-    }
   }
 
   at(metres: number): PointOnLine {
@@ -40,25 +33,16 @@ export class Track {
     return [this.at(fromM), ...inner, this.at(toM)];
   }
 
-  /** How the going changes along the drawn line, as rising shares of it that start from 0. */
-  stretches(travelledM: number): { share: number; going: Going }[] {
+  /** A part of the route, cut wherever its traffic changes. */
+  stretches(fromM: number, toM: number): { points: LatLon[]; level?: Congestion['level'] }[] {
     const { congestion } = this.shape;
-    const ends = congestion.flatMap(({ fromM, toM }) => [fromM, toM]);
-    const goingFrom = (metres: number): Going =>
-      metres < travelledM
-        ? 'passed'
-        : (congestion.find(({ fromM, toM }) => metres >= fromM && metres < toM)?.level ?? 'route');
-    const changes = [0, travelledM, ...ends.filter((metres) => metres > travelledM)]
-      .sort((a, b) => a - b)
-      .map((metres) => [this.shareAt(metres), goingFrom(metres)] as const);
-    return [...new Map(changes)].map(([share, going]) => ({ share, going }));
-  }
-
-  private shareAt(metres: number): number {
-    const { offsetsM, lengthM } = this.line;
-    if (metres <= 0 || metres >= lengthM) return metres <= 0 ? 0 : 1;
-    const i = lastAtMost(offsetsM, metres);
-    const within = (metres - offsetsM[i]) / (offsetsM[i + 1] - offsetsM[i]);
-    return (this.drawn[i] + (this.drawn[i + 1] - this.drawn[i]) * within) / this.drawn.at(-1)!;
+    const changes = congestion
+      .flatMap((held) => [held.fromM, held.toM])
+      .filter((m) => m > fromM && m < toM);
+    const cuts = fromM < toM ? [...new Set([fromM, ...changes, toM])].sort((a, b) => a - b) : [];
+    return cuts.slice(1).map((endM, i) => ({
+      points: this.slice(cuts[i], endM),
+      level: congestion.find((held) => held.fromM <= cuts[i] && cuts[i] < held.toM)?.level,
+    }));
   }
 }

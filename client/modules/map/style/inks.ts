@@ -98,8 +98,8 @@ export const SIGN_INKS = {
 export const inkAt = (name: Ink, isNight: boolean) => INKS[name][isNight ? 1 : 0];
 
 /**
- * One value by day and another by night. No colour may also depend on a feature's properties: the
- * map could then not fade from one to the other, and would have to lay its tiles out again.
+ * One value by day and another by night. No colour of the tiles also depends on a feature's
+ * properties: the map could then not fade to the night, and would have to lay its tiles out again.
  */
 export function byHour<T extends string | number>(byDay: T, byNight: T): ExpressionSpecification {
   return ['case', ['to-boolean', ['global-state', 'night']], byNight, byDay];

@@ -30,7 +30,8 @@ export function mapStyle(addressOf: (section: TileSection) => string): StyleSpec
     {
       type: 'geojson',
       data: { type: 'FeatureCollection', features: [] },
-      lineMetrics: name === 'route',
+      // Simplifying would drop the short pieces that the route fades by.
+      ...(name === 'route' && { tolerance: 0 }),
     },
   ]);
   return {

@@ -42,6 +42,27 @@ function edged(
   ];
 }
 
+const isPassed: Expression = [
+  'any',
+  ['has', 'passed'],
+  ['to-boolean', ['feature-state', 'passed']],
+];
+
+const byGoing = (part: '' | 'Edge'): Expression => [
+  'case',
+  isPassed,
+  ink(`passed${part}`),
+  [
+    'match',
+    ['get', 'level'],
+    'jam',
+    ink(`jam${part}`),
+    'slow',
+    ink(`slow${part}`),
+    ink(`route${part}`),
+  ],
+];
+
 /** The turn arrow is made once for each zoom, so that it keeps about one length on the screen. */
 const forThisZoom = (geometry: string): Expression => [
   'all',
@@ -52,7 +73,7 @@ const forThisZoom = (geometry: string): Expression => [
 export const routeLayers: LayerSpecification[] = [
   ...edged('highlights', 0.8, ink('highlight'), ink('highlightEdge')),
   ...edged('otherRoutes', 0.85, ink('otherRoute'), ink('otherRouteEdge')),
-  ...edged('route', 1, ink('route'), ink('routeEdge')),
+  ...edged('route', 1, byGoing(''), byGoing('Edge')),
   ...edged('turn', 0.62, SIGN_INKS.white, SIGN_INKS.arrowEdge).map((layer) => ({
     ...layer,
     filter: forThisZoom('LineString'),

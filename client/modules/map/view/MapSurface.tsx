@@ -20,6 +20,7 @@ export default function MapSurface({ ref, dom: _, ...requests }: MapSurfaceProps
   const compass = useRef<HTMLDivElement>(null);
   const renderer = useRef<Renderer>(undefined);
   const [shown, setShown] = useState<{ scene: Scene; elements: MarkerElements }>();
+  const [failure, setFailure] = useState<string>();
 
   useDOMImperativeHandle(
     ref as Ref<DOMImperativeFactory>,
@@ -29,8 +30,15 @@ export default function MapSurface({ ref, dom: _, ...requests }: MapSurfaceProps
           const marker = () => document.createElement('div');
           const elements = { car: marker(), pin: marker(), compass: compass.current! };
           renderer.current?.close();
-          renderer.current = new Renderer(container.current!, elements, app, [scene, car, left]);
-          setShown({ scene, elements });
+          renderer.current = undefined;
+          try {
+            renderer.current = new Renderer(container.current!, elements, app, [scene, car, left]);
+            setShown({ scene, elements });
+          } catch (error) {
+            // A device without WebGL 2 still gets its banners and its voice.
+            console.error(error);
+            setFailure(scene.words.undrawable);
+          }
         },
         change(changed) {
           renderer.current?.change(changed);
@@ -58,6 +66,11 @@ export default function MapSurface({ ref, dom: _, ...requests }: MapSurfaceProps
       </style>
       {/* The language picks Taiwan's forms of the characters. */}
       <div ref={container} lang="zh-Hant-TW" data-map="drawing" />
+      {failure && (
+        <p className="shunlu-failure" role="alert">
+          {failure}
+        </p>
+      )}
       <div ref={compass}>
         {shown && <Furniture {...shown} onCompassPress={() => renderer.current?.pressCompass()} />}
       </div>

@@ -5,11 +5,18 @@ import type { GeoJSONSource, Map as MapLibre, Point } from 'maplibre-gl';
 import type { CarFix, Scene } from '../bridge';
 import { ZOOMS, metresPerPoint } from '../motion/framing';
 import type { Track } from '../motion/track';
-import { inkAt, type Ink } from '../style/inks';
-import type { Expression, Overlay } from '../style/parts';
+import type { Overlay } from '../style/parts';
 import { routeLayers } from '../style/routes';
 
 const ARROW = { firstZoom: 13, beforePoints: 36, afterPoints: 28 };
+/**
+ * The kilometre that the car is in is cut into short pieces, which fade one by one. New data or a
+ * new gradient on every fix would have the whole map draped over its terrain again.
+ */
+const PIECE_M = 5;
+const PIECES = 200;
+/** The kilometre before keeps its own ids, so that it stays faded until it is redrawn. */
+const pieceId = (piece: number) => piece % (2 * PIECES);
 /** Half of the least that a thumb can hit. */
 const TAP_REACH_POINTS = 24;
 
@@ -24,6 +31,22 @@ const line = (points: LatLon[], properties = {}): Feature => ({
   properties,
   geometry: { type: 'LineString', coordinates: points.map(({ lat, lon }) => [lon, lat]) },
 });
+
+/** Lowest first: where a route crosses itself, the part to be driven next lies on top. */
+function routeLines(track: Track, firstPiece: number): Feature[] {
+  const startM = (piece: number) => Math.min(piece * PIECE_M, track.line.lengthM);
+  const cut = (from: number, to: number, id?: number): Feature[] =>
+    track
+      .stretches(startM(from), startM(to))
+      .map(({ points, level }) => ({ ...line(points, { level }), id }));
+  const pieces = Array.from({ length: PIECES }, (_, i) => firstPiece + i);
+  const ahead = [
+    ...pieces.flatMap((piece) => cut(piece, piece + 1, pieceId(piece))),
+    ...cut(firstPiece + PIECES, Infinity),
+  ];
+  const behind = firstPiece > 0 ? [line(track.slice(0, startM(firstPiece)), { passed: true })] : [];
+  return [...behind, ...ahead.reverse()];
+}
 
 function turnArrows(track: Track, atM: number): Feature[] {
   const arrows: Feature[] = [];
@@ -40,7 +63,10 @@ function turnArrows(track: Track, atM: number): Feature[] {
 /** What the app lays over the map: routes, the next turn, highlights, cameras and saved places. */
 export class Overlays {
   private readonly map: MapLibre;
-  private turn?: { track?: Track; stepIndex?: number };
+  private shown: { track?: Track; stepIndex?: number; piece: number; first: number } = {
+    piece: 0,
+    first: 0,
+  };
 
   constructor(map: MapLibre) {
     this.map = map;
@@ -53,7 +79,7 @@ export class Overlays {
     );
   }
 
-  show(scene: Scene, changed: Partial<Scene>, track: Track | undefined): void {
+  show(scene: Scene, changed: Partial<Scene>): void {
     if (changed.cameras) this.fill('cameras', scene.cameras.map(point));
     if (changed.saved) this.fill('saved', scene.saved.map(point));
     if (changed.highlights) {
@@ -68,35 +94,28 @@ export class Overlays {
         'otherRoutes',
         others.map(({ id, polyline }) => line(decodePolyline(polyline), { id }))
       );
-      this.fill('route', track ? [line(track.line.points)] : []);
     }
   }
 
-  /** Colours the route by its traffic, fades it behind the car, and marks the next turn. */
-  showProgress(track: Track | undefined, car: CarFix | null, night: boolean): void {
+  /** Draws the selected route, faded behind the car and with an arrow on its next turn. */
+  showRoute(track: Track | undefined, car: CarFix | null): void {
+    const before = this.shown;
     const stepIndex = car?.stepIndex;
-    if (track !== this.turn?.track || stepIndex !== this.turn?.stepIndex) {
-      this.turn = { track, stepIndex };
+    const piece = Math.floor((car?.travelledM ?? 0) / PIECE_M);
+    const first = piece - (piece % PIECES);
+    this.shown = { track, stepIndex, piece, first };
+
+    if (track !== before.track || stepIndex !== before.stepIndex) {
       // Setting off and arriving are not turns.
       const atM = stepIndex ? track?.shape.stepsAtM.slice(0, -1)[stepIndex] : undefined;
       this.fill('turn', track && atM !== undefined ? turnArrows(track, atM) : []);
     }
-    if (!track) return;
-
-    const stretches = track.stretches(car?.travelledM ?? 0);
-    const paint = (layer: string, inks: Ink[]) => {
-      const stops = inks.flatMap((name, i) => [stretches[i].share, inkAt(name, night)]);
-      const gradient = ['step', ['line-progress'], inkAt(inks[0], night), ...stops] as Expression;
-      this.map.setPaintProperty(layer, 'line-gradient', gradient);
-    };
-    paint(
-      'route',
-      stretches.map(({ going }) => going)
-    );
-    paint(
-      'route edge',
-      stretches.map(({ going }) => `${going}Edge` as const)
-    );
+    const recut = track !== before.track || first !== before.first;
+    if (recut) this.fill('route', track ? routeLines(track, first) : []);
+    const end = recut ? first + PIECES : Math.max(piece, before.piece);
+    for (let i = recut ? first : Math.min(piece, before.piece); i < end; i++) {
+      this.map.setFeatureState({ source: 'route', id: pieceId(i) }, { passed: i < piece });
+    }
   }
 
   /** The nearest unselected route within a thumb's reach, unless the selected one is as near. */

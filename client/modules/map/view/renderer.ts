@@ -46,11 +46,8 @@ export class Renderer {
     this.listen(app);
 
     this.apply(scene);
-    this.director.moveCar((this.car = car), this.track, performance.now());
-    const isFree = scene.aim.mode === 'free';
-    this.director.aim = isFree ? { mode: 'follow' } : scene.aim;
-    this.map.setPose((isFree && left) || this.director.shot(this.stage(), performance.now()).pose!);
-    this.director.aim = scene.aim;
+    this.moveCar(car);
+    this.map.setPose(this.director.opening(this.stage(), left, performance.now()));
 
     this.map.once('style.load', () => {
       this.overlays = new Overlays(this.map);
@@ -69,11 +66,9 @@ export class Renderer {
   }
 
   moveCar(car: CarFix | null): void {
-    const progressed =
-      car?.travelledM !== this.car?.travelledM || car?.stepIndex !== this.car?.stepIndex;
     this.car = car;
     if (this.director.moveCar(car, this.track, performance.now())) this.ease();
-    if (progressed) this.overlays?.showProgress(this.track, car, this.scene.night);
+    this.overlays?.showRoute(this.track, car);
     this.wake();
   }
 
@@ -109,10 +104,8 @@ export class Renderer {
     if (changed.archives) this.map.install(scene.archives);
     this.map.setStyleState(styleStateOf(scene));
     this.map.raiseGround(scene.threeD && !scene.hot && scene.archives.terrain.length > 0);
-    this.overlays.show(scene, changed, track);
-    if (changed.routes || 'selectedRouteId' in changed || 'night' in changed) {
-      this.overlays.showProgress(track, this.car, scene.night);
-    }
+    this.overlays.show(scene, changed);
+    this.overlays.showRoute(track, this.car);
   }
 
   private listen(app: ViewRequests): void {
@@ -123,6 +116,9 @@ export class Renderer {
       app.onMovedByUser();
     });
     map.on('moveend', () => director.aim.mode === 'free' && app.onLeftAt(map.getPose()));
+    // A phone takes the graphics context from a hidden view. With it back, we simply start again.
+    map.on('webglcontextlost', () => (this.overlays = undefined));
+    map.on('webglcontextrestored', () => app.onStarted());
     map.on('resize', () => this.wake());
     map.on('click', ({ point }) => {
       const routeId = this.overlays?.routeAt(point);

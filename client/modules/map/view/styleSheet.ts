@@ -1,3 +1,4 @@
+import { PALETTES, RADIUS, SPACE } from '@/constants/theme';
 import texts from './maplibre.generated.json';
 
 export const STYLE_SHEET = `${texts.css}
@@ -50,6 +51,17 @@ export const STYLE_SHEET = `${texts.css}
 
 .shunlu-compass svg {
   transform: rotate(calc(-1 * var(--bearing, 0deg)));
+}
+
+.shunlu-failure {
+  position: absolute;
+  inset: 42% ${SPACE.xl}px auto;
+  padding: ${SPACE.l}px;
+  border-radius: ${RADIUS.card}px;
+  color: ${PALETTES.day.onToast};
+  background: ${PALETTES.night.toast};
+  font: 16px/23px system-ui, sans-serif;
+  text-align: center;
 }
 
 .shunlu-credit {
