@@ -11,6 +11,9 @@ import { INTERSECTION_M, armsOf } from './intersection';
 import { junctionsOf } from './section';
 import type { RouteJunction } from './types';
 
+/** A sign's arrow is straight for anything less. */
+const LEAST_TURN_DEG = 23;
+
 /** Where a picture is seen from: the junction's position and the heading of a car that reaches it. */
 export interface Viewpoint extends LatLon {
   headingDeg: number;
@@ -38,7 +41,7 @@ export function junctionId(graph: RoadGraph, arc: number): string {
 export function passageOf(
   map: RegionMap,
   { arcs, arcEndM }: RoutePath,
-  { arcIndex, atM, form, sharpness }: RouteStep
+  { arcIndex, atM, form, side, sharpness }: RouteStep
 ): Pick<RouteJunction, 'kind' | 'inArc' | 'outArc'> | undefined {
   if (form !== 'turn' && form !== 'fork' && form !== 'enter' && form !== 'exit') return undefined;
   const graph = graphOf(map);
@@ -54,8 +57,11 @@ export function passageOf(
     const arms = armsOf(graph, inArc);
     let out = i + 1;
     while (out < arcs.length && !arms.some((arm) => arm.arcs.includes(arcs[out]))) out++;
-    if (out >= arcIndex && out < arcs.length)
-      return { kind: 'intersection', inArc, outArc: arcs[out] };
+    const arm = arms.find((one) => one.arcs.includes(arcs[out]));
+    if (!arm || out < arcIndex) continue;
+    // In a tangle of nodes the two can differ, and no picture is better than one that contradicts.
+    const agrees = !side || arm.angleDeg * (side === 'left' ? -1 : 1) > LEAST_TURN_DEG;
+    return agrees ? { kind: 'intersection', inArc, outArc: arcs[out] } : undefined;
   }
   return undefined;
 }

@@ -1,8 +1,9 @@
-import { distanceM } from '../geo/point';
-import { classOf, lengthOfM } from '../graph/arcs';
+import { distanceM, turnDeg } from '../geo/point';
+import { classOf, endHeadingDeg, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
-import { isOneWay, turnBetween } from '../maneuvers/arcs';
+import { isOneWay, isRamp, turnBetween } from '../maneuvers/arcs';
 import { UTURN_DEG } from '../maneuvers/collapse';
+import { SLIP_ROAD_M } from '../maneuvers/moves';
 
 /** The nodes of one intersection lie within this distance of the first that a car reaches. */
 export const INTERSECTION_M = 60;
@@ -50,7 +51,12 @@ export function armsOf(graph: RoadGraph, approach: number): Arm[] {
     }
   }
   const angleOf = (arc: number) => {
-    const angle = turnBetween(graph, approach, arc);
+    // A slip road belongs to the road that it curves into.
+    const slips = isRamp(graph, arc) && lengthOfM(graph, arc) <= SLIP_ROAD_M;
+    const angle = turnDeg(
+      endHeadingDeg(graph, approach),
+      (slips ? endHeadingDeg : startHeadingDeg)(graph, arc)
+    );
     return Math.abs(angle) >= UTURN_DEG ? -180 : angle;
   };
   const arms: Arm[] = [];

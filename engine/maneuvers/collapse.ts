@@ -73,12 +73,14 @@ function join(graph: RoadGraph, path: RoutePath, a: Move, b: Move): Move | 'noth
 
 /** Carries a turn on over the short arcs inside its junction, to the road that it really takes. */
 function settle(graph: RoadGraph, { arcs, arcEndM }: RoutePath, move: Move, next?: Move) {
-  if (move.form !== 'turn' && move.form !== 'fork') return move;
+  const turnsIntoRamp = move.form === 'enter' && !move.peels;
+  if (move.form !== 'turn' && move.form !== 'fork' && !turnsIntoRamp) return move;
   const last = pastJunction(graph, arcs, move.last, (next?.first ?? arcs.length) - 1);
   if (last === move.last) return move;
 
   const turn = turnOver(graph, arcs, move.first, last);
   const side = sideOfTurn(turn);
+  if (turnsIntoRamp) return { ...move, last, side: Math.abs(turn) < BEAR_DEG ? undefined : side };
   if (Math.abs(turn) >= TURN_DEG && side === (move.side ?? side)) {
     return { ...move, form: 'turn' as const, peels: false, last, side };
   }

@@ -81,6 +81,7 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   if (form === 'turn') return step;
 
   if (isMainLine(graph, from)) step.interchange = interchangeOf(graph, arcs[first]);
+  if (step.staysOnRoad && step.interchange) step.interchange = { name: step.interchange.name };
   const deck = deckOf(graph, arcs, move, until);
   // 下堤頂交流道 says that it leads down already.
   if (deck !== 'down' || !step.interchange?.name?.zh.endsWith('交流道')) step.deck = deck;
@@ -91,7 +92,11 @@ export function describe(map: RegionMap, arcs: readonly number[], move: Move, en
   const signedArc = arcs[isMainLine(graph, arcs[joined]) || !label.written ? joined : reached];
   const course = isSigned ? junctionsOf(map).courseOf(signedArc) : undefined;
   const { destinations } = graph.road(arcs[first]);
-  const places = destinations.length > 0 ? destinations : (course?.places ?? []);
+  // An exit is often signed with the very road that it leads onto.
+  const places =
+    destinations.length > 0
+      ? destinations.filter(({ zh }) => !isSameName(zh, label.written))
+      : (course?.places ?? []);
   step.bound = course?.bound;
   if (places.length > 0) step.toward = places.slice(0, MOST_PLACES);
   return step;

@@ -1,6 +1,15 @@
 import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { hasFlag, isConnector, isOneWay, isPublic, isRamp, turnBetween, turnOver } from './arcs';
+import {
+  hasFlag,
+  isConnector,
+  isOneWay,
+  isPublic,
+  isRamp,
+  straightOn,
+  turnBetween,
+  turnOver,
+} from './arcs';
 import {
   TURN_DEG,
   choiceAmong,
@@ -25,9 +34,11 @@ export interface Move extends Omit<Choice, 'form'> {
 }
 
 /** A link no longer than this only cuts a corner. */
-const SLIP_ROAD_M = 130;
+export const SLIP_ROAD_M = 130;
 /** Branches that meet again within this distance, with nothing off either, are one road. */
 const REJOIN_M = 1000;
+/** A collector road is back within this distance. An elevated deck runs on for much longer. */
+const COLLECTOR_M = 2500;
 /** A merge this soon after an entry is the end of that entry. */
 const ENTRY_M = 1000;
 
@@ -71,7 +82,11 @@ function moveAt(graph: RoadGraph, arcs: readonly number[], i: number): Move | un
   }
 
   let choice = choiceAt(graph, arcs, i);
-  if (choice?.form === 'fork' && rejoins(graph, arcs, i, choice.rival)) return undefined;
+  if (
+    choice?.form === 'fork' &&
+    (rejoins(graph, arcs, i, choice.rival) || passesCollector(graph, arcs, i, choice))
+  )
+    return undefined;
   if (!choice) {
     const rival = rivalOnOtherDeck(graph, arcs, i);
     if (rival !== undefined) choice = choiceAmong(graph, from, to, [rival]);
@@ -116,6 +131,28 @@ function rejoins(
   const end = endOf(rival);
   if (end === undefined || end !== endOf(arcs[index]) || !arcs.includes(end, index)) return false;
   return structureAfter(graph, rival) === structureOn(graph, arcs, index);
+}
+
+/** An interchange's collector road is often tagged as the freeway itself. It is still only an exit. */
+function passesCollector(
+  graph: RoadGraph,
+  arcs: readonly number[],
+  index: number,
+  { side, rival }: Choice
+) {
+  const isFreeway = (arc: number) =>
+    classOf(graph, arc) === RoadClass.motorway && !isRamp(graph, arc);
+  if (
+    side !== 'left' ||
+    rival === undefined ||
+    !isFreeway(arcs[index - 1]) ||
+    !isFreeway(arcs[index])
+  )
+    return false;
+  const ahead = straightOn(graph, arcs[index], COLLECTOR_M);
+  return straightOn(graph, rival, COLLECTOR_M).some(
+    (arc) => ahead.includes(arc) && arcs.includes(arc, index)
+  );
 }
 
 function isGradeSeparated(graph: RoadGraph, arc: number): boolean {

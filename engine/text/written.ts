@@ -41,12 +41,14 @@ export function bannerText(step: RouteStep, language: Language): BannerText {
   // The farthest place on a sign is the best known.
   const place = step.toward?.at(-1);
   const title = joined([step.roadName, place && fill(written.toward, { places: place.zh })]);
+  const exitName = interchange?.name ? shortInterchange(interchange.name).zh : '';
   const detail = joined([
     deck && written[deck],
     carriageway && written[carriageway],
     roundaboutExit ? fill(written.roundaboutExit, { number: roundaboutExit }) : '',
     interchange?.exitNumber && fill(written.exitNumber, { number: interchange.exitNumber }),
-    interchange?.name && shortInterchange(interchange.name).zh,
+    // A city expressway's exit is named after its road.
+    deck && step.roadName.startsWith(exitName) ? '' : exitName,
   ]);
   if (title && detail) return { title, detail };
   return { title: title || detail || writtenInstruction(step, language) };

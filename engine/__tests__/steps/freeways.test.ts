@@ -119,3 +119,15 @@ it('says a rest area by name', async () => {
   );
   expect(says('ABDE')).toEqual(['靠右進入湖口服務區']);
 });
+
+it('passes a collector road in silence, though it is tagged as the freeway', async () => {
+  const { says } = await draw(
+    `
+      A---B-----------------C---D
+      .       E---F-----G
+      .               H`,
+    { gridM: 50, ways: { ABCD: freeway('1'), BEFGC: freeway('1'), FH: ramp() } }
+  );
+  expect(says('ABCD')).toEqual([]);
+  expect(says('ABEFH').map((text) => text.slice(0, 2))).toEqual(['靠右', '靠右']);
+});
