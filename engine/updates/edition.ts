@@ -24,7 +24,8 @@ export function changedBytes(next: PackageHeader, installed?: PackageHeader): nu
   return [...sizes.values()].reduce((sum, size) => sum + size, 0);
 }
 
-/** The date of a map's roads, as YYYY-MM-DD, where their source told it. */
+/** The date of a map's roads, or where their source tells none, that of its latest other source. */
 export function dataDateOf({ sources }: PackageHeader): string | undefined {
-  return sources.find(({ kind }) => kind === 'osm')?.date;
+  const dates = sources.flatMap(({ date }) => date ?? []).sort();
+  return sources.find(({ kind }) => kind === 'osm')?.date ?? dates.at(-1);
 }

@@ -20,7 +20,7 @@ function feedsIn(dir: string): Feed[] {
 
 function summaryOf(records: CameraStatus[]): string {
   const count = (wanted: string) => records.filter(({ level }) => level === wanted).length;
-  return `Sent ${records.length} sections: ${count('jam')} jammed, ${count('slow')} slow`;
+  return `Sections sent: ${records.length}, with ${count('jam')} jammed, ${count('slow')} slow`;
 }
 
 /** Outlasts any outage of a feed or of the server. Only a refused token ends it. */

@@ -1,6 +1,7 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { readJsonFile } from '../sources/json';
 
 const LEDGER_FILE = 'fetched.json';
 
@@ -20,12 +21,7 @@ export type Ledger = Partial<Record<string, Receipt>>;
 
 export function readLedger(sourcesDir: string): Ledger {
   const file = path.join(sourcesDir, LEDGER_FILE);
-  if (!existsSync(file)) return {};
-  try {
-    return ledgerSchema.parse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
-  } catch (cause) {
-    throw new Error(`${file}: damaged; delete it and run "shunlu fetch" again`, { cause });
-  }
+  return existsSync(file) ? readJsonFile(file, ledgerSchema, 'a record of fetched sources') : {};
 }
 
 export function writeLedger(sourcesDir: string, ledger: Ledger): void {

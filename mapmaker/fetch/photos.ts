@@ -1,10 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { z, type ZodType } from 'zod';
+import { z } from 'zod';
 import { sourceFiles } from '../sources/folder';
+import { readJsonFile } from '../sources/json';
 import { writeWhole } from './content';
 import { LastingFailure, http } from './http';
 import { fetchMany, type Errand, type Result } from './many';
@@ -25,14 +26,6 @@ const imageSchema = z.object({
   Description: z.string().catch(''),
 });
 
-function readJson<T>(file: string, schema: ZodType<T>): T {
-  try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
-  } catch (cause) {
-    throw new Error(`${file}: not in the expected JSON form`, { cause });
-  }
-}
-
 /** A record's first photo, credited to whom it names, or else to the site that shows it. */
 function photoOf(record: unknown) {
   const attraction = recordSchema.safeParse(record).data;
@@ -52,12 +45,16 @@ export async function fetchPhotos(errand: Errand): Promise<Result> {
   await mkdir(dir, { recursive: true });
 
   const creditsFile = path.join(dir, 'credits.json');
-  const credits = existsSync(creditsFile) ? readJson(creditsFile, creditsSchema) : {};
+  const credits = existsSync(creditsFile)
+    ? readJsonFile(creditsFile, creditsSchema, 'a credit for each photo')
+    : {};
   const held = new Set(
     sourceFiles(errand.outDir, 'photos', /./).map((file) => path.parse(file).name)
   );
   const wanted = lists
-    .flatMap((file) => readJson(file, listSchema).Attractions.flatMap(photoOf))
+    .flatMap((file) =>
+      readJsonFile(file, listSchema, 'a list of attractions').Attractions.flatMap(photoOf)
+    )
     .filter(({ id }) => !held.has(id));
 
   const inTurn = pLimit(1);

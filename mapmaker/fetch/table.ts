@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { readJsonFile } from '../sources/json';
 import { FREEWAY_BUREAU } from '../traffic/feeds';
 
 const sourceSchema = z.object({
@@ -83,12 +83,5 @@ export const PUBLIC_SOURCES: Source[] = [
 
 /** An operator's own table: a JSON list of sources, for a mirror or a link that has moved. */
 export function readSourceTable(tableFile: string): Source[] {
-  try {
-    const content = JSON.parse(new TextDecoder().decode(readFileSync(tableFile)));
-    const { data, error } = z.array(sourceSchema).safeParse(content);
-    if (data) return data;
-    throw new Error(z.prettifyError(error).replaceAll(/[✖→] /g, ''));
-  } catch (cause) {
-    throw new Error(`${tableFile}: ${(cause as Error).message}`, { cause });
-  }
+  return readJsonFile(tableFile, z.array(sourceSchema), 'a list of sources');
 }
