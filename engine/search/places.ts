@@ -20,6 +20,8 @@ export const PLACES_LAYOUT = {
   /** An entry's name and then its other names, with a line feed after each. */
   nameStarts: 'u32',
   nameUnits: 'u16',
+  /** The `lengthBit` of each of its names, which rules out a whole match without reading them. */
+  nameLengths: 'u8',
   /** What follows the district in an entry's address, as a place in a list of texts. */
   street: 'u32',
   streetStarts: 'u32',
@@ -49,9 +51,14 @@ export const PlaceFlag = {
 
 export const NAME_END = '\n';
 
+export function lengthBit(foldedLength: number): number {
+  return 1 << Math.min(foldedLength - 1, 7);
+}
+
 export const placesOf = perMap((map) => {
   const columns = openColumns(PLACES_LAYOUT, paged(map.section('places')));
   const districts = districtsOf(map);
+  const districtIndexes = new Map(districts.map(({ code }, index) => [code, index]));
   const categoryStarts = columns.categoryStarts.read();
   const [lat, lon] = [columns.lat.read(), columns.lon.read()];
   const district = columns.district.read();
@@ -112,6 +119,7 @@ export const placesOf = perMap((map) => {
     district,
     nameStarts,
     nameUnits,
+    nameLengths: columns.nameLengths.read(),
     folds,
     readings,
     point,
@@ -124,6 +132,13 @@ export const placesOf = perMap((map) => {
     ofCategory(wanted: PlaceCategory): Range {
       const at = PLACE_CATEGORIES.indexOf(wanted);
       return [categoryStarts[at], categoryStarts[at + 1]];
+    },
+
+    /** 1 for each of the area's districts. */
+    districtFlags({ codes }: Area): Uint8Array {
+      const inArea = new Uint8Array(districts.length);
+      for (const code of codes) inArea[districtIndexes.get(code) ?? -1] = 1;
+      return inArea;
     },
 
     seatsOf: ({ codes, level }: Area) =>

@@ -18,7 +18,8 @@ export const Match = {
   /** From the middle of an English word or a number. */
   midWord: -6,
   /** Added where a reading matched rather than the character itself. */
-  bySound: -5,
+  bySound: -10,
+  rareReading: -12,
   /** Added for the whole of a name such as 夜市, which is no better than the end of 士林夜市. */
   plainName: -22,
 } as const;

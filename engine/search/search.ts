@@ -2,19 +2,16 @@ import type { Atlas } from '../format/regionMap';
 import type { Region } from '../geo/coverage';
 import type { LatLon } from '../geo/point';
 import type { Job } from '../work/job';
-import { findDoorsByStreetName } from './addresses/byStreetName';
-import { Doubt } from './addresses/candidates';
-import { doorHits, findDoors, isExact } from './addresses/doors';
-import { parseEnglishAddress } from './addresses/english';
-import { partialAddressHits } from './addresses/nextParts';
-import { afterLeadingWords, parseAddress, type TypedAddress } from './addresses/parse';
+import { DOOR_SCORE } from './addresses/doors';
+import { findAddress } from './addresses/findAddress';
+import type { TypedAddress } from './addresses/parse';
 import { streetsOf } from './addresses/streets';
 import { areaNamesOf, districtsOf } from './areas';
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import { findByName } from './names/findByName';
 import { placeAt } from './placeAt';
 import { placesOf } from './places';
-import { MAX_RESULTS, listResults, placeId, type Hit } from './ranking';
+import { MAX_RESULTS, listResults, placeId } from './ranking';
 import type { SearchAnswer, SearchFailure } from './types';
 
 /** Twice the longest address in English. Longer text finds nothing. */
@@ -32,20 +29,6 @@ function searchPoint(atlas: Atlas, point: LatLon, near?: LatLon): SearchAnswer |
   const name = formatCoordinates(point);
   const found = { ...place, id: placeId(point, name), name, category: 'coordinates' as const };
   return { results: listResults([{ score: 0, describe: () => found }], near, 1) };
-}
-
-function addressHits(atlas: Atlas, typed: TypedAddress, near?: LatLon): Hit[] {
-  const isPartial = typed.houses.length === 0 || typed.isUnfinished;
-  const parts = isPartial ? atlas.flatMap((map) => partialAddressHits(map, typed, near)) : [];
-  if (typed.houses.length === 0) return parts;
-
-  const doors = findDoors(atlas, typed, near);
-  const hasStreet = doors.some(({ streetDoubt }) => streetDoubt <= Doubt.sectionLeftOut);
-  if (!hasStreet) doors.push(...findDoorsByStreetName(atlas, typed, near));
-  // While the number may still become a section's or a lane's, only a sure door goes above those.
-  const isSure = (door: (typeof doors)[number]) =>
-    isExact(door) && door.doubt < Doubt.sectionLeftOut;
-  return [...doorHits(parts.length > 0 ? doors.filter(isSure) : doors, near), ...parts];
 }
 
 /** The region of a county or district that the text begins with, if it is not installed. */
@@ -76,15 +59,14 @@ export function search(atlas: Atlas, { query, near }: SearchRequest): SearchAnsw
   if (query.length > MAX_QUERY_LENGTH || !query.trim()) return { results: [] };
   if (atlas.length === 0) return { error: 'region-not-installed', region: 'taiwan' };
 
-  const areaNames = areaNamesOf(atlas[0]);
-  const typed = parseEnglishAddress(areaNames, query) ?? parseAddress(areaNames, query);
-  let addresses = addressHits(atlas, typed, near);
-  for (const rest of addresses.length === 0 ? afterLeadingWords(query) : []) {
-    addresses = addressHits(atlas, parseAddress(areaNames, rest), near);
-    if (addresses.length > 0) break;
-  }
+  const { typed, hits } = findAddress(atlas, query, near);
   const missingRegion = missingRegionOf(atlas, typed);
-  const names = findByName(atlas, query, near, addresses.length === 0 && !missingRegion);
+  const names = findByName(atlas, query, near, hits.length === 0 && !missingRegion);
+  // 中山路18號咖啡 is a café before it is a door.
+  const [best] = names.ranked;
+  const isName =
+    typed.houses.length > 0 && !/[號号]\s*$/.test(query) && best?.isWhole && best.score > 0;
+  const addresses = isName ? hits.map((hit) => ({ ...hit, score: hit.score - DOOR_SCORE })) : hits;
   const results = listResults([...addresses, ...names.hits()], near, MAX_RESULTS);
   if (!missingRegion) return { results };
   return results.length > 0

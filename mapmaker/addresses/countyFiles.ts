@@ -51,6 +51,14 @@ function parseNumber(cell: string) {
   return splitHouseNumber(written) ?? splitHouseNumber(addressKey(written));
 }
 
+const FLOOR = /號[一二三四五六七八九十]+樓.*/;
+
+function isSameSite(a: CountyRow, b: CountyRow): boolean {
+  return (
+    a.x === b.x && a.y === b.y && a.street === b.street && a.lane === b.lane && a.alley === b.alley
+  );
+}
+
 /** Returns a function that registers one row, or says why it can't. */
 function rowReader(register: Register, districts: DistrictTable) {
   const districtOf = once(districts.byCode);
@@ -61,10 +69,14 @@ function rowReader(register: Register, districts: DistrictTable) {
   const villageOf = once((cell) => compact(cell).replace(/^.{3}[^里村]$/, '$&里'));
   const neighbourhoodOf = once(parseNeighbourhood);
 
+  let last: { row: CountyRow; number: ReturnType<typeof parseNumber> } | undefined;
+
   return (row: CountyRow): string | undefined => {
+    const number = numberOf(row.number.replace(FLOOR, '號'));
+    // Half of all rows are further flats at the door of the row before.
+    if (last && number === last.number && isSameSite(row, last.row)) return undefined;
     const district = districtOf(row.district);
     if (district === undefined) return `no district has the code "${row.district}"`;
-    const number = numberOf(row.number);
     if (!number?.house.number) return `"${row.number}" is not a house number`;
     const grid = districts.rows[district].region === 'taiwan' ? 3826 : 3825;
     const [x, y] = [Number(row.x), Number(row.y)];
@@ -77,6 +89,7 @@ function rowReader(register: Register, districts: DistrictTable) {
     const street = row.street + row.hamlet || (/^\D/.test(rest) ? '' : village);
     const way = register.way(district, street + rest);
     if (!way) return 'it has no street, hamlet or village';
+    last = { row, number };
     const spot = toSpot(point);
     register.add(way, number.house, {
       y: spot.y,

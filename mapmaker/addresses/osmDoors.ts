@@ -21,7 +21,7 @@ function parseNumber(written: string) {
 /** The doors that an object's `addr:*` tags give: `8;10` is two. */
 export function taggedDoors(tags: Tags): { path: string; house: HouseNumber }[] {
   const numbers = tags['addr:housenumber'];
-  const street = tags['addr:street'] ?? tags['addr:place'];
+  const street = (tags['addr:street'] ?? tags['addr:place'])?.replace(/[;/].*/, '');
   if (!street || !numbers) {
     const whole = tags['addr:full'] && splitHouseNumber(withoutArea(tags['addr:full']));
     if (whole && whole.before) return [{ path: whole.before, house: whole.house }];

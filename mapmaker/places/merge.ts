@@ -7,6 +7,7 @@ import { indexPoints } from './pointIndex';
 
 /** A longer name for the same thing, such as 松山奉天宮 for 奉天宮, must be about on top of it. */
 const LOOSE_TWIN_M = 200;
+const TWIN_M = 600;
 /** The list's point for a lake or a trail can be far from the map's. */
 const FARTHEST_TWIN_M = 2000;
 
@@ -80,9 +81,8 @@ function foldedNames(place: Draft): string[] {
 }
 
 function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
-  if (NAMESAKES.test(place.category)) return false;
   const metres = distanceM(attraction, place);
-  if (metres > Math.max(attraction.extentM, place.extentM)) return false;
+  if (metres > Math.max(TWIN_M, place.extentM)) return false;
   const isSight = asGuideCategory(place.category) !== undefined || place.category === 'building';
   const isLonger = (name: string) => keys[0].endsWith(name) || name.endsWith(keys[0]);
   const isAlike = (name: string) =>
@@ -94,11 +94,13 @@ function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
 
 /** Folds each attraction's twins on the map into it. */
 export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[] {
-  const around = indexPoints(places);
+  const candidates = places.filter(({ category }) => !NAMESAKES.test(category));
+  const smallAround = indexPoints(candidates.filter(({ extentM }) => extentM <= TWIN_M));
+  const largeAround = indexPoints(candidates.filter(({ extentM }) => extentM > TWIN_M));
   const absorbed = new Set<Draft>();
   for (const attraction of attractions) {
     const keys = [attraction.name, ...partsOfName(attraction.name)].map(fold);
-    const twins = around(attraction, FARTHEST_TWIN_M)
+    const twins = [...smallAround(attraction, TWIN_M), ...largeAround(attraction, FARTHEST_TWIN_M)]
       .filter((place) => !absorbed.has(place) && isTwin(attraction, keys, place))
       .sort((a, b) => b.importance - a.importance);
     for (const twin of twins) {
@@ -108,7 +110,10 @@ export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[]
     const [best] = twins;
     if (!best) continue;
     if (!attraction.isWellKnown) attraction.importance += MAPPED_POINTS;
-    if (FIRST_OF_ALL.test(best.category)) attraction.category = best.category;
+    if (FIRST_OF_ALL.test(best.category)) {
+      attraction.otherNames.push(attraction.name);
+      Object.assign(attraction, { name: best.name, category: best.category });
+    }
     if (attraction.category === 'attraction') {
       attraction.category = asGuideCategory(best.category) ?? 'attraction';
     }

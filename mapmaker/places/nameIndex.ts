@@ -1,8 +1,15 @@
 import { packBlobs } from '@shunlu/engine/format/strings';
 import { ASCII_END, bucketOf } from '@shunlu/engine/search/names/grams';
+import { lengthBit } from '@shunlu/engine/search/places';
 import { packSteps } from '@shunlu/engine/search/storage/varints';
-import { foldUnit, isHan } from '@shunlu/engine/search/text/fold';
-import { MAX_READINGS, SYLLABLES, SYLLABLE_BITS } from '@shunlu/engine/search/text/syllables';
+import { fold, foldUnit, isHan } from '@shunlu/engine/search/text/fold';
+import {
+  MAX_READINGS,
+  RARE_READING,
+  SYLLABLES,
+  SYLLABLE_BITS,
+  soundOf,
+} from '@shunlu/engine/search/text/syllables';
 import { readingsOf } from '../text/readings';
 
 const SYLLABLE_NUMBERS = new Map(SYLLABLES.map(({ pinyin }, at) => [pinyin, at + 1]));
@@ -17,18 +24,20 @@ interface Character {
 
 function describeCharacter(unit: number): Character {
   const folded = foldUnit(unit);
-  const spellings = (isHan(folded) ? readingsOf(String.fromCharCode(unit)) : [])
-    .filter((pinyin) => SYLLABLE_NUMBERS.has(pinyin))
+  const character = String.fromCharCode(unit);
+  const readings = (isHan(folded) ? readingsOf(character) : [])
+    .filter(({ pinyin }) => SYLLABLE_NUMBERS.has(pinyin))
     .slice(0, MAX_READINGS);
-  const initials = new Set(spellings.map((pinyin) => pinyin.charCodeAt(0)));
+  const numbers = readings.map(
+    ({ pinyin, isRare }) => (SYLLABLE_NUMBERS.get(pinyin) ?? 0) | (isRare ? RARE_READING : 0)
+  );
+  // Shop names use Zhuyin symbols too: 阿嬤ㄟ店.
+  const own = folded < ASCII_END ? folded : soundOf(character)?.letter;
   return {
     unit,
     folded,
-    readings: spellings.reduceRight(
-      (packed, pinyin) => (packed << SYLLABLE_BITS) | (SYLLABLE_NUMBERS.get(pinyin) ?? 0),
-      0
-    ),
-    letters: folded < ASCII_END ? [folded] : [...initials],
+    readings: numbers.reduceRight((packed, number) => (packed << SYLLABLE_BITS) | number, 0),
+    letters: own ? [own] : [...new Set(readings.map(({ pinyin }) => pinyin.charCodeAt(0)))],
   };
 }
 
@@ -38,6 +47,7 @@ export function indexNames(namesByEntry: string[][]) {
   const bucketCount = 2 ** Math.max(8, Math.floor(Math.log2(namesByEntry.length + 1)));
   const buckets = Array.from({ length: bucketCount }, (): number[] => []);
   const characters: Character[] = [];
+  const nameLengths = new Uint8Array(namesByEntry.length);
 
   namesByEntry.forEach((names, entry) => {
     const file = (first: number, second?: number, third?: number) => {
@@ -45,6 +55,7 @@ export function indexNames(namesByEntry: string[][]) {
       if (bucket[bucket.length - 1] !== entry) bucket.push(entry);
     };
     for (const name of names) {
+      nameLengths[entry] |= lengthBit(fold(name).length);
       let [last, beforeLast]: (Character | undefined)[] = [];
       let startsWord = true;
       for (let at = 0; at < name.length; at++) {
@@ -72,6 +83,7 @@ export function indexNames(namesByEntry: string[][]) {
   const used = characters.filter(({ folded }) => folded);
   const postings = packBlobs(buckets.map(packSteps));
   return {
+    nameLengths,
     characters: used.map(({ unit }) => unit),
     characterFolds: used.map(({ folded }) => folded),
     characterReadings: used.map(({ readings }) => readings),

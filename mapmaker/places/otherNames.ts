@@ -29,13 +29,13 @@ const chains = new Map(
 /** All the names of the chain that a place belongs to. */
 export function chainOf({ name, category }: Draft): string[] | undefined {
   const own = fold(name);
+  // OK begins OK超商, but not Okinawa.
   const begins = (key: string) =>
-    (own.startsWith(key) && !/^[a-z]{2}/.test(own.slice(key.length - 1))) ||
-    (key.length > 5 && own.startsWith(key));
+    own.startsWith(key) && (key.length > 5 || !/^[a-z]{2}/.test(own.slice(key.length - 1)));
   return chains.get(category)?.find(({ keys }) => keys.some(begins))?.names;
 }
 
-function piecesOf(name: string): string[] {
+export function piecesOf(name: string): string[] {
   return name
     .split(
       /[()（）﹙﹚‧．˙·・/_]|(?<=\p{Script=Han}) ?[-－—] ?|(?<=\p{Script=Han}) (?=[A-Z][a-z])/u
@@ -54,8 +54,12 @@ export function partsOfName(name: string): string[] {
 /** Every distinct name that finds a place: its own, its English one if it has one, then the rest. */
 export function allNames(draft: Draft, { name: town, county }: District): string[] {
   const { name, nameEn, otherNames, category } = draft;
-  if (category === 'road')
-    return [...new Set([name, name.replace(/(?<=..)[一二三四五六七八九]段$/, '')])];
+  if (category === 'road') {
+    const short = name
+      .replace(/(?<=..)[一二三四五六七八九]段$/, '')
+      .replace(/^國道(\d+)號$/, '國$1');
+    return [...new Set([name, short])];
+  }
   // A shop's brackets hold its branch, but a sight's hold another name for it.
   const [first] = piecesOf(name);
   const parts = partsOfName(draft.attraction ? name : first).concat(
@@ -72,9 +76,16 @@ export function allNames(draft: Draft, { name: town, county }: District): string
   );
   const names = nameEn ? [name, nameEn] : [name];
   const seen = new Set(['', ...names.map(fold)]);
-  for (const other of [...otherNames, ...(chainOf(draft) ?? []), ...short, ...parts, ...local]) {
-    if (!seen.has(fold(other))) names.push(other);
-    seen.add(fold(other));
+  for (const other of new Set([
+    ...otherNames,
+    ...(chainOf(draft) ?? []),
+    ...short,
+    ...parts,
+    ...local,
+  ])) {
+    const key = fold(other);
+    if (!seen.has(key)) names.push(other);
+    seen.add(key);
   }
   return names.slice(0, MAX_NAMES);
 }

@@ -7,7 +7,7 @@ import { PLACE_CATEGORIES } from '@shunlu/engine/search/types';
 import { Interned, compareTexts } from '../text/interned';
 import type { Draft } from './draft';
 import { indexNames } from './nameIndex';
-import { allNames, chainOf } from './otherNames';
+import { allNames, chainOf, piecesOf } from './otherNames';
 
 const categoryOrder = ({ category }: Draft) => PLACE_CATEGORIES.indexOf(category);
 
@@ -36,7 +36,7 @@ function plainNames(entries: Draft[]): Set<string> {
 function flagsOf(draft: Draft, plain: Set<string>): number {
   const { name, category, attraction, street, nameEn, seat, isWellKnown } = draft;
   const isPlain =
-    plain.has(name) && !isWellKnown && !seat && category !== 'road' && !chainOf(draft);
+    plain.has(piecesOf(name)[0]) && !isWellKnown && !seat && category !== 'road' && !chainOf(draft);
   return (
     (isPlain ? PlaceFlag.plainName : 0) |
     (attraction ? PlaceFlag.attraction : 0) |

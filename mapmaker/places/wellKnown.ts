@@ -29,6 +29,8 @@ export const WELL_KNOWN: [area: string, importance: number, names: string][] = [
   ['大園區', 92, '臺灣桃園國際機場|桃園機場|桃園國際機場|桃機|中正機場|Taoyuan International Airport|TPE'],
   ['小港區', 78, '高雄國際機場|高雄機場|小港機場|KHH'],
   ['臺中市', 68, '臺中國際機場|臺中清泉崗機場|台中機場|清泉崗機場|RMQ'],
+  ['基隆市', 66, '基隆廟口夜市|廟口夜市|基隆廟口'],
+  ['松山區', 64, '饒河街觀光夜市|饒河夜市'],
   ['瑞芳區', 76, '九份老街|九份'],
   ['萬里區', 68, '野柳地質公園|野柳|Yehliu Geopark'],
   ['淡水區', 60, '淡水紅毛城|紅毛城|Fort San Domingo'],
@@ -40,12 +42,15 @@ export const WELL_KNOWN: [area: string, importance: number, names: string][] = [
   ['臺中市', 60, '臺中國家歌劇院|台中歌劇院|National Taichung Theater'],
   ['西屯區', 70, '逢甲夜市|逢甲商圈'],
   ['魚池鄉', 86, '日月潭|Sun Moon Lake'],
+  ['魚池鄉', 66, '九族文化村|九族'],
+  ['古坑鄉', 64, '劍湖山世界|劍湖山世界主題樂園|劍湖山'],
+  ['大樹區', 64, '義大遊樂世界|義大世界|義大世界購物廣場|E-DA World'],
   ['仁愛鄉', 72, '清境農場|清境'],
   ['鹿谷鄉', 68, '溪頭自然教育園區|溪頭森林遊樂區|溪頭'],
   ['阿里山鄉', 80, '阿里山國家森林遊樂區|阿里山森林遊樂區|阿里山'],
   ['臺南市', 68, '赤崁樓|赤嵌樓|Chihkan Tower|Fort Provintia'],
   ['安平區', 68, '安平古堡|Fort Zeelandia|Anping Fort'],
-  ['仁德區', 68, '奇美博物館|Chimei Museum'],
+  ['仁德區', 68, '奇美博物館|奇美|Chimei Museum'],
   ['苓雅區', 62, '高雄85大樓|85大樓|東帝士85國際廣場|85 Sky Tower'],
   ['高雄市', 66, '駁二藝術特區|駁二|Pier-2 Art Center'],
   ['左營區', 62, '蓮池潭|蓮池潭風景區|Lotus Pond'],
@@ -60,6 +65,7 @@ export const WELL_KNOWN: [area: string, importance: number, names: string][] = [
 // prettier-ignore
 export const SHORT_FORMS: Record<string, string> = {
   臺灣大學醫學院附設醫院: '台大醫院', 成功大學醫學院附設醫院: '成大醫院', 臺灣大學: '台大',
+  臺灣師範大學附屬高級中學: '師大附中', 傳統藝術中心: '傳藝中心', 臺灣科學教育館: '科教館',
   臺灣師範大學: '師大', 臺灣科技大學: '台科大', 臺北科技大學: '北科大', 臺北醫學大學: '北醫',
   臺北藝術大學: '北藝大', 臺灣藝術大學: '台藝大', 臺北大學: '北大', 臺灣海洋大學: '海大', 政治大學: '政大',
   清華大學: '清大', 陽明交通大學: '交大', 交通大學: '交大', 成功大學: '成大', 中興大學: '興大',
@@ -71,7 +77,7 @@ export const SHORT_FORMS: Record<string, string> = {
   臺灣積體電路製造: '台積電', 臺灣積體電路: '台積電', 臺灣電力: '台電', 世界貿易中心: '世貿',
 };
 
-/** Kinds of place, and their short forms. */
+/** Kinds of place, and their everyday forms. */
 // prettier-ignore
 export const SHORT_KINDS: Record<string, string> = {
   國民小學: '國小', 國民中學: '國中', 第一高級中等學校: '一中', 第一高級中學: '一中', 女子高級中等學校: '女中',
@@ -79,4 +85,5 @@ export const SHORT_KINDS: Record<string, string> = {
   高級商業職業學校: '高商', 科技大學: '科大', 榮民總醫院: '榮總', 紀念醫院: '醫院', 綜合醫院: '醫院',
   國際商業銀行: '銀行', 商業儲蓄銀行: '銀行', 商業銀行: '銀行', 觀光夜市: '夜市', 國際機場: '機場',
   航空站: '機場', 大飯店: '飯店', 服務區: '休息站', 國家森林遊樂區: '森林遊樂區', 股份有限公司: '',
+  街觀光夜市: '夜市', 街夜市: '夜市', 路夜市: '夜市', 影城: '電影院', 戲院: '電影院',
 };

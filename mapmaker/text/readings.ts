@@ -35,14 +35,18 @@ export function syllablesOf(run: string): string[] {
 }
 
 /** Every way to read one character, with v for ü. Taiwan's usual reading is first. */
-export function readingsOf(character: string): string[] {
+export function readingsOf(character: string): { pinyin: string; isRare: boolean }[] {
   const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
   const options = { type: 'array', toneType: 'none', v: true, multiple: true } as const;
   const [usual, ...rare] = pinyin(simplify(character.normalize('NFKC')), options);
   const inWords = Object.entries(WORD_READINGS).flatMap(
     ([word, reading]) => reading.split(' ')[word.indexOf(character)] ?? []
   );
-  return [...new Set([CHARACTER_READINGS[character] ?? usual, ...inWords, usual, ...rare])];
+  const common = [CHARACTER_READINGS[character] ?? usual, ...inWords];
+  return [...new Set([...common, usual, ...rare])].map((reading) => ({
+    pinyin: reading,
+    isRare: !common.includes(reading),
+  }));
 }
 
 /** Words that end a name, and that signs translate. */

@@ -25,4 +25,6 @@ export const WORD_READINGS: Record<string, string> = {
   茶行: 'cha hang', 藥行: 'yao hang', 眼鏡行: 'yan jing hang', 電器行: 'dian qi hang',
   材料行: 'cai liao hang', 水電行: 'shui dian hang', 輪胎行: 'lun tai hang', 總行: 'zong hang',
   車行地下道: 'che xing di xia dao', 會計: 'kuai ji', 便當: 'bian dang', 便利: 'bian li',
+  空調: 'kong tiao', 調查: 'diao cha', 朝陽: 'chao yang', 朝食: 'zhao shi', 人參: 'ren shen',
+  深圳: 'shen zhen', 貝殼: 'bei ke', 什麼: 'shen me', 薄荷: 'bo he',
 };

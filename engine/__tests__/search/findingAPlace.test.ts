@@ -22,7 +22,7 @@ describe('a name', () => {
     ['a chain’s digits', '7-11', '7-Eleven'],
     ['another word for its kind', '台北火車站', '臺北車站'],
     ['a character that only sounds right', '東瓜茶', '冬瓜茶'],
-    ['most of its characters', '臨江夜市', '臨江街觀光夜市'],
+    ['most of its characters', '大安森公園', '大安森林公園'],
     ['pinyin and English', 'linjiang street night market', '臨江街觀光夜市'],
   ])('is found by %s', (_, query, name) => {
     expect(first(query).name).toBe(name);

@@ -1,5 +1,5 @@
 import type { Area } from '../areas';
-import type { Range } from '../storage/texts';
+import type { Range, SortedTexts } from '../storage/texts';
 import { isVillage } from './describe';
 import type { AddressReading } from './parse';
 import { LOST_CHARACTER } from './spelling';
@@ -33,7 +33,7 @@ export interface Candidate {
   reading: AddressReading;
 }
 
-const NUMBERED_LANE = /^\d+(之\d+)?[^\d路街段]*[巷弄衖]/;
+const NUMBERED_LANE = /^\d[^路街段]*[巷弄衖]/;
 const FROM_LANE = /(\d+(之\d+)?[巷弄衖].*)?$/;
 const SECTIONS = 9;
 const LOST_UNIT = LOST_CHARACTER.charCodeAt(0);
@@ -82,6 +82,25 @@ export function candidatesFor(streets: Streets, reading: AddressReading): Candid
   return found;
 }
 
+const unitsOf = (first: number) => (first >= 0xd800 && first < 0xdc00 ? 2 : 1);
+
+/** Lays a key over the start of a path. `lost` is -1 where they differ in a known character. */
+function overlay(keys: SortedTexts, street: number, path: string): { lost: number; lane: string } {
+  let lost = 0;
+  let at = 0;
+  for (let depth = 0; keys.unitOf(street, depth);) {
+    const stored = keys.unitOf(street, depth);
+    const typed = path.charCodeAt(at);
+    const isLost = stored !== typed;
+    if (isLost && !(typed && (stored === LOST_UNIT || typed === LOST_UNIT)))
+      return { lost: -1, lane: '' };
+    lost += isLost ? 1 : 0;
+    depth += isLost ? unitsOf(stored) : 1;
+    at += isLost ? unitsOf(typed) : 1;
+  }
+  return { lost, lane: path.slice(at) };
+}
+
 /** The streets that begin the path if a lost character, in either one, stands for any other. */
 export function candidatesWithLostCharacters(streets: Streets, reading: AddressReading) {
   const { keys } = streets;
@@ -93,17 +112,12 @@ export function candidatesWithLostCharacters(streets: Streets, reading: AddressR
       : [keys.startingWith(path.slice(0, 1)), keys.startingWith(LOST_CHARACTER)];
   for (const range of path ? ranges : []) {
     for (const street of streetsIn(streets, range, area)) {
-      let length = 0;
-      let lost = 0;
-      for (; length < path.length; length++) {
-        const [stored, typed] = [keys.unitOf(street, length), path.charCodeAt(length)];
-        if (stored === typed) continue;
-        if (!stored || (stored !== LOST_UNIT && typed !== LOST_UNIT)) break;
-        lost++;
-      }
-      const lane = path.slice(length);
-      const isWhole = !keys.unitOf(street, length) && (!lane || NUMBERED_LANE.test(lane));
-      if (isWhole && lost > 0 && lost * 2 <= length) {
+      const { lost, lane } = overlay(keys, street, path);
+      if (
+        lost > 0 &&
+        lost * 2 <= path.length - lane.length &&
+        (!lane || NUMBERED_LANE.test(lane))
+      ) {
         found.push({ streets, street, lane, doubt: Doubt.lostCharacter, reading });
       }
     }

@@ -9,11 +9,12 @@ import type { AddressReading, TypedAddress } from './parse';
 import { streetsOf, toPoint, type Streets } from './streets';
 
 /** Above any name's score. */
-const DOOR_SCORE = 1000;
+export const DOOR_SCORE = 1000;
 /** A door this close to the named district's stretch is the same road, across the border. */
 const SAME_ROAD_M = 1500;
-/** With no town typed, a close neighbour on a street this near outranks exact doors elsewhere. */
+/** With no town typed, a close neighbour on a local street outranks doors beyond the next town. */
 const LOCAL_STREET_M = 2000;
+const NEXT_TOWN_M = 15_000;
 const CLOSE_GAP = 6;
 /** Farther than any two points of the coverage. */
 const FAR_M = 1e6;
@@ -81,14 +82,14 @@ export function findDoors(atlas: Atlas, typed: TypedAddress, near?: LatLon): Fou
 /** Orders doors by how well they fit what was typed, and then by distance. */
 export function doorHits(doors: FoundDoor[], near?: LatLon): Hit[] {
   const least = Math.min(...doors.map(({ doubt }) => doubt));
-  const isLocal = (found: FoundDoor) =>
-    near !== undefined && distanceM(near, toPoint(found.door)) < LOCAL_STREET_M;
-  const hasLocal = doors.some((found) => isExact(found) && isLocal(found));
+  const isWithin = (metres: number, { door }: FoundDoor) =>
+    near !== undefined && distanceM(near, toPoint(door)) < metres;
+  const hasLocal = doors.some((found) => isExact(found) && isWithin(NEXT_TOWN_M, found));
 
   return doors.flatMap((found) => {
     const { streets, street, door, gap } = found;
-    const standsIn =
-      !hasLocal && found.doubt === Doubt.otherNumber && gap <= CLOSE_GAP && isLocal(found);
+    const isClose = found.doubt === Doubt.otherNumber && gap <= CLOSE_GAP;
+    const standsIn = !hasLocal && isClose && isWithin(LOCAL_STREET_M, found);
     const doubt = standsIn ? least : found.doubt;
     // A guess is noise beside the door itself.
     if (doubt >= least + Doubt.otherNumber - Doubt.otherVillage && !isExact(found)) return [];

@@ -11,7 +11,6 @@ const LANE = /\b(?:lane|ln) ?(\d+)\b/;
 const ALLEY = /\b(?:alley|aly) ?(\d+)\b/;
 const STREET = /^(.*?\b(?:road|rd|street|st|boulevard|blvd))\b(.*)$/;
 const NOT_A_PLACE = /\b(\d+f( \d+)?|b\d|\d{3,6}|r o c|taiwan(?! b))\b/g;
-const COMPASS: Record<string, string> = { e: 'east', w: 'west', s: 'south', n: 'north' };
 
 const tidy = (words: string) => words.replace(/ +/g, ' ').trim();
 
@@ -30,11 +29,8 @@ export function parseEnglishAddress(areaNames: AreaNames, text: string): TypedAd
   const parts = STREET.exec(tidy(words.replace(NOT_A_PLACE, '')));
   if (!parts) return undefined;
 
-  const street = parts[1]
-    .replace(/\b[ewsn]\b/, (letter) => COMPASS[letter])
-    .replace(/\b(\d)(st|nd|rd|th)\b/, '$1');
   const numbered = [section && `${section}段`, lane && `${lane}巷`, alley && `${alley}弄`];
-  const path = withoutSpaces(withChineseWords(street)) + numbered.join('');
+  const path = withoutSpaces(withChineseWords(parts[1])) + numbered.join('');
   const area = leadingAreas(areaNames, tidy(parts[2].replace(/\bdist\b/, 'district'))).sort(
     (a, b) => a.rest.length - b.rest.length
   )[0]?.area;

@@ -22,9 +22,11 @@ const Trust = {
 
 /** 台北101 停車場 means within a walk or a short drive of it. */
 const AROUND_M = 2000;
+const AROUND_A_PLACE = / |..(停车场?|美食|住宿)$/;
+/** Only a place this well known is searched around when the text also matches names. */
+const LANDMARK_IMPORTANCE = 20;
 /** A best score below this is a scrap of a name, far away. */
 const POOR_SCORE = 0;
-const NOTABLE_SCORE = 20;
 const LONGEST_KIND = 16;
 const NEARBY = /^(最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
 const LINKING_WORDS = /附近的?| (near|in|at) /g;
@@ -58,18 +60,30 @@ function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
   }
 }
 
-function gatherInAreas(list: Shortlist, areaNames: AreaNames, words: string, origin?: LatLon) {
-  const splits = [
-    ...leadingAreas(areaNames, words),
-    ...trailingAreas(areaNames, words.replace(BRANCH_ENDING, '')),
-  ];
-  // 台北車站 is one station's name, not a request for all of Taipei's.
-  const isOneName = list.ranked[0]?.isWhole && list.ranked[0].score > NOTABLE_SCORE;
-  for (const { area, rest } of splits) {
-    const isStated = area.isFormal || words.endsWith(` ${rest}`) || words.startsWith(`${rest} `);
-    if (rest.length < (isStated ? 1 : 2)) continue;
-    const trust = (isStated ? Trust.statedArea : Trust.joinedArea) / (isOneName ? 3 : 1);
-    gatherSubject(list, rest, { origin, area, trust });
+function gatherInAreas(
+  list: Shortlist,
+  areaNames: AreaNames,
+  phrasings: string[],
+  origin?: LatLon
+) {
+  // 台北車站 is one station's name before it is a request for all of Taipei's.
+  const ceiling = list.ranked.at(-1)?.score;
+  const isOneName = list.ranked[0]?.isWhole && list.ranked[0].score > POOR_SCORE;
+  const gathered = new Set<string>();
+  for (const words of phrasings) {
+    const splits = [
+      ...leadingAreas(areaNames, words),
+      ...trailingAreas(areaNames, words.replace(BRANCH_ENDING, '')),
+    ];
+    for (const { area, rest } of splits) {
+      const isApart = words.endsWith(` ${rest}`) || words.startsWith(`${rest} `);
+      const isStated = (area.isFormal || isApart) && !isOneName;
+      const reading = `${area.codes.size} ${rest}`;
+      if (rest.length < (isStated ? 1 : 2) || gathered.has(reading)) continue;
+      gathered.add(reading);
+      const scope = isStated ? { trust: Trust.statedArea } : { trust: Trust.joinedArea, ceiling };
+      gatherSubject(list, rest, { ...scope, origin, area });
+    }
   }
 }
 
@@ -88,7 +102,7 @@ function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
       best = { anchor, subject };
     }
   }
-  if (!best) return;
+  if (!best || (list.ranked.length > 0 && importanceOf(best.anchor) < LANDMARK_IMPORTANCE)) return;
   const origin = best.anchor.places.point(best.anchor.entry);
   gatherSubject(list, best.subject, { origin, radiusM: AROUND_M, trust: Trust.joinedArea });
 }
@@ -121,13 +135,11 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   const areaNames = areaNamesOf(atlas[0]);
   const plain = typed.replace(NEARBY, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
   const phrasings = [...new Set([typed, plain, withChineseWords(plain)])].filter(Boolean);
-  for (const words of phrasings) {
-    gatherSubject(list, words, scope);
-    gatherInAreas(list, areaNames, words, near);
-  }
+  for (const words of phrasings) gatherSubject(list, words, scope);
+  gatherInAreas(list, areaNames, phrasings, near);
 
   if (!isLastResort || list.ranked[0]?.isWhole) return list;
-  if (list.ranked.length === 0 || plain.includes(' ')) gatherAround(list, plain, near);
+  if (list.ranked.length === 0 || AROUND_A_PLACE.test(plain)) gatherAround(list, plain, near);
   if (list.ranked.length === 0) gatherBranches(list, areaNames, plain, near);
   if (!(list.ranked[0]?.score >= POOR_SCORE)) {
     gatherNearMisses(list, withoutSpaces(plain), { ...scope, ceiling: list.ranked[0]?.score });

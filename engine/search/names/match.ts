@@ -3,7 +3,7 @@ import { Match } from '../ranking';
 import { MAX_TEXT_UNITS } from '../storage/texts';
 import { damagedIndex } from '../storage/varints';
 import { isDigit, isLetter } from '../text/fold';
-import { SYLLABLE_BITS, SYLLABLE_MASK } from '../text/syllables';
+import { RARE_READING, SYLLABLE_BITS, SYLLABLE_MASK } from '../text/syllables';
 import type { SearchResult } from '../types';
 import type { Pattern } from './patterns';
 
@@ -59,7 +59,8 @@ export function matchPattern(places: Places, entry: number, pattern: Pattern, ma
         let left = readings[unit];
         while (left > 0 && !syllables[left & SYLLABLE_MASK]) left >>>= SYLLABLE_BITS;
         if (!(left > 0)) break;
-        points = Match.bySound;
+        if (points === 0) points = Match.bySound;
+        if (left & RARE_READING) points += Match.rareReading;
       }
       filled++;
     }

@@ -1,4 +1,4 @@
-import type { Places } from '../places';
+import { lengthBit, type Places } from '../places';
 import { Match } from '../ranking';
 import type { PlaceCategory } from '../types';
 import { ASCII_END, bucketOf } from './grams';
@@ -10,6 +10,9 @@ export interface Matcher {
   /** Visits every entry that may match. */
   candidates(places: Places, visit: (entry: number) => void): void;
   points(places: Places, entry: number, marks?: Marks): number;
+  /** The `lengthBit`s of the names that it can match whole. */
+  wholeLengths: number;
+  /** The most that it gives for anything but a whole name. */
   mostPoints: number;
 }
 
@@ -30,8 +33,11 @@ function visitBuckets(places: Places, buckets: number[], visit: (entry: number) 
 
 /** Every word is in one of the entry's names, in any order. A word has one or more patterns. */
 export function allWords(words: Pattern[][]): Matcher {
+  const lengths = words.flat().map((pattern) => pattern.length);
+  const longest = Math.max(...lengths);
   return {
-    mostPoints: Match.whole,
+    wholeLengths: lengths.reduce((bits, length) => bits | lengthBit(length), 0),
+    mostPoints: Match.start + (Match.coverage * longest) / (longest + 1),
     candidates(places, visit) {
       const size = (buckets: number[]) =>
         buckets.reduce((sum, bucket) => sum + places.postingBytes(bucket), 0);
@@ -65,6 +71,7 @@ export function mostCharacters(typed: string): Matcher {
   const word = typed.slice(0, LONGEST_LOOSE_WORD);
   const units = word.split('').map((character) => character.charCodeAt(0));
   return {
+    wholeLengths: 0,
     mostPoints: Match.start,
     candidates(places, visit) {
       const buckets = units
@@ -82,6 +89,7 @@ export function mostCharacters(typed: string): Matcher {
 /** Every place of a kind. `word` is only for marking the names that hold it. */
 export function ofKind(categories: readonly PlaceCategory[], word: Pattern): Matcher {
   return {
+    wholeLengths: 0,
     mostPoints: Match.kind,
     candidates(places, visit) {
       for (const [first, end] of categories.map(places.ofCategory)) {

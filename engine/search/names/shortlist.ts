@@ -52,22 +52,27 @@ export class Shortlist {
     const eastM = origin ? metresPerDegreeLon(origin.lat) / UNITS_PER_DEGREE : 0;
     const originLat = (origin?.lat ?? 0) * UNITS_PER_DEGREE;
     const originLon = (origin?.lon ?? 0) * UNITS_PER_DEGREE;
-    const { mostPoints } = matcher;
+    const { wholeLengths, mostPoints } = matcher;
+    const isKind = mostPoints === Match.kind;
     // Whoever asks for a kind of place wants the nearest one, unless they name its town.
-    const isByDistance = origin !== undefined && !area && mostPoints === Match.kind;
+    const isByDistance = isKind && origin !== undefined && !area;
 
-    for (const places of this.regions) {
-      const { lat, lon, district, districts } = places;
+    for (const places of ceiling > this.floor ? this.regions : []) {
+      const { lat, lon, district, nameLengths } = places;
+      const isInArea = area && places.districtFlags(area);
       matcher.candidates(places, (entry) => {
-        if (area && !area.codes.has(districts[district[entry]]?.code)) return;
+        if (isInArea && !isInArea[district[entry]]) return;
         const north = (lat[entry] - originLat) * northM;
         const east = (lon[entry] - originLon) * eastM;
         const metres = Math.sqrt(north * north + east * east);
         if (metres > radiusM) return;
         const importance = isByDistance ? 0 : places.importance[entry];
         const distance = distancePoints(importance, metres);
-        const most = (mostPoints + importancePoints(importance, true)) * trust + distance;
-        if (!(most > this.floor)) return;
+        const most =
+          nameLengths[entry] & wholeLengths
+            ? Match.whole + importancePoints(importance, true)
+            : mostPoints + importancePoints(importance, isKind);
+        if (!(most * trust + distance > this.floor)) return;
         if (categories && !categories.includes(places.category(entry))) return;
         let points = matcher.points(places, entry);
         const isPlain = places.flags[entry] & PlaceFlag.plainName;

@@ -1,3 +1,4 @@
+import { withSignedNumerals } from '../addresses/spelling';
 import { fold } from '../text/fold';
 import type { PlaceCategory } from '../types';
 
@@ -61,6 +62,7 @@ const CHINESE_FOR: Record<string, string> = {
   'new taipei': '新北', taipei: '台北', keelung: '基隆', hsinchu: '新竹', taichung: '台中',
   chiayi: '嘉義', kaohsiung: '高雄', pingtung: '屏東', hualien: '花蓮', taitung: '台東', kinmen: '金門',
   matsu: '馬祖', tamsui: '淡水', lukang: '鹿港', taroko: '太魯閣', cijin: '旗津', cingjing: '清境',
+  kenting: '墾丁', gondola: '纜車', 'memorial hall': '紀念',
   yehliu: '野柳', 'sun moon lake': '日月潭', 'green island': '綠島', 'orchid island': '蘭嶼',
   roosevelt: '羅斯福', civic: '市民', 'night market': '夜市', 'old street': '老街',
   'national park': '國家公園', 'forest park': '森林公園', 'visitor center': '遊客中心',
@@ -73,6 +75,9 @@ const CHINESE_FOR: Record<string, string> = {
   'art museum': '美術館', museum: '博物館', bridge: '橋', tunnel: '隧道', mountain: '山', harbor: '港',
   cliff: '斷崖', cliffs: '斷崖', coffee: '咖啡', road: '路', rd: '路', street: '街', st: '街',
   boulevard: '大道', blvd: '大道', east: '東', west: '西', south: '南', north: '北',
+  'e rd': '東路', 'w rd': '西路', 's rd': '南路', 'n rd': '北路', 'e road': '東路', 'w road': '西路',
+  's road': '南路', 'n road': '北路', '1st': '一', '2nd': '二', '3rd': '三', '4th': '四', '5th': '五',
+  '6th': '六', '7th': '七', '8th': '八', '9th': '九', '10th': '十',
 };
 
 const ENGLISH_WORDS = new RegExp(
@@ -84,5 +89,8 @@ const ENGLISH_WORDS = new RegExp(
 
 /** `shilin night market` becomes `shilin 夜市`, which the name's readings then match. */
 export function withChineseWords(foldedWords: string): string {
-  return foldedWords.replace(ENGLISH_WORDS, (word) => fold(CHINESE_FOR[word]));
+  return foldedWords
+    .replace(ENGLISH_WORDS, (word) => fold(CHINESE_FOR[word]))
+    .replace(/(?:^| )sec(?:tion)? ?(\d)\b/, (_, digit) => withSignedNumerals(` ${digit}段`))
+    .trimStart();
 }

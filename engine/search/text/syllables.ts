@@ -55,7 +55,9 @@ export const SYLLABLES = FINALS_BY_INITIAL.flatMap(([initial, symbol, finals]) =
 
 /** A character's readings share one number: up to three syllables, its usual one lowest. */
 export const SYLLABLE_BITS = 10;
-export const SYLLABLE_MASK = (1 << SYLLABLE_BITS) - 1;
+export const SYLLABLE_MASK = 0x1ff;
+/** Marks a reading that the dictionary has but names hardly use, such as mo for 萬. */
+export const RARE_READING = 0x200;
 export const MAX_READINGS = 3;
 
 /** The start of a syllable, as typed. */

@@ -1,0 +1,38 @@
+import type { Atlas } from '../../format/regionMap';
+import type { LatLon } from '../../geo/point';
+import { areaNamesOf } from '../areas';
+import type { Hit } from '../ranking';
+import { findDoorsByStreetName } from './byStreetName';
+import { Doubt } from './candidates';
+import { doorHits, findDoors } from './doors';
+import { parseEnglishAddress } from './english';
+import { partialAddressHits } from './nextParts';
+import { afterLeadingWords, parseAddress, type TypedAddress } from './parse';
+
+const isSure = ({ doubt }: { doubt: number }) => doubt < Doubt.sectionLeftOut;
+
+function hitsFor(atlas: Atlas, typed: TypedAddress, near?: LatLon): Hit[] {
+  const isPartial = typed.houses.length === 0 || typed.isUnfinished;
+  const parts = isPartial ? atlas.flatMap((map) => partialAddressHits(map, typed, near)) : [];
+  if (typed.houses.length === 0) return parts;
+
+  const doors = findDoors(atlas, typed, near);
+  if (!doors.some(({ streetDoubt }) => streetDoubt <= Doubt.sectionLeftOut)) {
+    const guessed = findDoorsByStreetName(atlas, typed, near);
+    doors.push(...(typed.isUnfinished ? guessed.filter(isSure) : guessed));
+  }
+  // While the number may still become a section's or a lane's, only a sure door goes above those.
+  return [...doorHits(parts.length > 0 ? doors.filter(isSure) : doors, near), ...parts];
+}
+
+/** Reads a text as a whole or a partial address. */
+export function findAddress(atlas: Atlas, text: string, near?: LatLon) {
+  const areaNames = areaNamesOf(atlas[0]);
+  const typed = parseEnglishAddress(areaNames, text) ?? parseAddress(areaNames, text);
+  let hits = hitsFor(atlas, typed, near);
+  for (const rest of hits.length === 0 ? afterLeadingWords(text) : []) {
+    hits = hitsFor(atlas, parseAddress(areaNames, rest), near);
+    if (hits.length > 0) break;
+  }
+  return { typed, hits };
+}
