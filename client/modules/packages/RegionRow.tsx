@@ -89,7 +89,10 @@ function useStatusText(pack: MapPackage): string {
     return t(`packages.${tripUnderWay ? 'afterTrip' : 'states'}.${status}`);
   }
   const words = t(`packages.states.${status}`);
-  if (pack.task?.progress) return factsText(words, progressText(pack.task.progress));
+  if (pack.task?.progress) {
+    const note = status === 'updating' && t('packages.keepDriving');
+    return factsText(words, progressText(pack.task.progress), note);
+  }
   const bytes = pack.update?.changedBytes ?? pack.sizeBytes;
   return factsText(words, !pack.task && !pack.damaged && !!bytes && format.size(bytes));
 }
@@ -148,11 +151,6 @@ export function RegionRow({ pack, onRemove }: RegionRowProps) {
       {task?.failure && (
         <Label type="caption" role="alert">
           {failureText(task.failure)}
-        </Label>
-      )}
-      {status === 'updating' && (
-        <Label type="caption" tone="muted">
-          {t('packages.keepDriving')}
         </Label>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { PackageError } from '@shunlu/engine/format/bytes';
 import { REGIONS, type Region } from '@shunlu/engine/geo/coverage';
 import { missingChunks } from '@shunlu/engine/updates/chunks';
-import { failureOf } from '@shunlu/engine/updates/failure';
+import { failureOf, isPassing } from '@shunlu/engine/updates/failure';
 import type { InstalledMap } from '@shunlu/engine/updates/installed';
 import type { AppThunk } from '@/providers/store';
 import { fetchOffers } from './offers';
@@ -46,13 +46,15 @@ export const checkForUpdate =
     }
   };
 
+/** Checks once a week, and again after a check that the network spoiled. */
 export const checkIfDue =
   (): AppThunk =>
   (dispatch, getState, { clock }) => {
-    const { checkedAt = 0, installed } = getState().packages;
+    const { checkedAt = 0, checkFailure, installed } = getState().packages;
     // A clock that was wrong at the last check must not put the next one off for years.
-    const due = Math.abs(clock.now() - checkedAt) >= WEEK_MS;
-    if (due && REGIONS.some((region) => installed[region])) void dispatch(checkForUpdate(true));
+    const weekOld = Math.abs(clock.now() - checkedAt) >= WEEK_MS;
+    const due = weekOld && REGIONS.some((region) => installed[region]);
+    if (due || (checkFailure && isPassing(checkFailure))) void dispatch(checkForUpdate(true));
   };
 
 const inspectedAt = new WeakMap<InstalledMap, number>();

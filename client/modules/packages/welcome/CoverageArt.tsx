@@ -1,8 +1,10 @@
 import { REGIONS, type Region } from '@shunlu/engine/geo/coverage';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '@/hooks/useTheme';
 import { REGION_SHAPES } from '../regionShapes';
 import type { ByRegion } from '../slice';
 import { useArtColors } from './artColors';
+import { Pin, Puck } from './Marks';
 
 /** The outer islands are drawn larger and nearer than they are, as a road atlas's insets are. */
 const PLACES: Record<Region, { x: number; y: number; scale: number }> = {
@@ -12,10 +14,19 @@ const PLACES: Record<Region, { x: number; y: number; scale: number }> = {
   matsu: { x: 96, y: 58, scale: 0.46 },
 };
 
-/** The freeways, the east coast road and two crossings, in the main island's own square. */
-const ROADS =
-  'M68 7C56 8 50 15 44 25S33 44 31 56 31 72 34 78M62 9C54 16 48 28 43 40S36 66 39 80l5 9' +
-  'M64 8l5 9C69 28 64 36 62 48S56 70 49 78l-5 11M41 33c8-3 14 5 23 3M31 66c8-4 14-3 25 1';
+/** Kaohsiung to Taipei, and the central range, in the main island's own square. */
+const ROUTE = 'M33 70C30 58 32 50 36 42S42 28 47 21 54 11 63 9';
+const PEAKS = [
+  [59, 27, 5],
+  [55, 38, 6.5],
+  [53, 49, 7],
+  [48, 60, 8],
+  [46, 71, 5.5],
+];
+const RANGE = PEAKS.map(([x, y, r]) => `M${x - r} ${y}l${r} ${-1.3 * r} ${r} ${1.3 * r}Z`).join('');
+const SHADES = PEAKS.map(
+  ([x, y, r]) => `M${x + r / 5} ${y}L${x} ${y - 1.3 * r} ${x + r} ${y}Z`
+).join('');
 
 const WAVES = [
   [286, 214],
@@ -26,6 +37,28 @@ const WAVES = [
 ]
   .map(([x, y]) => `M${x} ${y}q4 4 8 0q4 4 8 0q4 4 8 0`)
   .join('');
+
+/** The mountains, and a route once the map is there to plan it on. */
+function MainIsland({ share }: { share: number }) {
+  const art = useArtColors();
+  const { colors } = useTheme();
+  return (
+    <>
+      <Path d={RANGE} fill={art.peak} />
+      <Path d={SHADES} fill={art.peakShade} />
+      {share === 1 && (
+        <>
+          <G fill="none" strokeLinecap="round">
+            <Path d={ROUTE} stroke={colors.signWhite} strokeWidth={3} />
+            <Path d={ROUTE} stroke={colors.route} strokeWidth={1.8} />
+          </G>
+          <Puck at="translate(33 70) rotate(-12) scale(.22)" />
+          <Pin at="translate(63 9) scale(.36)" />
+        </>
+      )}
+    </>
+  );
+}
 
 interface CoverageArtProps {
   /** How much of each region is on the phone, from 0 to 1. */
@@ -66,15 +99,7 @@ export function CoverageArt({ shares }: CoverageArtProps) {
             <G clipPath={`url(#arrived-${region})`}>
               <Path {...land(art.islandFilled, 3)} />
             </G>
-            {region === 'taiwan' && (
-              <Path
-                d={ROADS}
-                fill="none"
-                stroke={art.islandRoad}
-                strokeWidth={0.7}
-                strokeLinecap="round"
-              />
-            )}
+            {region === 'taiwan' && <MainIsland share={shares.taiwan ?? 0} />}
           </G>
         );
       })}

@@ -11,8 +11,8 @@ const day = {
   tower: '#852C3A',
   towerShade: '#5E1E29',
   window: '#F8DCD6',
-  seaTop: '#D9EBEE',
-  seaLow: '#A6CFDC',
+  seaTop: '#CFE6EC',
+  seaLow: '#97C6D8',
   wave: '#FFFFFF',
   farHill: '#9DBBA0',
   hill: '#6C9B7B',
@@ -29,9 +29,10 @@ const day = {
   street: '#FFFFFF',
   avenue: '#FBE0A0',
   park: '#CDE5C2',
-  island: '#FFFFFF',
-  islandFilled: '#852C3A',
-  islandRoad: '#F3C9C0',
+  island: '#FFFBF2',
+  islandFilled: '#9CC79B',
+  peak: '#6C9B7B',
+  peakShade: '#47795D',
 };
 
 const night: typeof day = {
@@ -63,7 +64,9 @@ const night: typeof day = {
   avenue: '#6B5A36',
   park: '#21382B',
   island: '#3D4C59',
-  islandFilled: '#C4566A',
+  islandFilled: '#3C6B52',
+  peak: '#86B091',
+  peakShade: '#5C8F70',
 };
 
 /** The colours of the first run's drawings. */

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { RESERVE_BYTES } from '@shunlu/engine/updates/download';
 import type { RootState } from '@/providers/store';
 import { selectPackages, shareOf, type MapPackage } from '../mapPackage';
 
@@ -22,12 +23,15 @@ export const selectFirstDownload = createSelector(
     const phase = phaseOf(packages, checking, !!checkFailure);
     const bytes = (share: (each: MapPackage) => number) =>
       packages.reduce((sum, each) => sum + (each.sizeBytes ?? 0) * share(each), 0);
-    const failed = packages.find(({ task }) => task?.failure);
+    const progress = { doneBytes: bytes(shareOf), totalBytes: bytes(() => 1) };
+    const [first] = packages.flatMap(({ task }) => task?.failure ?? []);
+    const neededBytes = progress.totalBytes - progress.doneBytes + RESERVE_BYTES;
+    const failure = first?.reason === 'no-space' ? { ...first, neededBytes } : first;
     return {
       phase,
       packages,
-      progress: { doneBytes: bytes(shareOf), totalBytes: bytes(() => 1) },
-      failure: phase === 'unavailable' ? checkFailure : failed?.task?.failure,
+      progress,
+      failure: phase === 'unavailable' ? checkFailure : failure,
     } as const;
   }
 );
