@@ -68,9 +68,9 @@ export function AttractionsScreen({ route: { params } }: ScreenProps<'Attraction
           question={`${filter.county} ${filter.category}`}
           data={places}
           renderItem={({ item }) => <AttractionCard place={item} />}
-          onEndReached={() =>
-            setFilter({ ...filter, limit: Math.max(filter.limit, places.length * 2) })
-          }
+          onEndReached={() => {
+            if (places.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
+          }}
         />
       )}
     </Page>
