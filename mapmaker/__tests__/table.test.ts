@@ -28,6 +28,9 @@ async function read(content) {
 
 it.each([
   ['a BOM and Windows line ends', '\ufeff' + CLEAN.replaceAll('\n', '\r\n')],
+  ['mixed line ends', CLEAN.replace('\n', '\r\n')],
+  ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+  ['every cell quoted', CLEAN.replace(/[^,\n]+/g, '"$&"').replaceAll('\n', '\r\n')],
   ['Big5', iconv.encode(CLEAN, 'big5')],
   ['UTF-16 with tabs', iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf16le', { addBOM: true })],
   ['a title, semicolons and blank rows', `門牌, 一月\n\n${CLEAN.replaceAll(',', ';')};\n\n`],
@@ -43,4 +46,8 @@ it('numbers rows by their line in the file', async () => {
 
 it('names the file and the columns that it lacks', async () => {
   await expect(read(CLEAN.replace(',號', ',樓'))).rejects.toThrow(/doors.csv: .* columns 號$/);
+});
+
+it('names the line of a stray quotation mark, and loses no row to it', async () => {
+  await expect(read(CLEAN.replace('中山', '"中山'))).rejects.toThrow('line 2 has a quotation mark');
 });

@@ -26,16 +26,18 @@ function plain(heading: string): string {
 function findHeader<F extends string>(file: string, head: string, shape: TableShape<F>) {
   const fields = Object.keys(shape.headings) as F[];
   const required = fields.filter((field) => !shape.optional?.includes(field));
+  // Cells are trimmed, so \n also ends the lines of a Windows file, and of one that mixes both.
+  const newline = head.includes('\n') ? '\n' : '\r';
   let fewestMissing = required;
   for (const delimiter of SEPARATORS) {
-    const rows = Papa.parse<string[]>(head, { delimiter, preview: HEADER_ROWS }).data;
+    const dialect = { delimiter, newline } as const;
+    const rows = Papa.parse<string[]>(head, { ...dialect, preview: HEADER_ROWS }).data;
     for (const [rowIndex, row] of rows.entries()) {
       const cells = row.map(plain);
       const columnOf = (field: F) =>
         shape.headings[field].map((name) => cells.indexOf(plain(name))).find((at) => at >= 0) ?? -1;
       const missing = required.filter((field) => columnOf(field) < 0);
-      if (missing.length === 0)
-        return { delimiter, rowIndex, fields, columns: fields.map(columnOf) };
+      if (missing.length === 0) return { dialect, rowIndex, fields, columns: fields.map(columnOf) };
       if (missing.length < fewestMissing.length) fewestMissing = missing;
     }
   }
@@ -55,7 +57,7 @@ export async function readTable<F extends string>(
   const head = await buffer(createReadStream(file, { end: HEAD_BYTES }));
   const encoding = String(chardet.detect(head));
   if (!iconv.encodingExists(encoding)) throw new Error(`${file}: not a text file`);
-  const { delimiter, rowIndex, fields, columns } = findHeader(
+  const { dialect, rowIndex, fields, columns } = findHeader(
     file,
     iconv.decode(head, encoding),
     shape
@@ -63,8 +65,11 @@ export async function readTable<F extends string>(
 
   let rowsSeen = 0;
   let nextLine = 1;
-  const take = (cells: string[]) => {
+  const take = (cells: string[], badlyQuoted: boolean) => {
     const line = nextLine++;
+    // Reading on would swallow the rows below into one cell.
+    if (badlyQuoted)
+      throw new Error(`${file}: line ${line} has a quotation mark that is not closed`);
     for (const cell of cells) if (cell.includes('\n')) nextLine += cell.split('\n').length - 1;
     if (rowsSeen++ <= rowIndex || cells.every((cell) => !cell.trim())) return;
     const row = {} as Record<F, string>;
@@ -75,8 +80,9 @@ export async function readTable<F extends string>(
   await new Promise((complete, error) => {
     const text = createReadStream(file).on('error', error).pipe(iconv.decodeStream(encoding));
     Papa.parse<string[]>(text, {
-      delimiter,
-      chunk: ({ data }) => data.forEach(take),
+      ...dialect,
+      chunk: ({ data, errors }) =>
+        data.forEach((cells, row) => take(cells, row === errors[0]?.row)),
       complete,
       error,
     });
