@@ -80,8 +80,7 @@ export function drawCountryRoads(sketch: Sketch): void {
     [
       ...curve([TOWN.west, TOWN.south], [TOWN.west, -2350], [0, -2450]),
       ...curve([0, -2450], [3900, -2550], [3900, -950]),
-      [3900, -300],
-      FREEWAY_END,
+      ...curve([3900, -950], [4400, -200], FREEWAY_END),
       ...curve([3900, 700], [3900, 1100], [villageX, 1100]),
     ],
     { highway: 'primary', ref: '39', maxspeed: '60', ...named('濱海公路', 'Coastal Highway') }
