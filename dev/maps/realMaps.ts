@@ -10,8 +10,8 @@ export interface RealMaps {
 }
 
 async function open(): Promise<RealMaps> {
-  const { SHUNLU_MAPS, SHUNLU_SOURCES } = process.env;
-  const dir = SHUNLU_MAPS || (SHUNLU_SOURCES && (await mapsFrom(SHUNLU_SOURCES)));
+  const sourcesDir = process.env.SHUNLU_SOURCES;
+  const dir = process.env.SHUNLU_MAPS || (sourcesDir && (await mapsFrom(sourcesDir)));
   if (!dir) throw new Error('set SHUNLU_SOURCES or SHUNLU_MAPS to test on real data');
   const atlas = openMaps(dir);
   return { atlas, map: atlas[0], dir };

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { statSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { mapVersionSchema, type SourceCredit } from '@shunlu/engine/format/header';
 import type { Atlas } from '@shunlu/engine/format/regionMap';
 import { REGIONS } from '@shunlu/engine/geo/coverage';
@@ -71,6 +72,8 @@ async function makePart(
   progress: (message: string) => void
 ): Promise<void> {
   for (const made of packages) {
+    // Parts work without a pause, so this is when the process hears that it should stop.
+    await setImmediate();
     const { region } = made;
     progress(`${region}: ${name}`);
     const before = previous.find(({ header }) => header.region === region);

@@ -11,7 +11,7 @@ import type { PartOutput } from './part';
 import { PART_NAMES, type PartName } from './parts';
 import { distinctSources } from './report';
 
-const NO_COUNTS: Counts = {
+export const NO_COUNTS: Counts = {
   roadSegments: 0,
   addresses: 0,
   pois: 0,

@@ -31,8 +31,10 @@ async function rerunWithMoreHeap(): Promise<void> {
     `--max-semi-space-size=${YOUNG_HEAP_MB}`,
   ];
   const child = fork(process.argv[1], process.argv.slice(2), { execArgv });
+  process.once('SIGTERM', () => child.kill());
   const [code, signal] = await once(child, 'exit');
-  if (signal) throw new Error(`the build was stopped by ${signal}; it may have run out of memory`);
+  const cause = signal === 'SIGTERM' ? '' : '; it may have run out of memory';
+  if (signal) throw new Error(`the build was stopped by ${signal}${cause}`);
   process.exitCode = code;
 }
 
