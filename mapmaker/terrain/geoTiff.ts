@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
 import { TERRAIN } from '@shunlu/engine/tiles/schema';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
@@ -88,6 +89,21 @@ async function paintBand(grid: HeightGrid, image: GeoTIFFImage, firstRow: number
   }
 }
 
+/** The library reads zeros past a file's end, which would flatten the rest of the country. */
+async function checkWhole(file: string, image: GeoTIFFImage) {
+  const piece = image.isTiled ? 'Tile' : 'Strip';
+  const offsets = await image.fileDirectory.loadValue(`${piece}Offsets`);
+  const lengths = await image.fileDirectory.loadValue(`${piece}ByteCounts`);
+  const { size } = statSync(file);
+  if (
+    !offsets ||
+    !lengths ||
+    offsets.some((offset, i) => Number(offset) + Number(lengths[i]) > size)
+  ) {
+    throw new Error('it is cut off');
+  }
+}
+
 async function withImage<T>(file: string, work: (image: GeoTIFFImage) => T | Promise<T>) {
   let tiff;
   try {
@@ -103,7 +119,8 @@ async function withImage<T>(file: string, work: (image: GeoTIFFImage) => T | Pro
 
 /** Reads one band at a time, since the whole island at 20 m is 760 MB. */
 export async function openGeoTiff(file: string): Promise<HeightSource> {
-  const bounds = await withImage(file, (image) => {
+  const bounds = await withImage(file, async (image) => {
+    await checkWhole(file, image);
     const corners = [0, image.getWidth()].flatMap((column) =>
       [0, image.getHeight()].map((row): Pixel => [column, row])
     );

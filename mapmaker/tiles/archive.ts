@@ -43,23 +43,23 @@ function packDirectory(entries: readonly Entry[]): Uint8Array {
 
 /** Lays tiles out along the Hilbert curve. Equal tiles, such as those of bare land, are kept once. */
 function layOut(tiles: Iterable<Tile>, compress: boolean) {
+  const packed = new Map<string, Uint8Array>();
   const ordered = Array.from(tiles, ({ zoom, x, y, bytes }) => {
-    return { tileId: zxyToTileId(zoom, x, y), bytes: compress ? gzip(bytes) : bytes };
+    const digest = hash('sha256', bytes);
+    if (!packed.has(digest)) packed.set(digest, compress ? gzip(bytes) : bytes);
+    return { tileId: zxyToTileId(zoom, x, y), content: packed.get(digest)! };
   }).sort((a, b) => a.tileId - b.tileId);
 
-  const offsets = new Map<string, number>();
-  const contents: Uint8Array[] = [];
+  const offsets = new Map<Uint8Array, number>();
   let size = 0;
-  const entries = ordered.map(({ tileId, bytes }): Entry => {
-    const digest = hash('sha256', bytes);
-    if (!offsets.has(digest)) {
-      offsets.set(digest, size);
-      contents.push(bytes);
-      size += bytes.length;
+  const entries = ordered.map(({ tileId, content }): Entry => {
+    if (!offsets.has(content)) {
+      offsets.set(content, size);
+      size += content.length;
     }
-    return { tileId, offset: offsets.get(digest)!, length: bytes.length, runLength: 1 };
+    return { tileId, offset: offsets.get(content)!, length: content.length, runLength: 1 };
   });
-  return { entries, contents };
+  return { entries, contents: [...offsets.keys()] };
 }
 
 function packDirectories(entries: readonly Entry[]) {

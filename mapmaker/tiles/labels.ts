@@ -78,7 +78,7 @@ function englishName(label: Label, districts: Districts): string | undefined {
   if (label.kind !== 'city' && label.kind !== 'town') return label.en;
   const district = districts.at(label);
   const official = [district?.county, district?.name].find((name) => name?.zh === label.name);
-  return (official?.en ?? label.en)?.replace(/ (City|District|Township)$/, '');
+  return (official?.en ?? label.en)?.replace(/ (City|Township)$/, '');
 }
 
 export function drawLabels(

@@ -40,7 +40,7 @@ export function drawLand(
   coastline: Coastline,
   districts: Districts
 ): void {
-  const inRegion = ([[point]]: Polygon) => regionAt(point) === region;
+  const inRegion = ([ring]: Polygon) => regionAt(measureRing(ring).centre) === region;
   const islands = coastline.islands().filter(inRegion);
   const governed = districts.land().filter(inRegion);
   const whole = areaOf(islands) >= LEAST_ENCLOSED_SHARE * areaOf(governed);

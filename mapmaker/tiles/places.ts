@@ -19,15 +19,8 @@ const ROADSIDE_BONUS: Partial<Record<PlaceCategory, number>> = {
   convenience: 4,
 };
 /** A place of at least this importance may show from this zoom. */
-const FIRST_ZOOMS = [
-  [52, 11],
-  [44, 12],
-  [36, 13],
-  [26, 14],
-  [18, 15],
-  [10, 16],
-  [0, 17],
-];
+// prettier-ignore
+const FIRST_ZOOMS = [[50, 11], [42, 12], [28, 13], [22, 14], [14, 15], [6, 16], [0, 17]];
 const LAST_ZOOM = 18;
 const spacingPoints = (zoom: number) => (zoom < 13 ? 140 : zoom < 15 ? 90 : zoom < 17 ? 68 : 48);
 /** A place with a landmark's name, this near to it, is that landmark. */

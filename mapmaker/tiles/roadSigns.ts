@@ -13,8 +13,8 @@ const FIRST_ZOOM: Record<Shield['kind'], number> = {
   provincial: 8,
   county: 10,
 };
-/** A route's shield repeats about once on a phone's screen. */
-const shieldSpacingPoints = (zoom: number) => (zoom < 13 ? 260 : 440);
+/** A route's shield repeats about once on a phone's screen, and more often where city names crowd it out. */
+const shieldSpacingPoints = (zoom: number) => (zoom < 9 ? 140 : zoom < 13 ? 260 : 440);
 const LAST_SHIELD_ZOOM = 15;
 const SHIELD_STEP_M = 300;
 /** Exits with one name that lie this close belong to the same interchange. */

@@ -1,10 +1,17 @@
 import { camerasOf } from '@shunlu/engine/alerts/cameras';
 import type { Atlas } from '@shunlu/engine/format/regionMap';
+import type { Car } from '@shunlu/engine/guidance/types';
 import type { Route } from '@shunlu/engine/routing/types';
 import { TERRAIN, TILES, type TileSection } from '@shunlu/engine/tiles/schema';
 import { strFromU8 } from 'fflate';
 import type { CarFix, RouteShape, Scene } from './bridge';
-import type { CarFrame } from './types';
+
+export interface CarFrame {
+  car?: Car;
+  /** While guiding: how far along the selected route, and the index of its next step. */
+  travelledM?: number;
+  stepIndex?: number;
+}
 
 /** The part of a scene that follows from the installed maps. */
 export function atlasScene(atlas: Atlas): Pick<Scene, 'archives' | 'coverage' | 'cameras'> {

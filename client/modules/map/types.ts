@@ -1,17 +1,10 @@
 import type { LatLon } from '@shunlu/engine/geo/point';
-import type { Car } from '@shunlu/engine/guidance/types';
 import type { Route } from '@shunlu/engine/routing/types';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { CameraAim, Edges } from './bridge';
+import type { CarFrame } from './scene';
 
-export type { CameraAim, Edges };
-
-export interface CarFrame {
-  car?: Car;
-  /** While guiding: how far along the selected route, and the index of its next step. */
-  travelledM?: number;
-  stepIndex?: number;
-}
+export type { CameraAim, CarFrame, Edges };
 
 /** Calls the listener now and on each change, so that a fix reaches the map without a render. */
 export type CarFeed = (listener: (frame: CarFrame) => void) => () => void;

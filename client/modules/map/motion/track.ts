@@ -30,7 +30,8 @@ export class Track {
   slice(fromM: number, toM: number): LatLon[] {
     const { points, offsetsM } = this.line;
     const inner = points.slice(lastAtMost(offsetsM, fromM) + 1, lastAtMost(offsetsM, toM) + 1);
-    return [this.at(fromM), ...inner, this.at(toM)];
+    const endsOnPoint = offsetsM[lastAtMost(offsetsM, toM)] === toM;
+    return [this.at(fromM), ...inner, ...(endsOnPoint ? [] : [this.at(toM)])];
   }
 
   /** A part of the route, cut wherever its traffic changes. */

@@ -5,10 +5,10 @@ const { day, night } = PALETTES;
 
 /** Every colour of the map: by day, then by night. */
 const INKS = {
-  land: ['#F3F0EA', '#1C2127'],
+  land: ['#F1EDE5', '#1C2127'],
   water: ['#A6D2F0', '#122C4A'],
-  works: ['#EBE9E8', '#20242B'],
-  campus: ['#F2EAD6', '#23252A'],
+  works: ['#E8E6E4', '#20242B'],
+  campus: ['#F1E7D0', '#23252A'],
   hospital: ['#F6E4E1', '#282329'],
   wood: ['#D3E6C5', '#1A2A24'],
   park: ['#C9E6BA', '#1B3127'],
@@ -24,14 +24,14 @@ const INKS = {
   expressway: ['#FACB7D', '#707B8F'],
   expresswayEdge: ['#D9A24F', '#14171C'],
   main: ['#FCE5A6', '#525D70'],
-  mainEdge: ['#E3C681', '#161A1F'],
+  mainEdge: ['#DDBD74', '#161A1F'],
   street: ['#FFFFFF', '#39424F'],
-  streetEdge: ['#DAD5CB', '#171B20'],
+  streetEdge: ['#D2CBBE', '#171B20'],
   deckShadow: ['rgba(60, 45, 25, 0.3)', 'rgba(0, 0, 0, 0.6)'],
   laneMark: ['rgba(120, 95, 50, 0.4)', 'rgba(255, 255, 255, 0.35)'],
 
-  building: ['#E6E2DA', '#262C35'],
-  buildingEdge: ['#D8D3C9', '#2E3540'],
+  building: ['#E4DFD5', '#262C35'],
+  buildingEdge: ['#D6D0C4', '#2E3540'],
   block: ['#E9E4DA', '#2A313C'],
   wall: ['#A33F50', '#8C3A4A'],
   roof: [day.accent, '#6E2836'],
@@ -69,9 +69,9 @@ export type Ink = keyof typeof INKS;
 
 /** A wash over the land by its height in metres. The night takes only a trace of it. */
 export const ELEVATION_INKS = [
-  [25, 'rgba(205, 228, 185, 0)'],
-  [130, 'rgba(205, 228, 185, 0.45)'],
-  [400, 'rgba(192, 223, 172, 0.95)'],
+  [80, 'rgba(205, 228, 185, 0)'],
+  [220, 'rgba(205, 228, 185, 0.4)'],
+  [450, 'rgba(192, 223, 172, 0.95)'],
   [1800, '#B2D6A8'],
   [3000, '#CBDDB8'],
   [3700, '#EEEBDD'],

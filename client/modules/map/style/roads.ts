@@ -89,7 +89,7 @@ function tunnel(deck: number): LayerSpecification[] {
       },
     }),
     line(rank, deck, among(classes), {
-      paint: { 'line-color': ink(rank), 'line-width': widthWith(0), 'line-opacity': 0.4 },
+      paint: { 'line-color': ink(rank), 'line-width': widthWith(0), 'line-opacity': 0.5 },
     }),
   ]);
 }
@@ -148,7 +148,7 @@ function surface(deck: number): LayerSpecification[] {
         paint: {
           'line-color': ink(`${rank}Edge`),
           'line-width': widthWith(raised ? 3 : 1.5),
-          'line-opacity': rank === 'street' ? byZoom([12, 0.45], [15, 1]) : 1,
+          'line-opacity': rank === 'street' ? byZoom([11, 0.6], [14, 1]) : 1,
         },
       })
     ),
