@@ -61,6 +61,7 @@ function stillWaiting(waiting: Deviation['waiting'], graph: RoadGraph, position:
     arc !== undefined &&
     ((classOf(graph, arc) !== RoadClass.service && !hasFlag(graph, arc, RoadFlag.premises)) ||
       distanceM(waiting.from, pose) > CAR_PARK_M);
+  // One fix after a gap doesn't show that the car has kept to a road.
   const drivenM = onRoad ? waiting.drivenM + Math.min(motion.drivenM, UNDER_WAY_M / 3) : 0;
   return drivenM < UNDER_WAY_M ? { from: waiting.from, drivenM } : undefined;
 }
@@ -91,8 +92,9 @@ export function weighDeviation(
 ): { deviation: Deviation; offRoute: boolean } {
   const { graph, route, travelledM } = leg;
   const { pose, motion, match } = position;
-  const waiting = stillWaiting(before.waiting, graph, position);
-  const ignoredAtTunnel = (position.simulated || pose?.inTunnel) && motion?.fix !== fix;
+  const believed = motion?.fix === fix;
+  const waiting = believed ? stillWaiting(before.waiting, graph, position) : before.waiting;
+  const ignoredAtTunnel = (position.simulated || pose?.inTunnel) && !believed;
   if (!pose || !motion || ignoredAtTunnel) return { deviation: { waiting }, offRoute: false };
 
   const onCourse = pose.place !== undefined && isOnCourse(route.path.arcs, pose.place);

@@ -1,4 +1,4 @@
-import { cleanFix } from '../matching/motion';
+import { accuracyOf, cleanFix } from '../matching/motion';
 import {
   COAST_MS,
   NOWHERE,
@@ -10,6 +10,7 @@ import {
   type Position,
 } from '../matching/position';
 import { isOnCourse, type Course } from '../matching/roadAhead';
+import { USABLE_ACCURACY_M } from '../matching/trust';
 import type { Route } from '../routing/types';
 import { describeCar } from './car';
 import { progressAt } from './progress';
@@ -34,14 +35,14 @@ function routeOf(session: Session): Route | undefined {
 }
 
 function drive(before: Driving, position: Position, t: number, context: GuidanceContext): Driving {
-  const startedAt = before.startedAt ?? t;
-  const silentMs = t - (position.motion?.fix.t ?? startedAt);
-  const heard = position.motion !== before.position.motion;
-  const signalLost = !position.simulated && (silentMs > COAST_MS || (before.signalLost && !heard));
+  const fix = position.motion?.fix;
+  const heardAt = fix && accuracyOf(fix) <= USABLE_ACCURACY_M ? fix.t : (before.heardAt ?? t);
+  const stillLost = before.signalLost && heardAt === before.heardAt;
+  const signalLost = !position.simulated && (stillLost || t - heardAt > COAST_MS);
   const map = mapOf(position, context.atlas);
   const car = describeCar(position, map, signalLost, context.settings.overLimitToleranceKmh);
   const roadside = position.mapKey === before.position.mapKey ? before.roadside : QUIET_ROADSIDE;
-  return { position, car, roadside, startedAt, signalLost };
+  return { position, car, roadside, heardAt, signalLost };
 }
 
 function takeRoute(before: Session, route: Route, moment: Moment): Outcome {

@@ -10,8 +10,8 @@ export interface Driving {
   position: Position;
   car?: Car;
   roadside: Roadside;
-  /** The time of the first input, from which a fix that never comes is overdue. */
-  startedAt?: number;
+  /** The time of the last fix that could tell roads apart, or else of the first input. */
+  heardAt?: number;
   signalLost: boolean;
 }
 

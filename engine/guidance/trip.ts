@@ -61,7 +61,7 @@ function hasArrived({ route, progress }: Trip, { car, signalLost }: Driving, onR
   const soonM = turnsFirst
     ? Math.min(ARRIVAL_M, Math.max(ARRIVAL_M / 2, 2 * car.speedMs))
     : ARRIVAL_M;
-  if (onRoute) return progress.remainingM <= (car.speedMs === 0 ? PARKED_M : soonM);
+  if (onRoute) return progress.remainingM <= (car.speedMs === 0 && !turnsFirst ? PARKED_M : soonM);
   return (
     progress.remainingM <= TURNED_IN_M &&
     car.speedMs < TURNING_IN_MS &&

@@ -1,6 +1,6 @@
 import { pointAlong } from '../geo/line';
 import { distanceM, turnDeg } from '../geo/point';
-import type { RoadGraph } from '../graph/types';
+import { RoadFlag, type RoadGraph } from '../graph/types';
 import {
   correctBelief,
   fitLine,
@@ -14,14 +14,15 @@ import {
 import { LEAVE_ROUTE_COST, TURN_ROUND_COST, firstGuessCost, turningCost } from './habits';
 import type { Motion } from './motion';
 import { courseIndexOf, isOnCourse, type Course, type RoadPlace } from './roadAhead';
+import { hasFlag } from './roadKinds';
 
 /** One account of where the car is. */
 export interface Candidate extends RoadPlace {
   /** How much worse it explains the fixes than the best candidate does. */
   cost: number;
   belief: Belief;
-  /** The cost already charged for the car's speed on this kind of road. */
-  pacePaid: number;
+  /** What it has already been charged for an odd speed, or for fixes in a tunnel. */
+  oddnessPaid: number;
   /** How many fixes in a row it has had to call outliers. */
   misses: number;
   /** It is the candidate that the driver last saw, or was reached from it by road. */
@@ -164,7 +165,7 @@ const cheaper = (a: Account | undefined, b: Account | undefined) =>
 
 /** Drives a candidate on to the new fix, along every road that it could have taken. */
 export function successorsOf(from: Candidate, scene: Scene): Candidate[] {
-  const { pacePaid, followed } = from;
+  const { oddnessPaid, followed } = from;
   const predicted = predictBelief(from.belief, scene.motion);
   const windowM = 10 + 3 * Math.sqrt(predicted.alongVariance);
   const successors: Candidate[] = [];
@@ -180,7 +181,7 @@ export function successorsOf(from: Candidate, scene: Scene): Candidate[] {
     if (!best) continue;
     const { offsetM, belief, misses } = best;
     const cost = branch.cost + best.cost;
-    successors.push({ arc, offsetM, courseIndex, cost, belief, pacePaid, misses, followed });
+    successors.push({ arc, offsetM, courseIndex, cost, belief, oddnessPaid, misses, followed });
   }
   return successors;
 }
@@ -191,6 +192,8 @@ export function newcomers(scene: Scene, fromIndex: number): Candidate[] {
   const open = openBelief(motion);
   const found: Candidate[] = [];
   for (const hit of graph.edgesNear(motion.fix, strayLimitM(motion) * JOINING_SHARE)) {
+    // A standing car that has a fix is on the hill above a tunnel, not in it.
+    if (motion.standing && hasFlag(graph, hit.edge * 2, RoadFlag.tunnel)) continue;
     for (const arc of [hit.edge * 2, hit.edge * 2 + 1]) {
       if (!graph.isDrivable(arc)) continue;
       const line = graph.line(arc);
@@ -211,7 +214,7 @@ export function newcomers(scene: Scene, fromIndex: number): Candidate[] {
           headingCost(fit.headingErrorDeg, headingVariance) +
           firstGuessCost(graph, arc),
         belief: correctBelief(open, fit, motion),
-        pacePaid: 0,
+        oddnessPaid: 0,
         misses: 0,
         followed: false,
       });

@@ -36,12 +36,12 @@ export function firstGuessCost(graph: RoadGraph, arc: number): number {
   return (
     (isMinor(graph, arc) ? 0.3 : 0) +
     (hasFlag(graph, arc, RoadFlag.ramp) ? 1 : 0) +
-    (hasFlag(graph, arc, RoadFlag.tunnel) ? 3 : levelOf(graph, arc) === 0 ? 0 : 0.3)
+    (levelOf(graph, arc) === 0 ? 0 : 0.3)
   );
 }
 
 /** Speeding far beyond a street's limit is rare. A crawl on a main line is only a little so. */
-export function paceCost(graph: RoadGraph, arc: number, speedMs: number): number {
+function paceCost(graph: RoadGraph, arc: number, speedMs: number): number {
   const speedKmh = speedMs * 3.6;
   const tooFast = Math.min(7, Math.max(0, speedKmh - mappedLimitKmh(graph, arc) - 5) / 5);
   if (isMainLine(graph, arc)) {
@@ -49,4 +49,9 @@ export function paceCost(graph: RoadGraph, arc: number, speedMs: number): number
   }
   // A car is still at the main line's speed well into a ramp.
   return hasFlag(graph, arc, RoadFlag.ramp) ? tooFast / 4 : tooFast;
+}
+
+/** How odd it is for a car on this road to have this speed, or to get a fix at all. */
+export function oddnessCost(graph: RoadGraph, arc: number, speedMs: number): number {
+  return paceCost(graph, arc, speedMs) + (hasFlag(graph, arc, RoadFlag.tunnel) ? 1.5 : 0);
 }

@@ -8,7 +8,7 @@ import {
   DECK_JUMP_COST,
   JUMP_COST,
   LEAVE_ROUTE_COST,
-  paceCost,
+  oddnessCost,
 } from './habits';
 import type { Motion } from './motion';
 import { courseIndexOf, isOnCourse, type Course, type Stretch } from './roadAhead';
@@ -37,7 +37,7 @@ const SAME_PLACE_M = 30;
 const OTHER_ROAD_LEAD = 0.5;
 const OTHER_DECK_LEAD = 1.5;
 /** Speed changes slowly, so it is fresh evidence only about once in this distance. */
-const PACE_MEMORY_M = 1000;
+const ODDNESS_MEMORY_M = 1000;
 const LEAST_HEADING_ERROR_DEG = 2.5;
 /** After a long gap, for a road other than the one straight on. */
 const UNEXPECTED_ROAD_COST = 3;
@@ -50,12 +50,12 @@ const STANDING_WEIGHT = 0.3;
 const WELL_BEHIND_COST = 7;
 const FADING_COST = 0.15;
 
-function chargePace(candidates: Candidate[], { graph, motion }: Scene): void {
-  const kept = Math.exp(-motion.drivenM / PACE_MEMORY_M);
+function chargeOddness(candidates: Candidate[], { graph, motion }: Scene): void {
+  const kept = Math.exp(-motion.drivenM / ODDNESS_MEMORY_M);
   for (const candidate of candidates) {
-    const paid = candidate.pacePaid * kept;
-    candidate.pacePaid = Math.max(paid, paceCost(graph, candidate.arc, motion.speedMs));
-    candidate.cost += candidate.pacePaid - paid;
+    const paid = candidate.oddnessPaid * kept;
+    candidate.oddnessPaid = Math.max(paid, oddnessCost(graph, candidate.arc, motion.speedMs));
+    candidate.cost += candidate.oddnessPaid - paid;
   }
 }
 
@@ -104,7 +104,7 @@ function sceneOf(match: Match, graph: RoadGraph, course: Course, motion: Motion)
 }
 
 function settle(match: Match, all: Candidate[], scene: Scene): Match {
-  chargePace(all, scene);
+  chargeOddness(all, scene);
   const candidates = survivors(all);
   const chosen = choose(scene.graph, candidates);
   return {

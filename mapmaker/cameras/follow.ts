@@ -9,7 +9,7 @@ const SHARPEST_BEND_DEG = 60;
 
 /** All the other arcs that leave an arc's end, whether drivable or not. */
 export function arcsMeeting(graph: RoadGraph, arc: number): number[] {
-  return graph.arcsFrom(graph.arcHead[arc]).filter((other) => other !== (arc ^ 1));
+  return [...graph.arcsFrom(graph.arcHead[arc])].filter((other) => other !== (arc ^ 1));
 }
 
 export function isSameRoad(graph: RoadGraph, a: number, b: number): boolean {

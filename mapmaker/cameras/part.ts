@@ -1,7 +1,7 @@
 import { CAMERAS_LAYOUT, CAMERAS_SECTION, type AverageZone } from '@shunlu/engine/alerts/cameras';
 import { packColumns } from '@shunlu/engine/format/columns';
 import { regionAt } from '@shunlu/engine/geo/coverage';
-import { UNITS_PER_DEGREE, turnDeg } from '@shunlu/engine/geo/point';
+import { UNITS_PER_DEGREE, turnDeg, type Bounds, type LatLon } from '@shunlu/engine/geo/point';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import type { PartFactory } from '../build/part';
@@ -10,7 +10,14 @@ import { collectOsmCameras } from './osmCameras';
 import { placeCameras, type PlacedCamera } from './placeCameras';
 import { stretchLimits } from './stretches';
 
+/** About a kilometre. */
+const MARGIN_DEG = 0.01;
+
 const units = (degrees: number) => Math.round(degrees * UNITS_PER_DEGREE);
+
+function isWithin([west, south, east, north]: Bounds, { lat, lon }: LatLon): boolean {
+  return Math.max(west - lon, lon - east, south - lat, lat - north) <= MARGIN_DEG;
+}
 
 function soleHeadingDeg({ ties, facings }: PlacedCamera): number {
   const [first, ...others] = (ties.length > 0 ? ties : facings).map(({ headingDeg }) => headingDeg);
@@ -59,7 +66,16 @@ export const camerasPart: PartFactory = async (context) => {
       const records = [...listed, ...mapped.records()].filter(
         (record) => regionAt(record) === region
       );
-      const { cameras, zones } = placeCameras(graph, records, context.log);
+      // A build of one city would otherwise report every other camera in the country.
+      const inside = records.filter((record) => isWithin(map.header.bounds, record));
+      const outside = records.length - inside.length;
+      if (outside > 0)
+        context.log.reject(
+          'cameras',
+          undefined,
+          `${outside} cameras lie beyond the roads of ${region}`
+        );
+      const { cameras, zones } = placeCameras(graph, inside, context.log);
       return {
         sections: { [CAMERAS_SECTION]: packCameras(graph, cameras, zones) },
         counts: { speedCameras: cameras.length },

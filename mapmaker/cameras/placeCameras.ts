@@ -3,9 +3,10 @@ import { distanceM, turnDeg } from '@shunlu/engine/geo/point';
 import { isMainLine } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import type { BuildLog } from '../build/part';
+import { findKilometrePost } from './kilometrePosts';
 import { readPlace } from './place';
 import type { CameraRecord } from './record';
-import { tieCamera, type Spot, type Tie } from './tie';
+import { spotsFor, tieCamera, type Spot, type Tie } from './tie';
 import { traceZone } from './zones';
 
 /** Two rows of one list this close, for the same traffic, are one camera. */
@@ -44,6 +45,12 @@ function withoutTwins(graph: RoadGraph, camera: PlacedCamera, kept: PlacedCamera
   return ties.length > 0 ? { ...camera, ties } : undefined;
 }
 
+/** Some freeway rows have degrees, minutes and seconds typed as decimals. Their text is right. */
+function atItsPost(graph: RoadGraph, record: CameraRecord): CameraRecord {
+  const post = findKilometrePost(graph, record.place);
+  return post && spotsFor(graph, record).length === 0 ? { ...record, ...post } : record;
+}
+
 function faultOfUntied(graph: RoadGraph, record: CameraRecord): string | undefined {
   if (readPlace(record.place).freeway) return `${record.place} is far from any freeway`;
   if (!record.limitKmh) return 'the camera has neither a limit nor a road';
@@ -79,7 +86,8 @@ export function placeCameras(
     return false;
   });
 
-  for (const record of single) {
+  for (const listed of single) {
+    const record = atItsPost(graph, listed);
     const ties = tieCamera(graph, record);
     const fault = ties.length === 0 ? faultOfUntied(graph, record) : undefined;
     if (fault) log.reject(record.file, record.line, fault);

@@ -162,15 +162,13 @@ describe('fixes as phones give them', () => {
   });
 
   it('glides on and says the same at ten fixes a second', () => {
-    const fast = (exact(truths) as Fix[])
-      .slice(0, -1)
-      .flatMap((fix, i) =>
-        Array.from({ length: 10 }, (_, tenth) => ({
-          ...fix,
-          ...between(fix, truths[i + 1], tenth / 10),
-          t: fix.t + tenth * 100,
-        }))
-      );
+    const fast = (exact(truths) as Fix[]).slice(0, -1).flatMap((fix, i) =>
+      Array.from({ length: 10 }, (_, tenth) => ({
+        ...fix,
+        ...between(fix, truths[i + 1], tenth / 10),
+        t: fix.t + tenth * 100,
+      }))
+    );
     const [frames, usual] = [fast, exact(truths)].map((track) =>
       play(town, track, routeOf(town, 'ABCG'))
     );
@@ -218,6 +216,14 @@ describe('a lost signal', () => {
     expect(frames[69]).toMatchObject({ state: 'guiding', signalLost: true });
     expect(frames[70].signalLost).toBe(false);
     expect(frames[70].progress?.travelledM).toBeCloseTo(700, -1);
+  });
+
+  it('is told when the only fixes come from cell towers', () => {
+    const track = altered(exact(truths), 0, 20, (fix) => ({ ...fix, accuracyM: 2000 }));
+    expect(play(town, track).slice(19, 21)).toMatchObject([
+      { signalLost: true },
+      { signalLost: false },
+    ]);
   });
 
   it('is told when no fix ever comes', () => {

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/drives/receiver';
 import { routeAlong } from '../../../dev/drives/routeAlong';
 import type { DrawnMap } from '../../../dev/maps/drawMap';
+import type { Atlas } from '../../format/regionMap';
 import { bearingDeg, between, distanceM, movedBy, type LatLon } from '../../geo/point';
 import { graphOf } from '../../graph/roadGraph';
 import { createReplay, type Frame, type TrackPoint } from '../../guidance/replay';
@@ -83,12 +84,11 @@ export const shifted = (headingDeg: number, metres: number) => (fix: Fix) => ({
 export const dropped = ({ t }: Fix) => ({ t });
 
 export function play(
-  drawn: DrawnMap,
+  { atlas }: { atlas: Atlas },
   track: TrackPoint[],
   route?: Route,
   settings?: Partial<GuidanceSettings>
 ): Frame[] {
-  const { atlas } = drawn;
   const plan = route && {
     router: createRouter(atlas),
     route,

@@ -15,6 +15,7 @@ import {
   routeOf,
   shifted,
   silence,
+  standing,
   street,
 } from './support';
 
@@ -160,6 +161,10 @@ describe('a chain of tunnels', () => {
       'simulatingTunnel',
       'guiding',
     ]);
+  });
+
+  it('does not put a car that is parked on the hill into the tunnel', () => {
+    expect(play(hills, exact(standing(hills.at('1'), 5)))[4].car?.inTunnel).toBe(false);
   });
 
   it('works with no route', () => {
