@@ -16,34 +16,40 @@ export function watchPresses(element: HTMLElement, listener: PressListener, sign
   let timer: ReturnType<typeof setTimeout> | undefined;
   const letGoSoon = () => (timer = setTimeout(() => listener.onHeld(false), DOUBLE_TAP_MS));
 
-  function land(event: PointerEvent) {
+  function cancel() {
     clearTimeout(timer);
+    timer = undefined;
+  }
+
+  function land(event: PointerEvent) {
+    cancel();
     if (event.isPrimary) fingers.clear();
     fingers.set(event.pointerId, event);
     listener.onHeld(true);
     if (fingers.size > 1 || event.button !== 0) return;
     const { left, top } = element.getBoundingClientRect();
-    timer = setTimeout(
-      () => listener.onLongPress(event.clientX - left, event.clientY - top),
-      LONG_PRESS_MS
-    );
+    // Waiting one more frame lets in any movement that a busy page has yet to hear of.
+    const confirm = () => {
+      if (timer === mine) listener.onLongPress(event.clientX - left, event.clientY - top);
+    };
+    const mine = (timer = setTimeout(() => requestAnimationFrame(confirm), LONG_PRESS_MS));
   }
 
   function move({ pointerId, clientX, clientY }: PointerEvent) {
     const start = fingers.get(pointerId);
     if (start && Math.hypot(clientX - start.clientX, clientY - start.clientY) > STILL_POINTS) {
-      clearTimeout(timer);
+      cancel();
     }
   }
 
   function lift({ pointerId }: PointerEvent) {
     if (!fingers.delete(pointerId)) return;
-    clearTimeout(timer);
+    cancel();
     if (fingers.size === 0) letGoSoon();
   }
 
   function wheel() {
-    clearTimeout(timer);
+    cancel();
     listener.onHeld(true);
     letGoSoon();
   }
@@ -54,5 +60,5 @@ export function watchPresses(element: HTMLElement, listener: PressListener, sign
   window.addEventListener('pointermove', move, options);
   window.addEventListener('pointerup', lift, options);
   window.addEventListener('pointercancel', lift, options);
-  signal.addEventListener('abort', () => clearTimeout(timer));
+  signal.addEventListener('abort', cancel);
 }
