@@ -12,6 +12,7 @@ import { useScreens } from '@/hooks/useScreens';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { checkForUpdate } from '@/modules/packages/actions';
 import { selectPackages } from '@/modules/packages/mapPackage';
+import { PassengerPrompt } from '@/modules/packages/MobileDataPrompt';
 import { ROAD_ICONS, roadKey, selectNewRoads } from '@/modules/packages/newRoads';
 import { RegionList } from '@/modules/packages/RegionList';
 import { UpdateCheck } from '@/modules/packages/UpdateCheck';
@@ -89,6 +90,7 @@ export function MapDataScreen() {
       ) : (
         <NoRegionsYet />
       )}
+      <PassengerPrompt />
     </Page>
   );
 }

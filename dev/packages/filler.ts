@@ -1,6 +1,7 @@
 import { createCipheriv, hash } from 'node:crypto';
 import { regionBounds, type Region } from '@shunlu/engine/geo/coverage';
 import type { Listing } from '@shunlu/engine/updates/manifest';
+import { NO_COUNTS } from '@shunlu/mapmaker/build/regionPackage';
 import { packPackage } from '@shunlu/mapmaker/packages/pack';
 
 /** Bytes with no pattern, the same for the same seed. */
@@ -9,16 +10,6 @@ export function filler(seed: string, size: number): Buffer {
   return createCipheriv('aes-256-ctr', key, Buffer.alloc(16)).update(Buffer.alloc(size));
 }
 
-const COUNTS = {
-  roadSegments: 0,
-  addresses: 0,
-  pois: 0,
-  attractions: 0,
-  junctionPictures: 0,
-  speedCameras: 0,
-  landmarks: 0,
-};
-
 /** A sound package around any bytes, for tests of how packages travel. */
 export function fillerPackage(
   mapVersion: string,
@@ -26,7 +17,7 @@ export function fillerPackage(
   { region = 'taiwan', newerFormat = false }: { region?: Region; newerFormat?: boolean } = {}
 ) {
   const sources = [{ kind: 'osm', credit: 'Filler', licence: 'None', date: '2027-01-04' }];
-  const header = { mapVersion, region, bounds: regionBounds(region), counts: COUNTS, sources };
+  const header = { mapVersion, region, bounds: regionBounds(region), counts: NO_COUNTS, sources };
   const [head, ...body] = packPackage(header, sections);
   if (newerFormat) new Uint32Array(head.buffer)[2]++;
   const bytes = Buffer.concat([head, ...body]);

@@ -146,6 +146,15 @@ describe('on mobile data', () => {
     act(() => void app.dispatch(tripEnded()));
     await see('Download on mobile data?');
   });
+
+  test('a passenger who taps Download is asked at once', async () => {
+    world.published = [LARGE];
+    const app = await launch();
+    startDriving(app);
+    show(app);
+    await press('Download Taiwan');
+    await see('Download on mobile data?');
+  });
 });
 
 test('a download that the app was killed in goes on by itself at the next start', async () => {

@@ -10,29 +10,17 @@ import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreens } from '@/hooks/useScreens';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectCar, selectSessionId } from '@/modules/guidance/slice';
 import type { RootState } from '@/providers/store';
 import { installMaps } from './actions';
+import { MobileDataPrompt, selectBytesInQuestion, selectDriving } from './MobileDataPrompt';
 import { ROAD_ICONS, roadKey } from './newRoads';
 import { packagesActions as actions } from './slice';
 import { FAILURE_ICONS, useFailureText } from './useFailureText';
 
-/** Faster than a walk. */
-const DRIVING_MS = 3;
 const ROADS_NAMED = 3;
-
-const selectDriving = (state: RootState) =>
-  selectSessionId(state) !== undefined || (selectCar(state)?.speedMs ?? 0) > DRIVING_MS;
 
 const selectDamaged = ({ packages: { damaged, tasks } }: RootState) =>
   REGIONS.find((region) => damaged[region] === 'found' && tasks[region]?.state !== 'downloading');
-
-const selectBytesInQuestion = ({ packages }: RootState) =>
-  Object.values(packages.tasks).reduce(
-    (sum, { state, progress }) =>
-      state === 'asking' && progress ? sum + progress.totalBytes - progress.doneBytes : sum,
-    0
-  );
 
 function useOpenMapData() {
   const { open } = useScreens();
@@ -61,25 +49,6 @@ function DamagePrompt({ region }: { region: Region }) {
         { label: t('packages.later'), look: 'plain', onPress: dismiss },
       ]}
       onDismiss={dismiss}
-    />
-  );
-}
-
-function MobileDataPrompt({ bytes }: { bytes: number }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const dispatch = useAppDispatch();
-  const answer = (allowed: boolean) => () => dispatch(actions.mobileDataAnswered(allowed));
-  return (
-    <Dialog
-      icon="signal-cellular-3"
-      title={t('packages.mobileData.title')}
-      message={t('packages.mobileData.message', { size: format.size(bytes) })}
-      actions={[
-        { label: t('packages.mobileData.confirm'), onPress: answer(true) },
-        { label: t('packages.mobileData.wait'), look: 'plain', onPress: answer(false) },
-      ]}
-      onDismiss={answer(false)}
     />
   );
 }

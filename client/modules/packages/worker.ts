@@ -13,7 +13,7 @@ import { offerOf } from './offers';
 import { packagesActions as actions } from './slice';
 
 /** More than this is worth a question on mobile data. New speed cameras or an island are less. */
-export const LARGE_DOWNLOAD_BYTES = 10_000_000;
+const LARGE_DOWNLOAD_BYTES = 10_000_000;
 
 /**
  * Carries out a region's task, and starts afresh each time that the task's state changes. One job

@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { checkForUpdate, installMaps } from '../actions';
 import { FailureNotice } from '../FailureNotice';
 import { shareOf } from '../mapPackage';
+import { PassengerPrompt } from '../MobileDataPrompt';
 import { packagesActions } from '../slice';
 import { factsText, progressText } from '../wording';
 import { CoverageArt } from './CoverageArt';
@@ -99,6 +100,7 @@ export function DownloadStep({ onDone }: StepProps) {
       action={hopeless ? skip : actions[phase]}
       wayOn={installed || hopeless ? undefined : wayOn}>
       <DownloadCard />
+      <PassengerPrompt />
       {failure && <FailureNotice failure={failure} />}
     </StepFrame>
   );
