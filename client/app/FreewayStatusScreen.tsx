@@ -60,7 +60,7 @@ export function FreewayStatusScreen() {
         />
       )}
       {status === 'live' && (
-        <FlashList data={rows} renderItem={({ item }) => <StatusRow {...item} />} />
+        <FlashList tabIndex={0} data={rows} renderItem={({ item }) => <StatusRow {...item} />} />
       )}
     </Page>
   );

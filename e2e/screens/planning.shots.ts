@@ -58,7 +58,7 @@ test('place detail', async ({ app, page, say, shoot }) => {
   await shoot('place-approximate');
   await app.button(say('Back', '返回')).click();
 
-  await app.openPlace(QUERIES.sight, `.*${say('(Temple|Heritage)', '(廟宇|古蹟)')}`);
+  await app.openPlace(QUERIES.sight, `.+${say('(Temple|Heritage)', '(廟宇|古蹟)')}`);
   await shoot('place-attraction');
   await app.button(say('Call', '撥號')).click();
   await shoot('place-call');

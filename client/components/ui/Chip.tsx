@@ -50,7 +50,7 @@ export function ChipRow({ children }: PropsWithChildren) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    target: { minHeight: SIZE.touch, justifyContent: 'center' },
+    target: { minHeight: SIZE.touch, paddingVertical: SPACE.xs, justifyContent: 'center' },
     chip: {
       flexDirection: 'row',
       alignItems: 'center',

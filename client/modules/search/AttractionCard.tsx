@@ -25,10 +25,7 @@ export function AttractionCard({ place }: AttractionCardProps) {
   const facts =
     place.distanceM === undefined ? kind : `${kind} · ${format.distance(place.distanceM)}`;
   return (
-    <Touch
-      aria-label={`${place.name}, ${facts}`}
-      onPress={() => open('PlaceDetail', { place })}
-      style={styles.card}>
+    <Touch onPress={() => open('PlaceDetail', { place })} style={styles.card}>
       <PlacePicture place={place} photo={photo} style={styles.picture} />
       <View style={styles.words}>
         <Label type="strong" numberOfLines={2}>

@@ -108,3 +108,25 @@ export const Fairground = () => (
     <Banyan x={74} y={138} />
   </>
 );
+
+export const Signpost = () => (
+  <>
+    <Path
+      d="M0 104 50 64l46 34V78h22V62h20v26h14V72h22v20h40V58h8V44h6v14h8v26h22v14l42-32 60 38v56H0Z"
+      fill={INK.haze}
+    />
+    <Lawn />
+    <Path d="M214 126q-4 16 50 34h84q-96-14-114-33Z" fill={INK.sand} />
+    <Banyan x={70} y={132} size={1.2} />
+    <Rect x={176} y={30} width={8} height={114} rx={4} fill={INK.timber} />
+    <Path d="M156 40h58l12 11-12 11h-58Z" fill={INK.wine} />
+    <Path d="M204 67h-58l-12 11 12 11h58Z" fill={INK.gold} />
+    <Path d="M160 94h48l11 10-11 10h-48Z" fill={INK.pine} />
+    <Path
+      d="M166 51h42m-56 27h42m-24 26h32"
+      stroke={INK.white}
+      strokeWidth={4}
+      strokeLinecap="round"
+    />
+  </>
+);
