@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./client', import.meta.url)) } },
   test: {
     include: ['{engine,mapmaker,server,dev}/__tests__/**/*.test.ts'],
+    globalSetup: 'dev/host/testTempFolder.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     isolate: false,
