@@ -49,7 +49,7 @@ export function parseCoordinates(text: string): LatLon | undefined {
   const isLonFirst = /[ew]/.test(halves[1]) || /[ns]/.test(halves[2]) || Math.abs(first) > 90;
   const [lat, lon] = isLonFirst ? [second, first] : [first, second];
   // Two small whole numbers are more likely a name, such as 7 11.
-  const isPlausible = /[.°:nsew]/.test(plain) || (lat > 20 && lon > 110);
+  const isPlausible = /[.,°:nsew]/.test(plain) || (lat > 20 && lon > 110);
   return isPlausible && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : undefined;
 }
 

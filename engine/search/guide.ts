@@ -8,7 +8,6 @@ import type { Name } from '../text/language';
 import { districtAt } from './areas';
 import { allWords } from './names/matchers';
 import { patternsOf } from './names/patterns';
-import { Shortlist } from './names/shortlist';
 import { PlaceFlag, placesOf } from './places';
 import { distancePoints, importancePoints, listResults, parsePlaceId } from './ranking';
 import { damagedIndex } from './storage/varints';
@@ -51,13 +50,18 @@ const guideOf = perMap((map) => {
   const columns = openColumns(GUIDE_LAYOUT, map.section('guide'));
   const places = placesOf(map);
   const entries = columns.entries.read();
-  const attractions = Array.from(entries, (entry) => ({
-    places,
-    entry,
-    category:
-      GUIDE_CATEGORIES.find((chapter) => chapter === places.category(entry)) ?? 'attraction',
-    county: districtAt(places.districts, places.district[entry]).county,
-  }));
+  const attractions = Array.from(entries, (entry) => {
+    const chapter = GUIDE_CATEGORIES.find((known) => known === places.category(entry));
+    const importance = places.importance[entry];
+    return {
+      places,
+      entry,
+      category: chapter ?? 'attraction',
+      county: districtAt(places.districts, places.district[entry]).county,
+      // A station or a university matters far more as a destination than as a sight.
+      importance: chapter ? importance : importance >> 1,
+    };
+  });
 
   function description(at: number): string {
     const block = Math.floor(at / DESCRIPTIONS_PER_BLOCK);
@@ -106,8 +110,7 @@ export function listAttractions(atlas: Atlas, request: GuideRequest): SearchResu
     .flatMap((map) => guideOf(map).attractions)
     .filter((found) => !county || found.county.zh === county)
     .filter((found) => !category || found.category === category)
-    .map(({ places, entry }) => {
-      const importance = places.importance[entry];
+    .map(({ places, entry, importance }) => {
       const metres = near && !county ? distanceM(near, places.point(entry)) : 0;
       const score = importancePoints(importance, false) + distancePoints(importance, metres);
       return { score, describe: () => places.describe(entry) };
@@ -122,13 +125,14 @@ export function detailsOf(atlas: Atlas, id: string): PlaceDetails {
   if (!wanted || typeof map !== 'object' || !fold(wanted.name)) return {};
 
   const places = placesOf(map);
-  const list = new Shortlist([places], 8);
-  const matcher = allWords([patternsOf(fold(wanted.name)).slice(0, 1)]);
-  list.gather(matcher, { origin: wanted, radiusM: SAME_PLACE_M, trust: 1 });
-  const [entry] = list.ranked
-    .filter(({ isWhole }) => isWhole)
-    .map((ranked) => ranked.entry)
-    .sort((a, b) => distanceM(wanted, places.point(a)) - distanceM(wanted, places.point(b)));
+  const name = fold(wanted.name);
+  const metres = (entry: number) => distanceM(wanted, places.point(entry));
+  const namesakes: number[] = [];
+  allWords([patternsOf(name).slice(0, 1)]).candidates(places, (entry) => {
+    const isIt = metres(entry) < SAME_PLACE_M && places.names(entry).map(fold).includes(name);
+    if (isIt) namesakes.push(entry);
+  });
+  const [entry] = namesakes.sort((a, b) => metres(a) - metres(b));
   if (entry === undefined) return {};
 
   const details: PlaceDetails = {};

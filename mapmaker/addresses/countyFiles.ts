@@ -39,12 +39,21 @@ function once<T>(work: (cell: string) => T): (cell: string) => T {
   };
 }
 
-/** Hsinchu County writes G-, H- and I- for 巷, 弄 and 號. */
-const decoded = (cell: string) =>
-  compact(cell.replace('G-', '巷').replace('H-', '弄').replace('I-', '號'));
+/** Hsinchu's files have these letters in place of the words. */
+const CODED_WORDS: Record<string, string> = { 'C-': '村里', 'G-': '巷', 'H-': '弄', 'I-': '號' };
+
+const decoded = (cell: string) => compact(cell.replace(/[CGHI]-/, (code) => CODED_WORDS[code]));
 
 /** A bare number means that many of whatever its column counts. */
 const counted = (cell: string, unit: string) => decoded(cell).replace(/^\d+(之\d+)?$/, `$&${unit}`);
+
+/** A figure without what a spreadsheet adds to it: 6,400,100.0 is 6400100. */
+function plainFigure(cell: string): string {
+  const figure = cell.normalize('NFKC').replace(/\.0$/, '');
+  return /^\d{1,3}(,\d{3})+\b/.test(figure) ? figure.replaceAll(',', '') : figure;
+}
+
+const metresOf = (cell: string) => Number(cell) || Number(plainFigure(cell));
 
 function parseNumber(cell: string) {
   const written = counted(cell, '號');
@@ -61,12 +70,12 @@ function isSameSite(a: CountyRow, b: CountyRow): boolean {
 
 /** Returns a function that registers one row, or says why it can't. */
 function rowReader(register: Register, districts: DistrictTable) {
-  const districtOf = once(districts.byCode);
+  const districtOf = once((cell) => districts.byCode(plainFigure(cell)));
   const numberOf = once(parseNumber);
   const laneOf = once((cell) => counted(cell, '巷'));
   const alleyOf = once((cell) => counted(cell, '弄'));
   // Some files cut a four-character name short of its 里.
-  const villageOf = once((cell) => compact(cell).replace(/^.{3}[^里村]$/, '$&里'));
+  const villageOf = once((cell) => decoded(cell).replace(/^.{3}[^里村]$/, '$&里'));
   const neighbourhoodOf = once(parseNeighbourhood);
 
   let last: { row: CountyRow; number: ReturnType<typeof parseNumber> } | undefined;
@@ -79,7 +88,7 @@ function rowReader(register: Register, districts: DistrictTable) {
     if (district === undefined) return `no district has the code "${row.district}"`;
     if (!number?.house.number) return `"${row.number}" is not a house number`;
     const grid = districts.rows[district].region === 'taiwan' ? 3826 : 3825;
-    const [x, y] = [Number(row.x), Number(row.y)];
+    const [x, y] = [metresOf(row.x), metresOf(row.y)];
     if (!x || !y || !Number.isFinite(x + y)) return `"${row.x}, ${row.y}" is not a position`;
     const point = fromGrid(grid, x, y);
     if (!districts.countyMayHold(district, point)) return 'its position is outside its county';

@@ -21,7 +21,9 @@ function compareLanes(a: string, b: string): number {
 
 function lanesOf(street: Street, register: Register) {
   const lanes = new Map<string, Door[]>();
-  for (const way of street.ways.values()) lanes.set(way.name, distinctDoors(register.doors(way)));
+  for (const way of street.ways.values()) {
+    lanes.set(way.name, distinctDoors(register.doors(way), isRoad(street.name)));
+  }
   const doors = [...lanes.values()].flat();
 
   for (const { name, mouth } of street.ways.values()) {

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { splitHouseNumber, writeHouseNumber } from '@shunlu/engine/search/addresses/houseNumber';
 import { withSignedNumerals } from '@shunlu/engine/search/addresses/spelling';
 import { fold } from '@shunlu/engine/search/text/fold';
@@ -13,6 +12,7 @@ import type { DistrictTable } from '../addresses/districtTable';
 import { withoutArea } from '../addresses/osmDoors';
 import type { BuildContext } from '../build/part';
 import { sourceFiles } from '../sources/folder';
+import { readJsonFile } from '../sources/json';
 import { withoutPhoneNumbers } from '../text/phoneNumbers';
 import { kindByName } from './categories';
 import { cleanName, type Draft } from './draft';
@@ -67,7 +67,7 @@ function chapterOf(name: string, classes: number[]): GuideCategory {
 }
 
 const WEB_ADDRESS =
-  /(?:(?:官方)?(?:網址|網站|官網|電子郵件|信箱)|e-?mail)?[\s:：]{0,3}(?:(?:https?:\/\/|www\.)[!-~]+|[\w.-]{1,64}@[\w.-]+)/gi;
+  /(?:(?:官方)?(?:網址|網站|官網|電子郵件|信箱)|e-?mail)?[\s:：]{0,3}(?:(?:https?:\/\/|www\.)[!-~]+(?:[^!-~\s]{1,20}-\d{9,}\/?)?|[\w.-]{1,64}@[\w.-]+)/gi;
 
 /** Plain paragraphs, without the phone numbers and links. */
 function cleanDescription(text: string): string {
@@ -76,20 +76,10 @@ function cleanDescription(text: string): string {
   );
   return withoutPhoneNumbers(plain.replace(WEB_ADDRESS, ''))
     .replace(/\s+/g, (gap) => (gap.length > 2 || gap.includes('\n') ? '\n' : ' '))
-    .replace(/(?!\n)[\p{Cc}\p{Cf}]/gu, '')
+    .replace(/(?!\n)\p{Cc}/gu, '')
     .replace(/[，、。]+。/g, '。')
     .replace(/^[，、。]+\n?/gm, '')
     .trim();
-}
-
-export function readJsonFile<T>(file: string, schema: z.ZodType<T>, expected: string): T {
-  try {
-    return schema.parse(
-      JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)))
-    );
-  } catch (cause) {
-    throw new Error(`${file}: not ${expected} in UTF-8 JSON`, { cause });
-  }
 }
 
 /** Reads the Tourism Administration's lists in `SOURCES/attractions`. */

@@ -85,7 +85,7 @@ const BY_NAME: [PlaceCategory, number, RegExp][] = [
   ['airport', 50, /^(?!.*(模型|[海空陸]軍|直[升昇]|舊|遙控|輕航|農)).{2,}(機場|航空站|航廈)$/],
   ['metro', 40, /^捷運.+站$|.捷運站$/],
   ['busStation', 28, /.(轉運站|客運.*站|公車站)$/],
-  ['station', RAILWAY_IMPORTANCE, /^高鐵..站$|.高鐵站$|.[^洗候纜停機汽單行租]車站$/],
+  ['station', RAILWAY_IMPORTANCE, /^(高鐵|[台臺]鐵).{2,3}站$|.高鐵站$|.[^洗候纜停機汽單行租]車站$/],
   ['restArea', 44, /^(?!海巡|飛航)..(服務區|休息站)/],
   ['port', 28, /.(漁港|碼頭|商港)$/],
   ['clinic', 10, /(動物|寵物|獸)醫院$|.(診所|衛生所)$/],
@@ -122,6 +122,8 @@ const OTHER_THINGS =
   'amenity shop highway railway public_transport waterway natural barrier power emergency route boundary place aerialway aeroway man_made entrance indoor traffic_sign'.split(
     ' '
   );
+
+const GONE_OR_UNBUILT = /^(disused|abandoned|demolished|removed|was|proposed|construction)\b/;
 
 function indexRows(rows: typeof BY_TAG) {
   const ranks = new Map<string, number>();
@@ -173,6 +175,7 @@ export function kindOf(tags: Tags, name: string): (Kind & { isMinor: boolean }) 
   }
   if (major) return { ...major, isMinor: major.category === 'nature' && !!tags.water };
 
+  if (Object.keys(tags).some((key) => GONE_OR_UNBUILT.test(key))) return undefined;
   const minor = minorKindOf(tags);
   if (!minor && OTHER_THINGS.some((key) => tags[key])) return undefined;
   const named = minor ?? kindByName(name);

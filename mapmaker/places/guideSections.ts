@@ -12,8 +12,8 @@ import { deflateSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 import type { BuildContext } from '../build/part';
 import { sourceFiles } from '../sources/folder';
+import { readJsonFile } from '../sources/json';
 import { withoutPhoneNumbers } from '../text/phoneNumbers';
-import { readJsonFile } from './attractions';
 import type { Draft } from './draft';
 
 /** Fills the width of a phone's place sheet, at about 25 KB a photo. */

@@ -43,7 +43,7 @@ function describeCharacter(unit: number): Character {
 
 /** The columns of the `places` section that find entries by any part of their names. */
 export function indexNames(namesByEntry: string[][]) {
-  // About one bucket for every two entries keeps both the table and its shared buckets small.
+  // One bucket for every one or two entries keeps both the table and its shared buckets small.
   const bucketCount = 2 ** Math.max(8, Math.floor(Math.log2(namesByEntry.length + 1)));
   const buckets = Array.from({ length: bucketCount }, (): number[] => []);
   const characters: Character[] = [];

@@ -1,3 +1,4 @@
+import { NUMERALS } from '@shunlu/engine/search/addresses/spelling';
 import { fullName, type District } from '@shunlu/engine/search/areas';
 import { fold } from '@shunlu/engine/search/text/fold';
 import { CHAINS } from './chains';
@@ -11,6 +12,8 @@ const OWNER_AT_START =
   /^(?:.*[財社]團法人|國立|私立|(?:..)?[縣市]立|..[縣市](?:私立|.{1,3}[區鄉鎮市]立?(?=...)))/;
 
 const CAMPUS_AT_END = /(?<=大學|醫院).{0,4}(校區|校本部|院區|總院)$/;
+
+const GOES_BY_TOWN = /worship|school|market|heritage/;
 
 function shortener(forms: Record<string, string>): (name: string) => string {
   const long = new RegExp(Object.keys(forms).join('|'), 'g');
@@ -52,13 +55,18 @@ export function partsOfName(name: string): string[] {
 }
 
 /** Every distinct name that finds a place: its own, its English one if it has one, then the rest. */
-export function allNames(draft: Draft, { name: town, county }: District): string[] {
+export function allNames(
+  draft: Draft,
+  { name: town, county }: District,
+  plainNames: Set<string>
+): string[] {
   const { name, nameEn, otherNames, category } = draft;
   if (category === 'road') {
     const short = name
       .replace(/(?<=..)[一二三四五六七八九]段$/, '')
       .replace(/^國道(\d+)號$/, '國$1');
-    return [...new Set([name, short])];
+    const spoken = short.replace(/(?<=^國)\d$/, (digit) => NUMERALS[Number(digit)]);
+    return [...new Set([name, short, spoken])];
   }
   // A shop's brackets hold its branch, but a sight's hold another name for it.
   const [first] = piecesOf(name);
@@ -66,11 +74,10 @@ export function allNames(draft: Draft, { name: town, county }: District): string
     first,
     first.replace(CAMPUS_AT_END, '')
   );
-  // Locals leave out their own town: 板橋文德國小 is 文德國小.
-  const local = [town, county].flatMap(({ zh }) => {
-    const rest = name.replace('台', '臺').replace(new RegExp(`^${zh}?`), '');
-    return category === 'school' && zh.length > 2 && /^..+國[小中]$/.test(rest) ? rest : [];
-  });
+  // Locals leave out their own town: 竹山紫南宮 is 紫南宮.
+  const local = (GOES_BY_TOWN.test(category) ? [town, county] : [])
+    .map(({ zh }) => first.replace('台', '臺').replace(new RegExp(`^${zh}?立?`), ''))
+    .filter((rest) => rest.length > 2 && rest.length < first.length - 1 && !plainNames.has(rest));
   const short = parts.flatMap((long) =>
     SHORTENERS.map((shorten) => shorten(long.replace(OWNER_AT_START, '')))
   );

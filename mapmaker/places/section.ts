@@ -51,12 +51,12 @@ export function packPlaces(
   districts: readonly District[],
   streetBeside: (draft: Draft) => string | undefined
 ): Uint8Array {
-  const namesByEntry = entries.map((draft) => allNames(draft, districts[draft.district]));
+  const plain = plainNames(entries);
+  const namesByEntry = entries.map((draft) => allNames(draft, districts[draft.district], plain));
   const names = packTexts(namesByEntry.map((own) => own.join(NAME_END) + NAME_END));
   const streets = new Interned();
   const street = entries.map((draft) => streets.indexOf(draft.street ?? streetBeside(draft) ?? ''));
   const streetTexts = packTexts(streets.texts);
-  const plain = plainNames(entries);
   const orders = entries.map(categoryOrder);
   const ends = PLACE_CATEGORIES.map((_, at) => orders.findLastIndex((order) => order <= at) + 1);
 

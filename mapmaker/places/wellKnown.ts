@@ -5,12 +5,13 @@
 // prettier-ignore
 export const WELL_KNOWN: [area: string, importance: number, names: string][] = [
   ['臺北市中正區', 85, '臺北車站|北車|Taipei Main Station'],
-  ['臺北市信義區', 90, '台北101|101|101大樓|台北101大樓|Taipei 101'],
+  ['臺北市信義區', 90, '台北101|101|101大樓|台北101大樓|台北一零一|台北一〇一|Taipei 101'],
   ['士林區', 80, '國立故宮博物院|故宮|台北故宮|National Palace Museum'],
   ['太保市', 60, '國立故宮博物院南部院區|故宮南院'],
   ['臺北市中正區', 76, '中正紀念堂|國立中正紀念堂|Chiang Kai-shek Memorial Hall|CKS Memorial Hall'],
   ['臺北市信義區', 68, '國立國父紀念館|國父紀念館|Sun Yat-sen Memorial Hall'],
   ['臺北市中正區', 68, '總統府|Presidential Office Building'],
+  ['臺北市中正區', 54, '二二八和平公園|二二八公園|228公園|228 Peace Park'],
   ['臺北市中山區', 62, '圓山大飯店|圓山飯店|Grand Hotel'],
   ['萬華區', 70, '艋舺龍山寺|龍山寺|Longshan Temple'],
   ['萬華區', 72, '西門町|西門町商圈'],

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { SourceCredit } from '@shunlu/engine/format/header';
 import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
@@ -10,6 +9,7 @@ import type * as Topo from 'topojson-specification';
 import { z } from 'zod';
 import type { Polygon } from '../osm/feature';
 import { sourceFiles } from './folder';
+import { readJsonFile } from './json';
 
 /** One of the 368 鄉鎮市區. */
 export interface District {
@@ -36,11 +36,26 @@ export interface Districts {
 const OFFSHORE_DEGREES = 0.05;
 const CELL_DEGREES = 0.002;
 
-const propertiesSchema = z.object({
-  TOWNCODE: z.string().length(8),
-  TOWNNAME: z.string(),
-  TOWNENG: z.string(),
-  COUNTYNAME: z.string(),
+const shapeSchema = z.object({
+  type: z.enum(['Polygon', 'MultiPolygon']),
+  properties: z.object({
+    TOWNCODE: z.string().length(8),
+    TOWNNAME: z.string(),
+    TOWNENG: z.string(),
+    COUNTYNAME: z.string(),
+  }),
+});
+const layerSchema = z.object({ geometries: z.array(shapeSchema).min(1) });
+
+/** The districts are its first layer. */
+const topologySchema = z.looseObject({
+  arcs: z.array(z.unknown()),
+  objects: z
+    .record(z.string(), z.unknown())
+    .refine(
+      (layers) => layerSchema.safeParse(Object.values(layers)[0]).success,
+      'each area needs TOWNCODE, TOWNNAME, TOWNENG and COUNTYNAME'
+    ),
 });
 
 // prettier-ignore
@@ -62,25 +77,22 @@ function polygonsOf(shape: GeoPolygon | MultiPolygon): Polygon[] {
 }
 
 function readBoundaries(file: string) {
-  try {
-    const topology: Topo.Topology = JSON.parse(new TextDecoder().decode(readFileSync(file)));
-    const [layer] = Object.values(topology.objects) as Topo.GeometryCollection[];
-    const shapes = layer.geometries as (Topo.Polygon | Topo.MultiPolygon)[];
-    const all = shapes.map((shape): District => {
-      const { TOWNCODE, TOWNNAME, TOWNENG, COUNTYNAME } = propertiesSchema.parse(shape.properties);
-      const county = official(COUNTYNAME);
-      return {
-        code: TOWNCODE,
-        name: { zh: official(TOWNNAME), en: TOWNENG },
-        county: { zh: county, en: COUNTIES_IN_ENGLISH[county] ?? county },
-        polygons: polygonsOf(feature(topology, shape as Topo.MultiPolygon).geometry),
-      };
-    });
-    all.sort((a, b) => Number(a.code) - Number(b.code));
-    return { all, land: () => polygonsOf(merge(topology, shapes)) };
-  } catch (cause) {
-    throw new Error(`${file}: not a TopoJSON file of Taiwan's districts`, { cause });
-  }
+  const checked = readJsonFile(file, topologySchema, "a TopoJSON file of Taiwan's districts");
+  const topology = checked as unknown as Topo.Topology;
+  const [layer] = Object.values(topology.objects) as Topo.GeometryCollection[];
+  const shapes = layer.geometries as Topo.MultiPolygon[];
+  const all = shapes.map((shape): District => {
+    const { TOWNCODE, TOWNNAME, TOWNENG, COUNTYNAME } = shapeSchema.parse(shape).properties;
+    const county = official(COUNTYNAME);
+    return {
+      code: TOWNCODE,
+      name: { zh: official(TOWNNAME), en: TOWNENG },
+      county: { zh: county, en: COUNTIES_IN_ENGLISH[county] ?? county },
+      polygons: polygonsOf(feature(topology, shape).geometry),
+    };
+  });
+  all.sort((a, b) => Number(a.code) - Number(b.code));
+  return { all, land: () => polygonsOf(merge(topology, shapes)) };
 }
 
 /** Indexes each piece of border, so that a look-up tests only the few that a ray crosses. */

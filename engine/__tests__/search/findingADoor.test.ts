@@ -26,6 +26,7 @@ describe('an address as people type it', () => {
     '王小明 地址：台北市大安區和平東路二段8之1號',
     '台北市大安區和平冬路二段8之1號',
     'ㄏㄆㄉㄌ2段8-1',
+    '和平東路二段8-1ㄏㄠ',
     "3F., No. 8-1, Sec. 2, Heping E. Rd., Da'an Dist., Taipei City 106, Taiwan (R.O.C.)",
   ])('finds %s', (query) => {
     const door = first(query);

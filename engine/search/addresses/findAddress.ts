@@ -7,7 +7,7 @@ import { Doubt } from './candidates';
 import { doorHits, findDoors } from './doors';
 import { parseEnglishAddress } from './english';
 import { partialAddressHits } from './nextParts';
-import { afterLeadingWords, parseAddress, type TypedAddress } from './parse';
+import { afterLeadingWords, betweenKeystrokes, parseAddress, type TypedAddress } from './parse';
 
 const isSure = ({ doubt }: { doubt: number }) => doubt < Doubt.sectionLeftOut;
 
@@ -30,8 +30,9 @@ export function findAddress(atlas: Atlas, text: string, near?: LatLon) {
   const areaNames = areaNamesOf(atlas[0]);
   const typed = parseEnglishAddress(areaNames, text) ?? parseAddress(areaNames, text);
   let hits = hitsFor(atlas, typed, near);
-  for (const rest of hits.length === 0 ? afterLeadingWords(text) : []) {
-    hits = hitsFor(atlas, parseAddress(areaNames, rest), near);
+  const retries = hits.length === 0 ? [...betweenKeystrokes(text), ...afterLeadingWords(text)] : [];
+  for (const retry of retries) {
+    hits = hitsFor(atlas, parseAddress(areaNames, retry), near);
     if (hits.length > 0) break;
   }
   return { typed, hits };

@@ -16,11 +16,11 @@ const PREFIXES = '臨建特';
 
 // 建 and 特 also end names, so they are marks only straight after a street or on their own.
 const WRITTEN =
-  /^(.*?)(臨|(?:^|[路街段巷弄道里村鄰])[建特])?(\d+)(?:之(\d{1,4}))?((?:之\d{1,4}){0,3}[a-z甲乙丙丁]?(?:附\d{1,3})?)號(?:之(\d{1,4}))?(附\d{1,3}|臨)?(.*)$/i;
+  /^(.*?)(臨|(?:^|[路街段巷弄道里村鄰])[建特])?(\d+)(?:之(\d{1,4}))?((?:之\d{1,4}){0,3}[a-z甲乙丙丁]?(?:附\d{1,3})?)號(?![路街道].*號)(?:之(\d{1,4}))?(附\d{1,3}|臨)?(.*)$/i;
 
 const LARGEST_NUMBER = 99_999;
 
-/** Cuts a tidied address at its first 號. */
+/** Cuts a tidied address at its first 號 that is not part of a street's name, as in 五號路. */
 export function splitHouseNumber(address: string) {
   const parts = WRITTEN.exec(address);
   if (!parts || Number(parts[3]) > LARGEST_NUMBER) return undefined;

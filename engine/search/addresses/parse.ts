@@ -22,7 +22,7 @@ export interface TypedAddress {
 }
 
 const COUNTRY_AND_POSTCODE =
-  /^(?:[地住]址)?(?:\d{3}(?:[之 ]?\d{2,3})? ?(?![\d號巷弄之街]|路(?!竹)))?(?:台灣省?(?!大道))?(?:\d{3,6}(?![\d號巷弄之街]|路(?!竹)))?/;
+  /^(?:[地住]址)?(?:\d{3}(?:[之 ]?\d{2,3})? ?(?![\d號巷弄之街]|路(?!竹)))?(?:台灣省?(?!大道)|福建省)?(?:\d{3,6}(?![\d號巷弄之街]|路(?!竹)))?/;
 const NEIGHBOURHOOD = /第?(\d{1,3})鄰/;
 const FLOOR_AT_END = / ?(?:\d+[樓f]|[一二三四五六七八九十]+樓|b\d)(?:之?\d+)?$/;
 const NUMBER_AT_END = /(\d)之?$/;
@@ -55,6 +55,14 @@ export function afterLeadingWords(text: string): string[] {
     .map(({ 0: skipped, index }) => text.slice(index + skipped.length))
     .filter((rest) => /[路街道里村].*[號号]/.test(rest))
     .slice(0, MAX_LEADING_WORDS);
+}
+
+/** An address caught between keystrokes, as 信義路五 and 信義路五段7ㄏ are, made whole. */
+export function betweenKeystrokes(text: string): string[] {
+  const whole = text
+    .replace(/(\d\D*?)(?:[ㄅ-ㄩˊˇˋ˙]+|[a-z]{1,5})$/, '$1')
+    .replace(/[路街道][一二三四五六七八九]$/, '$&段');
+  return whole !== text && /[路街道里村]/.test(whole) ? [whole] : [];
 }
 
 export function parseAddress(areaNames: AreaNames, text: string): TypedAddress {

@@ -3,7 +3,7 @@ import { foldUnit } from '../text/fold';
 /** Stands for a rare character that a county's file could not hold. */
 export const LOST_CHARACTER = '□';
 
-const DIGITS = '〇一二三四五六七八九';
+export const NUMERALS = '〇一二三四五六七八九';
 const POWERS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
 
 /** 一百二十五 and 一二五 are both 125. */
@@ -14,15 +14,15 @@ function toDigits(numeral: string): string {
   for (const character of written) {
     const power = POWERS[character];
     if (power) total += (digits || 1) * power;
-    digits = power ? 0 : digits * 10 + DIGITS.indexOf(character);
+    digits = power ? 0 : digits * 10 + NUMERALS.indexOf(character);
   }
   return String(total + digits);
 }
 
 /** Numerals count as numbers only beside these words, which leaves 三民路 and 八德路 whole. */
-const NUMERAL = '[〇零一二三四五六七八九十廿卅百千]{1,7}';
-const COUNTING = new RegExp(`${NUMERAL}(?=[段巷弄衖號鄰之路街線])`, 'g');
-const AFTER_SUB = new RegExp(`([\\d號]之)(${NUMERAL})`, 'g');
+const WRITTEN_NUMBER = '[〇零一二三四五六七八九十廿卅百千]{1,7}';
+const COUNTING = new RegExp(`${WRITTEN_NUMBER}(?=[段巷弄衖號鄰之路街線])`, 'g');
+const AFTER_SUB = new RegExp(`([\\d號]之)(${WRITTEN_NUMBER})`, 'g');
 
 /** A rare character given by its parts, as in [魚桀]魚坑路. */
 const DESCRIBED_CHARACTER = /[([]\p{Script=Han}{1,2}[)\]](?=\p{Script=Han}{0,2}[路街巷里村])/gu;
@@ -56,5 +56,5 @@ export function addressKey(text: string): string {
 
 /** A street's name as it is signed: 中山北路2段 is 中山北路二段, and 中山2路 is 中山二路. */
 export function withSignedNumerals(street: string): string {
-  return street.replace(/(\D)([1-9])(?=[段路街])/g, (_, before, digit) => before + DIGITS[digit]);
+  return street.replace(/(\D)([1-9])(?=[段路街])/g, (_, before, digit) => before + NUMERALS[digit]);
 }

@@ -1,6 +1,6 @@
 import type { Atlas } from '../../format/regionMap';
-import type { LatLon } from '../../geo/point';
-import { areaNamesOf, leadingAreas, trailingAreas, type AreaNames } from '../areas';
+import { distanceM, type LatLon } from '../../geo/point';
+import { areaNamesOf, leadingAreas, trailingAreas, type Area, type AreaNames } from '../areas';
 import { placesOf } from '../places';
 import { MAX_RESULTS } from '../ranking';
 import { foldWords, isHan, isLetter, withoutSpaces } from '../text/fold';
@@ -27,6 +27,8 @@ const AROUND_A_PLACE = / |..(停车场?|美食|住宿)$/;
 const LANDMARK_IMPORTANCE = 20;
 /** A best score below this is a scrap of a name, far away. */
 const POOR_SCORE = 0;
+/** A driver this far from an area's centre is taken to be outside it. */
+const ELSEWHERE_M = { county: 25_000, district: 6000 };
 const LONGEST_KIND = 16;
 const NEARBY = /^(最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
 const LINKING_WORDS = /附近的?| (near|in|at) /g;
@@ -60,12 +62,15 @@ function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
   }
 }
 
-function gatherInAreas(
-  list: Shortlist,
-  areaNames: AreaNames,
-  phrasings: string[],
-  origin?: LatLon
-) {
+/** From another town, 台中 星巴克 means the city's centre rather than its nearest edge. */
+function viewpoint(list: Shortlist, area: Area, near?: LatLon): LatLon | undefined {
+  const centres = list.regions.flatMap((places) => places.seatsOf(area).map(places.point));
+  if (!near) return centres[0];
+  const [centre] = centres.sort((a, b) => distanceM(near, a) - distanceM(near, b));
+  return centre && distanceM(near, centre) > ELSEWHERE_M[area.level] ? centre : near;
+}
+
+function gatherInAreas(list: Shortlist, areaNames: AreaNames, phrasings: string[], near?: LatLon) {
   // 台北車站 is one station's name before it is a request for all of Taipei's.
   const ceiling = list.ranked.at(-1)?.score;
   const isOneName = list.ranked[0]?.isWhole && list.ranked[0].score > POOR_SCORE;
@@ -75,6 +80,7 @@ function gatherInAreas(
       ...leadingAreas(areaNames, words),
       ...trailingAreas(areaNames, words.replace(BRANCH_ENDING, '')),
     ];
+    const isAllArea = splits.some(({ rest }) => !rest);
     for (const { area, rest } of splits) {
       const isApart = words.endsWith(` ${rest}`) || words.startsWith(`${rest} `);
       const isStated = (area.isFormal || isApart) && !isOneName;
@@ -82,6 +88,7 @@ function gatherInAreas(
       if (rest.length < (isStated ? 1 : 2) || gathered.has(reading)) continue;
       gathered.add(reading);
       const scope = isStated ? { trust: Trust.statedArea } : { trust: Trust.joinedArea, ceiling };
+      const origin = isAllArea ? near : viewpoint(list, area, near);
       gatherSubject(list, rest, { ...scope, origin, area });
     }
   }
@@ -141,8 +148,9 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   if (!isLastResort || list.ranked[0]?.isWhole) return list;
   if (list.ranked.length === 0 || AROUND_A_PLACE.test(plain)) gatherAround(list, plain, near);
   if (list.ranked.length === 0) gatherBranches(list, areaNames, plain, near);
-  if (!(list.ranked[0]?.score >= POOR_SCORE)) {
-    gatherNearMisses(list, withoutSpaces(plain), { ...scope, ceiling: list.ranked[0]?.score });
+  const word = withoutSpaces(plain);
+  if (list.ranked.length === 0 || (word.length > 2 && list.ranked[0].score < POOR_SCORE)) {
+    gatherNearMisses(list, word, { ...scope, ceiling: list.ranked.at(-1)?.score });
   }
   return list;
 }

@@ -5,9 +5,9 @@ import type { PlaceCategory } from '../types';
 /** The words for kinds of place, in both languages. */
 // prettier-ignore
 const KINDS: [PlaceCategory[], string][] = [
-  [['fuel'], '加油站 加油 gas gasstation petrol petrolstation fuel'],
+  [['fuel'], '加油站 加油 ㄐㄧㄓ jyz gas gasstation petrol petrolstation fuel'],
   [['charging'], '充電站 充電樁 充電 charging chargingstation charger evcharger evcharging'],
-  [['parking'], '停車場 停車 停車位 parking parkinglot carpark'],
+  [['parking'], '停車場 停車 停車位 ㄊㄔㄔ tcc parking parkinglot carpark'],
   [['restArea'], '服務區 休息站 休息區 restarea reststop servicearea'],
   [['carService'], '修車 修車廠 汽車保養 保養廠 汽車維修 carrepair mechanic'],
   [['toilets'], '廁所 公廁 洗手間 公共廁所 toilet toilets restroom wc'],

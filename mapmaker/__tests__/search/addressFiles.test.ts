@@ -43,6 +43,7 @@ describe('a county’s file as it is really saved', () => {
       'other spellings',
       PLAIN.replace('街路段', '街（路段）').replace('號,橫座標', '號樓,TWD97橫坐標'),
     ],
+    ['a spreadsheet’s figures', PLAIN.replaceAll('63000030', '"63,000,030.0"')],
     ['seven-digit codes', PLAIN.replaceAll('63000030', '6300300')],
   ])('gives the same map with %s', async (_, content) => {
     expect(await checksum(content)).toBe(await checksum(PLAIN));
@@ -89,6 +90,13 @@ it('keeps a resettled village’s doors, which lie in another district', async (
     ])
   );
   expect(resultsFor(atlas, '古茶街1號')[0].address).toBe('臺北市萬華區古茶街1號');
+});
+
+it('keeps the position beside its neighbours for a door whose flats disagree', async () => {
+  const stray = countyRow(north(DAAN, 900), '龍淵里,005,和平東路二段,,,,5號三樓');
+  const { atlas } = await build(countyFile([stray, ...ROWS]));
+  const found = resultsFor(atlas, '和平東路二段5號', north(DAAN, 900));
+  expect(found.map((door) => Math.round(distanceM(door, DAAN)))).toEqual([40]);
 });
 
 it('reads Hsinchu County’s letters for 巷, 弄 and 號', async () => {
