@@ -42,7 +42,7 @@ type TagTest = Record<string, RegExp>;
 /** Any one of these makes a way no road to drive on. */
 const NOT_IN_USE: TagTest = {
   area: /^yes$/,
-  construction: /^(yes|(motorway|trunk|primary|secondary|tertiary)(_link)?)$/,
+  construction: /^(?!no$|minor$|widening$)/,
   disused: /^yes$/,
   abandoned: /^yes$/,
   impassable: /^yes$/,
@@ -97,9 +97,9 @@ function matches(tags: Tags, test: TagTest): boolean {
   return false;
 }
 
-/** `2027` and `2027-03` count as opened only once that year or month is over. */
+/** `2027` and `2027-03` count from their first day: mappers leave them on when a road opens. */
 function opensAfter({ opening_date: date }: Tags, dataDate: string): boolean {
-  const [, year, month = '12', day = '31'] =
+  const [, year, month = '1', day = '1'] =
     /^(\d{4})(?:[-/.](\d\d?))?(?:[-/.](\d\d?))?/.exec(date ?? '') ?? [];
   return Boolean(year) && `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` > dataDate;
 }
