@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { Page } from '@playwright/test';
@@ -8,6 +8,7 @@ import type { Pose, Scene, ViewCommands, ViewRequests } from '../client/modules/
 import { atlasScene, readArchive } from '../client/modules/map/scene';
 import { ViewLink } from '../client/modules/map/viewLink';
 import { en } from '../client/locales/map';
+import { scratchDir } from '../dev/maps/scratch';
 
 export { inkAt } from '../client/modules/map/style/inks';
 export { atlasScene };
@@ -27,6 +28,18 @@ const webViewScript = (names: string[]) => `
     window.drawnFrames.add(document.timeline.currentTime);
     if (!window.skipDrawing) drawElements.apply(this, values);
   };`;
+
+/** Puts an export's files into one folder, which is how its page expects them, and gives the page. */
+function installExport(exportDir: string): string {
+  const read = (file: string) => readFileSync(path.join(exportDir, file));
+  const assets: { path: string; ext: string }[] = JSON.parse(read('metadata.json').toString())
+    .fileMetadata.android.assets;
+  const files = Object.fromEntries(
+    assets.map((asset) => [`${path.parse(asset.path).name}.${asset.ext}`, read(asset.path)])
+  );
+  const html = Object.keys(files).find((name) => name.endsWith('.html'))!;
+  return pathToFileURL(path.join(scratchDir(files), html)).href;
+}
 
 /**
  * Loads the map's page from an Expo export, as a phone does, and stands in for Expo's native side.
@@ -107,9 +120,7 @@ export async function openExportedMap(
   });
   await page.addInitScript(webViewScript(Object.keys(requests)));
 
-  const bundle = path.join(exportDir, 'www.bundle');
-  const html = readdirSync(bundle).find((name) => name.endsWith('.html'))!;
-  await page.goto(pathToFileURL(path.join(bundle, html)).href);
+  await page.goto(installExport(exportDir));
 
   return {
     link,

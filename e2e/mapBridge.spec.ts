@@ -95,6 +95,10 @@ test('the map draws the installed package, turns to night in place, and takes a 
   await expect(page.getByText('© OpenStreetMap contributors')).toBeInViewport();
   expect(await map.coloursAt(STREET)).toEqual([inkAt('street', false)]);
 
+  // A bookmark is white in its middle only if the icon font has loaded.
+  map.show({ saved: [{ ...at(-60, 60), name: '家', category: 'other' }] });
+  expect(await map.coloursAt(onScreen(-60, 61), onScreen(-69, 60))).toEqual(['#FFFFFF', '#852C3A']);
+
   const { reads } = map.traffic;
   map.show({ night: true });
   expect(await map.coloursAt(STREET)).toEqual([inkAt('street', true)]);

@@ -19,7 +19,8 @@ const LAST_SHIELD_ZOOM = 15;
 const SHIELD_STEP_M = 300;
 /** Exits with one name that lie this close belong to the same interchange. */
 const INTERCHANGE_LENGTH_M = 4000;
-const INTERCHANGE_ZOOM = 12;
+/** A city expressway has an exit every few blocks, so those wait for a closer view. */
+const interchangeZoom = (name: string) => (/交流道|系統|端$/.test(name) ? 12 : 15);
 
 /** A branch, such as 2甲, waits two zooms longer than a main route. */
 const firstZoom = ({ kind, ref }: Shield) => FIRST_ZOOM[kind] + (/\D/.test(ref) ? 2 : 0);
@@ -70,7 +71,7 @@ export function drawInterchanges(drawing: Drawing, graph: RoadGraph): void {
     else found.push({ name, middle: exit, exits: 1 });
   }
   for (const { name, middle } of found) {
-    const label = { kind: 'interchange', name, zoom: INTERCHANGE_ZOOM } as const;
+    const label = { kind: 'interchange', name, zoom: interchangeZoom(name) } as const;
     drawing.add('label', [[middle]], label, label.zoom);
   }
 }

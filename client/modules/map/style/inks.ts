@@ -13,7 +13,7 @@ const INKS = {
   wood: ['#D3E6C5', '#1A2A24'],
   park: ['#C9E6BA', '#1B3127'],
   sand: ['#F5EBCB', '#2B2B26'],
-  slopeShadow: ['#4A7050', '#0B0F13'],
+  slopeShadow: ['#4A7C4B', '#0B0F13'],
   slopeLight: ['#FFFFF4', '#394A4E'],
   border: ['#B5A7B5', '#565467'],
   rail: ['#B4B3B8', '#474D58'],

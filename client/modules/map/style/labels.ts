@@ -223,10 +223,11 @@ export const labelLayers: Layer[] = [
     type: 'symbol',
     source: 'cameras',
     filter: nearerThan(2.6),
-    minzoom: 13,
+    // Just beyond the widest auto-zoom on the smallest phone. A city has too many to show sooner.
+    minzoom: 13.4,
     layout: {
-      'icon-image': ['concat', 'camera/', ['get', 'limitKmh']],
-      'icon-size': byZoom([13, 0.75], [16, 1]),
+      'icon-image': ['step', ['zoom'], 'camera', 15, ['concat', 'camera/', ['get', 'limitKmh']]],
+      'icon-size': byZoom([13, 0.7], [16, 1]),
       'icon-anchor': 'bottom',
       'icon-padding': 0,
     },

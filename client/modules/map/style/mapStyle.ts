@@ -48,7 +48,7 @@ export function mapStyle(addressOf: (section: TileSection) => string): StyleSpec
       ground: heights,
       ...Object.fromEntries(overlays),
     },
-    light: { anchor: 'viewport', position: [1.2, 220, 40], intensity: byHour(0.22, 0.34) },
+    light: { anchor: 'viewport', position: [1.2, 220, 40], intensity: byHour(0.27, 0.34) },
     sky: {
       'sky-color': ink('sky'),
       'horizon-color': ink('horizon'),

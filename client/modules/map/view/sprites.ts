@@ -97,9 +97,9 @@ function shield(sign: Shield): ImageData {
 /** A flag on a short pole, so that it stands beside the route's line and doesn't hide it. */
 async function speedCamera(limitKmh: number): Promise<ImageData> {
   await loadIconFont();
-  const half = limitKmh > 0 ? 12 : 4;
+  const half = limitKmh > 0 ? 12 : 0;
   return picture(50, 32, (pen) => {
-    const flag = `M${-half}-13H${half}a10 10 0 0 1 0 20H4L0 13L-4 7H${-half}a10 10 0 0 1 0-20Z`;
+    const flag = `M${-half}-13H${half}a10 10 0 0 1 0 20H${-half}a10 10 0 0 1 0-20ZM5 5L0 13L-5 5Z`;
     shape(pen, flag, INK.danger, [INK.white, 1.4]);
     write(pen, glyph('cctv'), iconFont(15), INK.white, [limitKmh > 0 ? -10 : 0, -3]);
     if (limitKmh > 0) write(pen, String(limitKmh), bold(13), INK.white, [8.5, -3], 19);
@@ -108,7 +108,7 @@ async function speedCamera(limitKmh: number): Promise<ImageData> {
 
 const SPRITES: Record<string, (...words: string[]) => ImageData | Promise<ImageData>> = {
   shield: (kind, ref) => shield({ kind: kind as Shield['kind'], ref }),
-  camera: (limitKmh) => speedCamera(Number(limitKmh)),
+  camera: (limitKmh = '0') => speedCamera(Number(limitKmh)),
   saved: (category) => badge(SAVED_ICONS[category as SavedCategory], INK.accent, 12),
   place(name) {
     const category = name as PlaceCategory;
