@@ -3,6 +3,7 @@ import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 import { hasFlag, isConnector, isRamp, turnBetween } from '../maneuvers/arcs';
 import { compareBranches } from '../maneuvers/choice';
 import { writtenRoad } from '../text/written';
+import { armsOf } from './intersection';
 
 /** A way that leaves at more than this is turned into, and is no branch. */
 const BRANCH_DEG = 50;
@@ -35,12 +36,17 @@ export function roadsReached(graph: RoadGraph, arc: number): number[] {
     }
     const goneM = next.goneM + lengthOfM(graph, next.arc);
     const after = graph.arcsAfter(next.arc);
-    // A ramp ends at the first real road, even if another ramp starts across it.
-    const roads = after.filter(
-      (way) => !isConnector(graph, way) && classOf(graph, way) <= RoadClass.tertiary
-    );
-    const ramps = after.filter((way) => isConnector(graph, way));
-    for (const way of roads.length > 0 ? roads : ramps.length > 0 ? ramps : after) {
+    const isRoad = (way: number) =>
+      !isConnector(graph, way) && classOf(graph, way) <= RoadClass.tertiary;
+    let ways = after.filter((way) => isConnector(graph, way) || isMainLine(graph, way));
+    if (after.some((way) => isRoad(way) && !isMainLine(graph, way))) {
+      // A ramp ends at the first street, in both its directions, even if another starts across it.
+      const arms = armsOf(graph, next.arc).filter(({ angleDeg }) => angleDeg !== -180);
+      const exits = after.length > 1 ? arms.flatMap(({ arcs }) => arcs) : [];
+      const streets = exits.filter((way) => graph.isDrivable(way) && isRoad(way));
+      ways = streets.length > 0 ? streets : after.filter(isRoad);
+    }
+    for (const way of ways.length > 0 ? ways : after) {
       if (goneM <= RAMP_REACH_M && !seen.has(way)) open.push({ arc: way, goneM });
       seen.add(way);
     }

@@ -3,7 +3,8 @@ import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types'
 import { branchesOf, roadsOff, roadsReached } from '@shunlu/engine/junctions/fork';
 import { armsOf, crossesMedian } from '@shunlu/engine/junctions/intersection';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { hasFlag, isOneWay, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { hasFlag, isOneWay, isRamp, turnBetween } from '@shunlu/engine/maneuvers/arcs';
+import { TURN_DEG } from '@shunlu/engine/maneuvers/choice';
 import { structureAfter } from '@shunlu/engine/maneuvers/decks';
 import { interchangeOf } from '@shunlu/engine/maneuvers/describe';
 
@@ -35,16 +36,23 @@ function isPicturedFork(graph: RoadGraph, arc: number): boolean {
 
 /** Two through roads cross, and one of them is a county road or better, or a freeway's ramp. */
 function isBigIntersection(graph: RoadGraph, arc: number): boolean {
-  // An arc across the median is inside the intersection, not a way into it.
-  if (crossesMedian(graph, arc ^ 1) && graph.arcsAfter(arc ^ 1).length > 0 && !isRamp(graph, arc))
-    return false;
+  // An arc across the median, or round the corner, is inside the intersection and no way into it.
+  if (crossesMedian(graph, arc ^ 1)) return false;
+  const ways = graph.arcsAfter(arc);
+  const merges = ways.length === 1 && Math.abs(turnBetween(graph, arc, ways[0])) < TURN_DEG;
+  if (isRamp(graph, arc) && merges && !isRamp(graph, ways[0])) return false;
   const arms = armsOf(graph, arc).filter(({ angleDeg }) => angleDeg !== -180);
   const crossing = Math.min(
     ...arms
       .filter(({ angleDeg }) => Math.abs(angleDeg) >= 30)
       .flatMap(({ arcs }) => arcs.filter(graph.isDrivable).map((way) => classOf(graph, way)))
   );
+  // Where only freeways and ramps meet, they merge, whatever the angles.
+  const hasStreet = [arc, ...arms.flatMap(({ arcs }) => arcs)].some(
+    (way) => classOf(graph, way) > RoadClass.trunk
+  );
   return (
+    hasStreet &&
     arms.length >= 2 &&
     crossing <= RoadClass.tertiary &&
     Math.min(crossing, classOf(graph, arc)) <= RoadClass.secondary

@@ -40,22 +40,30 @@ export interface Framing {
 /** Anything nearer than this is far outside the picture. */
 const NEAREST_M = 6;
 
-function outline(points: readonly Point[]): string {
+/** Twice a shape's area, which is negative if its corners run anticlockwise. */
+function areaOf(points: readonly Point[]): number {
   let area = 0;
-  let text = '';
   for (let i = 0, before = points[points.length - 1]; i < points.length; before = points[i++]) {
     area += before[0] * points[i][1] - before[1] * points[i][0];
   }
+  return area;
+}
+
+function outline(points: readonly Point[]): string {
+  const count = points.length;
+  const numbers = new Array<number>(count * 2);
   // All outlines run one way round, or those that overlap in a path would cut holes in each other.
-  for (let i = 0; i < points.length; i++) {
-    const point = points[area < 0 ? points.length - 1 - i : i];
-    text += `${i ? 'L' : 'M'}${Math.round(point[0])} ${Math.round(point[1])}`;
+  const backward = areaOf(points) < 0;
+  for (let i = 0; i < count; i++) {
+    const point = points[backward ? count - 1 - i : i];
+    numbers[i * 2] = point[0] | 0;
+    numbers[i * 2 + 1] = point[1] | 0;
   }
-  return `${text}Z`;
+  return `M${numbers[0]} ${numbers[1]}L${numbers.slice(2).join(' ')}Z`;
 }
 
 export function ellipse(x: number, y: number, radiusX: number, radiusY = radiusX): Point[] {
-  const corners = Math.min(32, 6 + Math.round(Math.sqrt(radiusX) * 1.3));
+  const corners = Math.min(32, 6 + Math.round(Math.sqrt(radiusX) * 1.1));
   const points: Point[] = [];
   for (let i = 0; i < corners; i++) {
     const angle = (i / corners) * 2 * Math.PI;
@@ -146,11 +154,20 @@ export class Canvas {
   }
 
   faces(faces: readonly (readonly Spot[])[], paint: string, opacity = 1): void {
-    this.fill(
-      faces.map((face) => face.map(this.project)),
-      paint,
-      opacity
-    );
+    const shapes: Point[][] = [];
+    for (let i = 0; i < faces.length;) {
+      const shape = faces[i++].map(this.project);
+      // The faces of a strip share their ends, and make one outline until the strip folds over.
+      const facing = areaOf(shape) < 0;
+      for (let end = 2; faces[i]?.[0] === faces[i - 1][3] && i < faces.length; i++, end++) {
+        const a = this.project(faces[i][2]);
+        const b = this.project(faces[i][3]);
+        if (areaOf([shape[end + 1], shape[end], a, b]) < 0 !== facing) break;
+        shape.splice(end + 1, 0, a, b);
+      }
+      shapes.push(shape);
+    }
+    this.fill(shapes, paint, opacity);
   }
 
   toSvg(): string {

@@ -30,7 +30,7 @@ export function headingOn(curve: readonly number[], atM: number): number {
 /** Distances from `from` to `to`, which grow apart as perspective brings them together. */
 export function stations(from: number, to: number, closestM = 3): number[] {
   const list: number[] = [];
-  for (let s = from; s < to; s += Math.max(closestM, (s * s) / 1500)) list.push(s);
+  for (let s = from; s < to; s += Math.max(closestM, (s * s) / 1100)) list.push(s);
   return [...list, to];
 }
 
@@ -45,6 +45,7 @@ export class Track {
   readonly end: number;
   private readonly spots: readonly Spot[];
   private readonly headings: readonly number[];
+  private piece = 0;
 
   constructor(
     start: Spot,
@@ -68,7 +69,11 @@ export class Track {
 
   at(s: number, across = 0, up = 0): Spot {
     const { stations: all, spots, headings } = this;
-    const i = clamp(lastAtMost(all, s), 0, all.length - 2);
+    // Drawing moves along the track, so the piece wanted is at or next to the last one.
+    let i = this.piece;
+    while (i > 0 && s < all[i]) i--;
+    while (i < all.length - 2 && s > all[i + 1]) i++;
+    this.piece = i;
     const t = (s - all[i]) / (all[i + 1] - all[i]);
     const a = spots[i];
     const b = spots[i + 1];

@@ -57,9 +57,10 @@ export function forkSigns(map: RegionMap, approach: number, branches: number[]):
   const graph = graphOf(map);
   const leads = branches.map((branch) => leadOf(map, branch, roadsOff(graph, approach, branch)));
   return leads.map((lead, index) => {
-    // A place that another main line leads to as well does not help to choose.
-    const elsewhere = leads.flatMap((other) =>
-      other !== lead && other.onHighway ? other.places : []
+    // A place that another main line leads to as well does not help to choose. Nor does one that a
+    // slip road to the right serves, though a car could still turn that way at the lights.
+    const elsewhere = leads.flatMap((other, at) =>
+      at !== index && (other.onHighway || (at > index && !lead.onHighway)) ? other.places : []
     );
     const own = lead.places.filter((place) => lead.tagged || !elsewhere.includes(place));
     const places = own.length === 0 && lead.onHighway ? lead.places : own;
