@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { RoadPosition } from '../graph/types';
 import type { Job } from '../work/job';
-import { TOLL_COST, UNREACHABLE } from './costs';
+import { TOLL_COST, UNREACHABLE, type Metric } from './costs';
 import type { Estimate } from './estimate';
 import type { Network } from './network';
 import { FORBIDDEN } from './rules';
@@ -12,9 +12,10 @@ import type { Weights } from './weights';
 
 /**
  * The estimate knows nothing of turns, so it is a little low, and the search would try every road
- * that is nearly as good. Raising it by 2^-8 ends that, for a route at most 0.4% dearer.
+ * that is nearly as good. Raising it by 2^-7 ends that, for a route at most 0.8% dearer. Fastest
+ * promises the least time, so it gets half of that.
  */
-const ESTIMATE_RAISE_SHIFT = 8;
+const ESTIMATE_RAISE_SHIFT: Record<Metric, number> = { quick: 8, easy: 7 };
 
 /** A few milliseconds of work without a JIT. */
 export const ARCS_PER_SLICE = 256;
@@ -51,6 +52,7 @@ export function* findWay(
 ): Job<Way | undefined> {
   const { firstArc, nodeArcs, arcHead, edgeType, typeFlags } = graph;
   const { turn: turnCost, whole } = weights;
+  const raiseShift = ESTIMATE_RAISE_SHIFT[weights.metric];
   const { starts, targets, timer } = trip;
   const targetsByArc = new Map(targets.map((target) => [target.arc, target]));
 
@@ -73,7 +75,7 @@ export function* findWay(
     labelCost.push(cost);
     labelParent.push(parent);
     bestLabel.set(state, label);
-    queue.push(label, cost + left + ((left & (TOLL_COST - 1)) >> ESTIMATE_RAISE_SHIFT));
+    queue.push(label, cost + left + ((left & (TOLL_COST - 1)) >> raiseShift));
   }
 
   const startOffsetM = (arc: number) => starts.find((start) => start.arc === arc)!.offsetM;

@@ -1,4 +1,4 @@
-import { classOf, flagsOf, isMainLine } from '@shunlu/engine/graph/arcs';
+import { classOf, flagsOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
 import { IN_TOWN } from '@shunlu/engine/routing/costs';
 import { findEnclaves } from './enclaves';
@@ -15,8 +15,8 @@ export const End = {
   biggerStreet: 4,
   mainRoad: 5,
   lights: 6,
-  /** One of the two or more nodes that make up a crossing of divided roads. */
-  partOfLights: 7,
+  /** At a T-junction, a side street or a zebra crossing, where the wait is shorter. */
+  briefLights: 7,
   /** A ramp leaves or joins a main line. */
   mainLine: 8,
   /** An alley, track or car park meets a proper road. */
@@ -29,9 +29,16 @@ export type End = (typeof End)[keyof typeof End];
 const BOTH_WAYS = RoadFlag.forward | RoadFlag.backward;
 /** In 256ths of a circle. Arms closer together than this merge or fork, and need no lights. */
 const FORK_ANGLE = 28;
+/** The width of a median. */
+const INSIDE_JUNCTION_M = 25;
 
 function isBackWay(graph: RoadGraph, arc: number): boolean {
   return classOf(graph, arc) >= RoadClass.alley || (flagsOf(graph, arc) & RoadFlag.premises) !== 0;
+}
+
+/** A divided road is crossed at two nodes or more, but a car waits there only once. */
+function isInsideJunction(graph: RoadGraph, arc: number): boolean {
+  return lengthOfM(graph, arc) < INSIDE_JUNCTION_M && graph.arcsFrom(graph.arcHead[arc]).length > 2;
 }
 
 /** Most signals are not mapped, but in Taiwan main roads hardly ever cross without them. */
@@ -42,12 +49,12 @@ function mainRoadsEnd(graph: RoadGraph, mainArms: number[]): End {
   );
   if (mainArms.length === 3 && forks) return End.nothing;
   if (oneWays.some((arm) => flagsOf(graph, arm) & RoadFlag.roundabout)) return End.equals;
-  return oneWays.length > 0 || mainArms.length === 3 ? End.partOfLights : End.lights;
+  return mainArms.length === 3 ? End.briefLights : End.lights;
 }
 
 /** The end at which `arc` leaves a node, among all the node's `arms`. */
 function junctionEnd(graph: RoadGraph, arc: number, arms: number[], hasSignal: boolean): End {
-  if (arms.length <= 2) return hasSignal ? End.partOfLights : End.nothing;
+  if (arms.length <= 2) return hasSignal ? End.briefLights : End.nothing;
   if (isBackWay(graph, arc)) {
     return arms.every((arm) => isBackWay(graph, arm)) ? End.sideStreet : End.mouth;
   }
@@ -60,6 +67,7 @@ function junctionEnd(graph: RoadGraph, arc: number, arms: number[], hasSignal: b
     return meetsMainLine ? End.mainLine : End.nothing;
   }
 
+  if (isInsideJunction(graph, arc)) return End.nothing;
   const own = classOf(graph, arc);
   const mainArms = streets.filter((arm) => classOf(graph, arm) <= RoadClass.tertiary);
   if (own > RoadClass.tertiary && mainArms.length >= 2) {
@@ -67,8 +75,8 @@ function junctionEnd(graph: RoadGraph, arc: number, arms: number[], hasSignal: b
     return big ? End.mainRoad : End.biggerStreet;
   }
   if (mainArms.length >= 3)
-    return mainRoadsEnd(graph, mainArms) || (hasSignal ? End.partOfLights : End.nothing);
-  if (hasSignal) return End.partOfLights;
+    return mainRoadsEnd(graph, mainArms) || (hasSignal ? End.briefLights : End.nothing);
+  if (hasSignal) return End.briefLights;
   if (streets.length <= 2) return End.sideAlley;
   return own > RoadClass.tertiary ? End.equals : End.sideStreet;
 }

@@ -30,11 +30,11 @@ interface ClassProfile {
 const CLASSES: Record<RoadClass, ClassProfile> = {
   [RoadClass.motorway]:     { usualKmh: 110, topKmh: 110, townKmh: 110, rampKmh: 55, bendS: 0.01,  quick: 1, easy: 1 },
   [RoadClass.trunk]:        { usualKmh: 80,  topKmh: 95,  townKmh: 95,  rampKmh: 50, bendS: 0.02,  quick: 1, easy: 1 },
-  [RoadClass.primary]:      { usualKmh: 66,  topKmh: 72,  townKmh: 48,  rampKmh: 40, bendS: 0.07,  quick: 1, easy: 1.1 },
-  [RoadClass.secondary]:    { usualKmh: 56,  topKmh: 64,  townKmh: 45,  rampKmh: 35, bendS: 0.07,  quick: 1, easy: 1.15 },
-  [RoadClass.tertiary]:     { usualKmh: 45,  topKmh: 50,  townKmh: 38,  rampKmh: 30, bendS: 0.07,  quick: 1, easy: 1.25 },
-  [RoadClass.unclassified]: { usualKmh: 33,  topKmh: 38,  townKmh: 29,  rampKmh: 25, bendS: 0.075, quick: 1, easy: 1.5 },
-  [RoadClass.residential]:  { usualKmh: 28,  topKmh: 30,  townKmh: 26,  rampKmh: 25, bendS: 0.06,  quick: 1, easy: 1.5 },
+  [RoadClass.primary]:      { usualKmh: 68,  topKmh: 72,  townKmh: 48,  rampKmh: 40, bendS: 0.07,  quick: 1, easy: 1.1 },
+  [RoadClass.secondary]:    { usualKmh: 58,  topKmh: 64,  townKmh: 45,  rampKmh: 35, bendS: 0.08,  quick: 1, easy: 1.15 },
+  [RoadClass.tertiary]:     { usualKmh: 45,  topKmh: 50,  townKmh: 38,  rampKmh: 30, bendS: 0.1,   quick: 1, easy: 1.25 },
+  [RoadClass.unclassified]: { usualKmh: 33,  topKmh: 38,  townKmh: 29,  rampKmh: 25, bendS: 0.11,  quick: 1, easy: 1.5 },
+  [RoadClass.residential]:  { usualKmh: 28,  topKmh: 30,  townKmh: 26,  rampKmh: 25, bendS: 0.09,  quick: 1, easy: 1.5 },
   [RoadClass.alley]:        { usualKmh: 15,  topKmh: 15,  townKmh: 15,  rampKmh: 15, bendS: 0.05,  quick: 3, easy: 6 },
   [RoadClass.service]:      { usualKmh: 18,  topKmh: 20,  townKmh: 15,  rampKmh: 18, bendS: 0.05,  quick: 3, easy: 6 },
   [RoadClass.track]:        { usualKmh: 12,  topKmh: 12,  townKmh: 12,  rampKmh: 12, bendS: 0.05,  quick: 3, easy: 7 },
@@ -42,7 +42,7 @@ const CLASSES: Record<RoadClass, ClassProfile> = {
 
 const TOWN_LIMIT_KMH = 50;
 /** Traffic as a whole moves a little below the limit. */
-const SHARE_OF_LIMIT = 0.95;
+const SHARE_OF_LIMIT = 0.92;
 
 /** Roads that are slower, and less to be wished for, than their class says. */
 // prettier-ignore
@@ -69,7 +69,7 @@ const END_SECONDS: Record<End, { open: number; town: number } & Record<Metric, n
   [End.biggerStreet]: { open: 3,   town: 6,   quick: 0,  easy: 3 },
   [End.mainRoad]:     { open: 7,   town: 11,  quick: 0,  easy: 4 },
   [End.lights]:       { open: 7,   town: 10,  quick: 0,  easy: 1 },
-  [End.partOfLights]: { open: 3.5, town: 5,   quick: 0,  easy: 0.5 },
+  [End.briefLights]:  { open: 3.5, town: 5,   quick: 0,  easy: 0.5 },
   [End.mainLine]:     { open: 5,   town: 5,   quick: 0,  easy: 10 },
   [End.mouth]:        { open: 4,   town: 4,   quick: 25, easy: 55 },
   [End.barrier]:      { open: 10,  town: 10,  quick: Infinity, easy: Infinity },

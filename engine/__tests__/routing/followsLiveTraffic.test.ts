@@ -130,8 +130,8 @@ describe('routes in traffic', () => {
     const delayS = (avgSpeedKmh: number) =>
       through(status(at('1'), 'jam', { avgSpeedKmh })).durationS - clearS;
     const stretchKm = 6.3;
-    expect(delayS(20)).toBeCloseTo((stretchKm / 20 - stretchKm / 95) * 3600, -1);
-    expect(delayS(0)).toBeCloseTo((stretchKm / 10 - stretchKm / 95) * 3600, -1);
+    expect(delayS(20)).toBeCloseTo((stretchKm / 20 - stretchKm / 92) * 3600, -1);
+    expect(delayS(0)).toBeCloseTo((stretchKm / 10 - stretchKm / 92) * 3600, -1);
   });
 });
 
