@@ -1,8 +1,7 @@
 import type { LatLon } from '@shunlu/engine/geo/point';
 import { selectionAsync } from 'expo-haptics';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
-import { useSheetPadding } from '@/hooks/useSheetPadding';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { ArrivalSheet } from '@/modules/guidance/guiding/ArrivalSheet';
 import { GuidanceOverlay } from '@/modules/guidance/guiding/GuidanceOverlay';
@@ -19,26 +18,8 @@ import {
 import { kindChosen } from '@/modules/guidance/state/journey';
 import { useCarFeed } from '@/modules/guidance/useCarFeed';
 import { useMapAim } from '@/modules/guidance/useMapAim';
+import { useMapMargins } from '@/modules/guidance/useMapMargins';
 import { MapCanvas } from '@/modules/map/MapCanvas';
-
-const UNMEASURED: LayoutRectangle = { x: 0, y: 0, width: 0, height: 0 };
-
-/** The margins of the screen around the part that an overlay leaves clear. */
-function useClearPadding() {
-  const [screen, setScreen] = useState(UNMEASURED);
-  const [clear, setClear] = useState(UNMEASURED);
-  const padding = useMemo(() => {
-    if (clear === UNMEASURED) return undefined;
-    const right = Math.max(0, screen.width - clear.x - clear.width);
-    const bottom = Math.max(0, screen.height - clear.y - clear.height);
-    return { top: clear.y, left: clear.x, right, bottom };
-  }, [screen, clear]);
-  return {
-    padding,
-    onScreenLayout: (event: LayoutChangeEvent) => setScreen(event.nativeEvent.layout),
-    onClearLayout: (event: LayoutChangeEvent) => setClear(event.nativeEvent.layout),
-  };
-}
 
 /** One map, under the controls of whichever stage the drive is in. */
 export function MapScreen() {
@@ -52,8 +33,7 @@ export function MapScreen() {
   const tilted = useAppSelector((state) => state.settings.mapView !== '2d');
   const carFeed = useCarFeed();
   const { aim, onMoved, recentre } = useMapAim();
-  const { padding, onScreenLayout, onClearLayout } = useClearPadding();
-  const sheet = useSheetPadding();
+  const { margins, onScreenLayout, onClearLayout, onSheetLayout } = useMapMargins(stage);
 
   const [pressed, setPressed] = useState<PressedPoint>();
   if (pressed && stage !== 'idle') setPressed(undefined);
@@ -71,13 +51,12 @@ export function MapScreen() {
     if (route && stage === 'preview') dispatch(kindChosen(route.kind));
   }
 
-  const driving = stage === 'idle' || stage === 'guidance';
   return (
     <View style={styles.fill} onLayout={onScreenLayout}>
       <MapCanvas
         aim={aim}
         threeD={tilted && stage !== 'preview'}
-        padding={driving ? padding : sheet.padding}
+        {...margins}
         carFeed={carFeed}
         routes={routes}
         selectedRouteId={selectedRouteId}
@@ -89,11 +68,11 @@ export function MapScreen() {
       />
       {stage === 'idle' && <IdleOverlay onClearLayout={onClearLayout} onRecentre={recentre} />}
       {pressed && <PointSheet found={pressed.found} onClose={() => setPressed(undefined)} />}
-      {stage === 'preview' && <PreviewOverlay onSheetLayout={sheet.onLayout} />}
+      {stage === 'preview' && <PreviewOverlay onSheetLayout={onSheetLayout} />}
       {stage === 'guidance' && (
         <GuidanceOverlay onClearLayout={onClearLayout} onRecentre={recentre} />
       )}
-      {stage === 'arrival' && <ArrivalSheet onLayout={sheet.onLayout} />}
+      {stage === 'arrival' && <ArrivalSheet onLayout={onSheetLayout} />}
     </View>
   );
 }

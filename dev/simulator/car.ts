@@ -4,6 +4,7 @@ import { pointAlong } from '@shunlu/engine/geo/line';
 import { turnDeg, type LatLon } from '@shunlu/engine/geo/point';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import { RoadClass, RoadFlag, type RoadGraph, type RoadPosition } from '@shunlu/engine/graph/types';
+import type { RouteStep } from '@shunlu/engine/maneuvers/types';
 import type { Route } from '@shunlu/engine/routing/types';
 
 export interface Pose extends LatLon {
@@ -19,9 +20,16 @@ interface Orders {
 
 const KMH = 1 / 3.6;
 const ACCELERATION_MS2 = 2;
+const PULLING_UP_MS = 5;
 const CORNER_MS = 20 * KMH;
 const UNDER_LIMIT_KMH = 3;
 const FIND_ROAD_M = 300;
+const LOOK_AHEAD_M = 400;
+
+const isCorner = ({ form, side, sharpness }: RouteStep) =>
+  form === 'arrive' ||
+  form === 'roundabout' ||
+  (form !== 'merge' && side && sharpness !== 'slight');
 
 function nearestRoad(graph: RoadGraph, pose: Pose): RoadPosition | undefined {
   const [hit] = graph.edgesNear(pose, FIND_ROAD_M);
@@ -44,7 +52,8 @@ function waysOn(graph: RoadGraph, arc: number): number[] {
 export function createCar(start: Pose, underWay?: Route) {
   let pose = start;
   let place: RoadPosition | undefined;
-  let speedMs = 0;
+  // A car that is set down is just pulling up, since only a moving receiver knows its heading.
+  let speedMs = start.headingDeg === undefined ? 0 : PULLING_UP_MS;
   let followed = underWay;
   /** The car's arc in the followed route, or -1. */
   let index = -1;
@@ -61,14 +70,22 @@ export function createCar(start: Pose, underWay?: Route) {
   }
 
   function naturalSpeedMs(map: RegionMap, { arc, offsetM }: RoadPosition): number {
-    const limitKmh = camerasOf(map).limitOn(arc) ?? graphOf(map).road(arc).limitKmh;
-    let wanted = Math.max((limitKmh - UNDER_LIMIT_KMH) * KMH, speedMs - 2 * ACCELERATION_MS2);
+    const paceOn = (road: number) =>
+      ((camerasOf(map).limitOn(road) ?? graphOf(map).road(road).limitKmh) - UNDER_LIMIT_KMH) * KMH;
+    let wanted = paceOn(arc);
     if (followed && index >= 0) {
-      const { arcEndM, startOffsetM } = followed.path;
+      const { arcs, arcEndM, startOffsetM } = followed.path;
       const atM = offsetM + (index === 0 ? -startOffsetM : arcEndM[index - 1]);
-      const corner = followed.steps.find((step) => step.atM > atM && step.sharpness !== 'slight');
-      const toCornerM = corner ? corner.atM - atM : 0;
-      wanted = Math.min(wanted, Math.sqrt(CORNER_MS ** 2 + ACCELERATION_MS2 * toCornerM));
+      const slowFor = (paceMs: number, fromM: number) =>
+        (wanted = Math.min(
+          wanted,
+          Math.sqrt(paceMs ** 2 + ACCELERATION_MS2 * Math.max(0, fromM - atM - 2 * speedMs))
+        ));
+      for (let i = index + 1; i < arcs.length && arcEndM[i - 1] < atM + LOOK_AHEAD_M; i++) {
+        slowFor(paceOn(arcs[i]), arcEndM[i - 1]);
+      }
+      const corner = followed.steps.find((step) => step.atM > atM && isCorner(step));
+      if (corner) slowFor(CORNER_MS, corner.atM);
     }
     return Math.min(wanted, speedMs + ACCELERATION_MS2);
   }
@@ -97,7 +114,10 @@ export function createCar(start: Pose, underWay?: Route) {
     /** Moves on by one second. */
     drive({ map, route, speedKmh }: Orders): void {
       join(route);
-      if (speedKmh === 0) return void (speedMs = 0);
+      if (speedKmh === 0) {
+        speedMs = speedMs >= PULLING_UP_MS ? PULLING_UP_MS - ACCELERATION_MS2 : 0;
+        return;
+      }
       const graph = graphOf(map);
       place ??= nearestRoad(graph, pose);
       if (!place) return;

@@ -186,5 +186,8 @@ test('a fix takes the phone’s time, and leaves out what the system does not kn
 test('the feed is given four seconds', async () => {
   const get = jest.fn(async () => ({ data: [] }));
   await drivingServices({ get }).traffic.cameraStatus();
-  expect(get).toHaveBeenCalledWith('/cameras/status', { timeout: 4000 });
+  expect(get).toHaveBeenCalledWith('/cameras/status', {
+    timeout: 4000,
+    signal: expect.any(AbortSignal),
+  });
 });

@@ -105,9 +105,8 @@ export async function startGuidance(store: AppStore, services: Services): Promis
 
   keepTripAlive(store, services);
   watch(store, selectPaused, (paused) => {
-    if (!paused) return;
     queue.hush();
-    announce({ type: 'paused' });
+    if (paused) announce({ type: 'paused' });
   });
 
   dispatch(phoneChanged({ missingHardware: await tripHost.missingHardware() }));

@@ -4,5 +4,9 @@ import type { TrafficService } from './types';
 const TIMEOUT_MS = 4000;
 
 export const trafficService = (server: AxiosInstance): TrafficService => ({
-  cameraStatus: async () => (await server.get('/cameras/status', { timeout: TIMEOUT_MS })).data,
+  async cameraStatus() {
+    // iOS starts `timeout` afresh with each byte, and Android pauses the signal in the background.
+    const limits = { timeout: TIMEOUT_MS, signal: AbortSignal.timeout(TIMEOUT_MS) };
+    return (await server.get('/cameras/status', limits)).data;
+  },
 });

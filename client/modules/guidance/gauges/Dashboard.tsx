@@ -28,6 +28,9 @@ interface DashboardProps extends OverlayProps {
 
 /** In landscape the car stands beside the speed gauge, which needs this much of the map's width. */
 const BESIDE_GAUGE = 80;
+/** The map's credit lies under the gauges. In portrait the car stands above both. */
+const CREDIT_ROW = SPACE.xl;
+export const GAUGE_ROW = GAUGE_HEIGHT + CREDIT_ROW;
 
 /** What stands around the car, with or without a route. It fills the free height of a column. */
 export function Dashboard({
@@ -46,10 +49,10 @@ export function Dashboard({
   );
   const clear = landscape
     ? { marginLeft: left + BESIDE_GAUGE, marginBottom: 0 }
-    : { marginLeft: 0, marginBottom: GAUGE_HEIGHT + SPACE.m };
+    : { marginLeft: 0, marginBottom: GAUGE_ROW };
   const whole = {
     left: Math.max(left, SPACE.m) - clear.marginLeft,
-    bottom: SPACE.m - clear.marginBottom,
+    bottom: CREDIT_ROW - clear.marginBottom,
   };
 
   return (
@@ -100,6 +103,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
   },
-  // The map's credit lies under the column.
-  column: { flexDirection: 'column-reverse', alignItems: 'flex-end', paddingBottom: SPACE.m },
+  column: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
 });

@@ -151,7 +151,8 @@ const useStyles = themed((colors) =>
     notices: { maxWidth: SIZE.sidePanel + SIZE.touch, gap: SPACE.s, pointerEvents: 'box-none' },
     foot: {
       paddingHorizontal: SPACE.m,
-      paddingBottom: SPACE.m,
+      marginTop: -SPACE.s,
+      paddingBottom: SPACE.xl,
       alignItems: 'center',
       pointerEvents: 'none',
     },

@@ -14,6 +14,7 @@ import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/theme';
+import { useLandscape } from '@/hooks/useLandscape';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTheme } from '@/hooks/useTheme';
 import { AccessNotice } from '../AccessNotice';
@@ -43,6 +44,7 @@ export function PreviewOverlay({ onSheetLayout }: PreviewOverlayProps) {
   const destination = useAppSelector(selectDestination);
   const plan = useAppSelector((state) => selectJourney(state).plan);
   const failure = useAppSelector((state) => selectJourney(state).failure);
+  const landscape = useLandscape();
   const close = () => dispatch(tripEnded());
   useSystemBack(close);
   if (!destination) return null;
@@ -50,12 +52,12 @@ export function PreviewOverlay({ onSheetLayout }: PreviewOverlayProps) {
   return (
     <>
       <MapBackButton onPress={close} />
-      <Sheet onLayout={onSheetLayout}>
+      <Sheet onLayout={onSheetLayout} style={landscape && styles.tight}>
         {failure ? (
           <Failure failure={failure} carOutside={regionAt(destination) !== undefined} />
         ) : (
           <>
-            <View>
+            <View style={landscape && styles.oneLine}>
               <Label type="heading" role="heading" numberOfLines={2}>
                 {t('guidance.preview.title', { name: destination.name })}
               </Label>
@@ -136,6 +138,13 @@ function Waiting() {
 }
 
 const styles = StyleSheet.create({
+  tight: { gap: SPACE.s },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.m,
+  },
   list: { gap: SPACE.s },
   note: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   waiting: { minHeight: 154, alignItems: 'center', justifyContent: 'center', gap: SPACE.m },
