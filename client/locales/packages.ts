@@ -26,7 +26,7 @@ export const en = {
     installing: 'Ready. It switches in when this trip ends',
     removing: 'It will be removed when this trip ends',
   },
-  keepDriving: 'You can keep navigating',
+  keepDriving: 'You can keep navigating meanwhile.',
   actions: {
     download: 'Download {{region}}',
     update: 'Update {{region}}',
@@ -44,7 +44,7 @@ export const en = {
     'not-published': 'This map has not been published yet. Try again later.',
     'newer-format': 'The latest map needs a newer Shunlu. Update the app to get it.',
     storage: 'The map could not be saved on this phone. Try again.',
-    'no-space': 'Not enough space: {{needed}} MB is needed and {{free}} MB is free.',
+    'no-space': 'Not enough space: {{needed}} MB needed, {{free}} MB free.',
   },
   remove: {
     title: 'Remove the {{region}} map?',
@@ -131,7 +131,7 @@ export const zh: typeof en = {
     damaged: '檔案損毀，請重新下載',
   },
   afterTrip: { installing: '已下載，這趟行程結束後啟用', removing: '這趟行程結束後移除' },
-  keepDriving: '可繼續導航',
+  keepDriving: '更新期間可繼續導航。',
   actions: {
     download: '下載{{region}}',
     update: '更新{{region}}',

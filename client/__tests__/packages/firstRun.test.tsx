@@ -74,7 +74,7 @@ test('a full phone is told the space needed, and succeeds once it is freed', asy
   disk.capacityBytes = 2_000_000;
   await reachTheDownload();
   await press('Download map');
-  await see('Not enough space: 24 MB is needed and 2 MB is free.');
+  await see('Not enough space: 24 MB needed, 2 MB free.');
   disk.capacityBytes = 24_000_000;
   await press('Try again');
   await see('You’re ready to go');

@@ -191,7 +191,7 @@ test('a weekly update that finds too little space says how much it needs', async
   disk.capacityBytes = disk.usedBytes() + 9_500_000;
   renderWith(app, <UpdatePrompts />);
   await aWeekLater(LARGE);
-  await see('Not enough space: 33 MB is needed and 9 MB is free.');
+  await see('Not enough space: 33 MB needed, 9 MB free.');
   expect(app.version()).toBe('v1');
 });
 

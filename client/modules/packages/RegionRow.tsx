@@ -89,10 +89,7 @@ function useStatusText(pack: MapPackage): string {
     return t(`packages.${tripUnderWay ? 'afterTrip' : 'states'}.${status}`);
   }
   const words = t(`packages.states.${status}`);
-  if (pack.task?.progress) {
-    const note = status === 'updating' && t('packages.keepDriving');
-    return factsText(words, progressText(pack.task.progress), note);
-  }
+  if (pack.task?.progress) return factsText(words, progressText(pack.task.progress));
   const bytes = pack.update?.changedBytes ?? pack.sizeBytes;
   return factsText(words, !pack.task && !pack.damaged && !!bytes && format.size(bytes));
 }
@@ -128,14 +125,6 @@ export function RegionRow({ pack, onRemove }: RegionRowProps) {
           <Label type="caption" tone={TONES[status] ?? 'muted'}>
             {statusText}
           </Label>
-          {!!version && (
-            <Label type="tiny" tone="muted">
-              {factsText(
-                t('packages.version', { version }),
-                dataDate && t('packages.dataDate', { date: dayText(dataDate) })
-              )}
-            </Label>
-          )}
         </View>
         {ACTIONS[status].map((action) => (
           <RoundButton
@@ -153,6 +142,19 @@ export function RegionRow({ pack, onRemove }: RegionRowProps) {
           {failureText(task.failure)}
         </Label>
       )}
+      {status === 'updating' && <Label type="caption">{t('packages.keepDriving')}</Label>}
+      {!!version && (
+        <View style={styles.facts}>
+          <Label type="tiny" tone="muted">
+            {t('packages.version', { version })}
+          </Label>
+          {!!dataDate && (
+            <Label type="tiny" tone="muted">
+              {t('packages.dataDate', { date: dayText(dataDate) })}
+            </Label>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -162,6 +164,12 @@ const useStyles = themed((colors) =>
     region: { paddingVertical: SPACE.m, gap: SPACE.s },
     row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.m },
     words: { flex: 1, marginLeft: SPACE.m, gap: 1 },
+    facts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: SPACE.m,
+    },
     tile: { borderRadius: RADIUS.field, backgroundColor: colors.surface },
     badge: {
       position: 'absolute',
