@@ -31,6 +31,7 @@ const CAR_PARK_M = 300;
 /** Fixes in a row for which something has held. */
 interface Spell {
   since: number;
+  /** Not counting those that the receiver's drift explains. */
   fixes: number;
 }
 
@@ -48,9 +49,9 @@ export function waitUntilUnderWay({ lat, lon }: LatLon): Deviation {
   return { waiting: { from: { lat, lon }, drivenM: 0 } };
 }
 
-function extend(spell: Spell | undefined, holds: boolean, t: number): Spell | undefined {
+function extend(spell: Spell | undefined, holds: boolean, t: number, fixes = 1): Spell | undefined {
   if (!holds) return undefined;
-  return spell && spell.since <= t ? { ...spell, fixes: spell.fixes + 1 } : { since: t, fixes: 1 };
+  return spell && spell.since <= t ? { ...spell, fixes: spell.fixes + fixes } : { since: t, fixes };
 }
 
 function stillWaiting(waiting: Deviation['waiting'], graph: RoadGraph, position: Position) {
@@ -103,16 +104,16 @@ export function weighDeviation(
       ? 0
       : nearestOnRoute(graph, route, fix, travelledM).distanceM;
   const isDrift =
-    !before.away &&
+    !before.away?.fixes &&
     onCourse &&
     match.chosen?.misses === 0 &&
     motion.jitter > UNSTEADY_JITTER &&
     offM < MOST_DRIFT_M;
-  const isOff = offM > OFF_ROUTE_M && !isDrift;
+  const isOff = offM > OFF_ROUTE_M;
   // A rough fix that may well be on the route neither starts the count nor stops it.
   const unsure =
     isOff && accuracyOf(fix) > GOOD_ACCURACY_M && offM < OFF_ROUTE_M + 2 * accuracyOf(fix);
-  const away = unsure ? before.away : extend(before.away, isOff, fix.t);
+  const away = unsure ? before.away : extend(before.away, isOff, fix.t, isDrift ? 0 : 1);
   const astray = extend(
     before.astray,
     !onCourse && !motion.standing && isAstray(leg, pose, match),

@@ -69,6 +69,10 @@ export function travelledAt(
     if (beside.distanceM > OFF_ROUTE_M || offDeg > ALONGSIDE_DEG) return undefined;
     atM = beside.atM;
   }
-  const wobbled = atM < before.travelledM && atM > before.travelledM - WOBBLE_M;
+  // Until the car has moved, the fix's error must not carry it past a first turn close by.
+  const wobbled =
+    pose.headingDeg === undefined
+      ? atM < 2 * WOBBLE_M
+      : atM < before.travelledM && atM > before.travelledM - WOBBLE_M;
   return wobbled ? before.travelledM : Math.min(Math.max(0, atM), route.distanceM);
 }

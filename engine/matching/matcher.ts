@@ -38,6 +38,9 @@ const OTHER_ROAD_LEAD = 0.5;
 const OTHER_DECK_LEAD = 1.5;
 /** Speed changes slowly, so it is fresh evidence only about once in this distance. */
 const ODDNESS_MEMORY_M = 1000;
+/** While the fixes fit this well, the map is searched for other roads only at every third. */
+const GOOD_FIT_COST = 4;
+const SEARCH_EVERY = 3;
 const LEAST_HEADING_ERROR_DEG = 2.5;
 /** After a long gap, for a road other than the one straight on. */
 const UNEXPECTED_ROAD_COST = 3;
@@ -141,6 +144,10 @@ export function matchFix(match: Match, graph: RoadGraph, course: Course, motion:
       if (next.misses <= MOST_KEPT_MISSES) all.push(next);
     }
   }
+  const content =
+    match.fixes > SEARCH_EVERY &&
+    all.some(({ cost, misses }) => misses === 0 && cost < GOOD_FIT_COST);
+  if (content && match.fixes % SEARCH_EVERY !== 0) return settle(match, all, scene);
   for (const newcomer of newcomers(scene, courseIndexIn(match))) {
     newcomer.cost += jumpCost(match, newcomer, scene);
     all.push(newcomer);

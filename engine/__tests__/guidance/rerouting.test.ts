@@ -9,6 +9,7 @@ import {
   along,
   altered,
   changes,
+  dropped,
   eventsOf,
   exact,
   joined,
@@ -58,6 +59,17 @@ describe('more than 40 m off the route for 5 s', () => {
   it('does not reroute for less time, or less distance', () => {
     expect(rerouteSeconds(altered(onRoute, 10, 15, shifted(0, 60)))).toEqual([]);
     expect(rerouteSeconds(altered(onRoute, 10, 50, shifted(0, 38)))).toEqual([]);
+  });
+
+  it('reroutes 5 s after a slow slide sideways passes 40 m', () => {
+    const sliding = (fix: Fix) => shifted(0, (3 * (fix.t - onRoute[10].t)) / 1000)(fix);
+    expect(rerouteSeconds(altered(onRoute, 10, 35, sliding))).toEqual([29]);
+  });
+
+  it('does not reroute on wild fixes at both ends of a dropout', () => {
+    expect(
+      rerouteSeconds(altered(altered(onRoute, 10, 20, shifted(0, 80)), 11, 18, dropped))
+    ).toEqual([]);
   });
 
   it('does not reroute on fixes too rough to tell', () => {
