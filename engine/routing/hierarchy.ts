@@ -1,7 +1,8 @@
 import { PackageError } from '../format/bytes';
 import { openColumns, type Layout } from '../format/columns';
-import { perMap } from '../format/regionMap';
-import { graphOf } from '../graph/roadGraph';
+import type { RegionMap } from '../format/regionMap';
+import type { RoadGraph } from '../graph/types';
+import type { Job } from '../work/job';
 import {
   BARRIER_COST,
   MEASURES,
@@ -96,13 +97,16 @@ function within<T extends ArrayLike<number>>(most: number, values: T): T {
   return values;
 }
 
-export const hierarchyOf = perMap((map): Hierarchy => {
-  const graph = graphOf(map);
+export function* loadHierarchy(map: RegionMap, graph: RoadGraph): Job<Hierarchy> {
   const columns = openColumns(HIERARCHY_LAYOUT, map.section(HIERARCHY_SECTION));
   const fits =
     columns.edgeSetting.length === graph.edgeCount &&
     columns.firstUp.length === graph.nodeCount + 1;
   if (!fits) throw damagedHierarchy();
+  const up = columns.up.read();
+  yield;
+  const upCost = split(METRICS, columns.upCost.read());
+  yield;
   const edgeSetting = columns.edgeSetting.read();
   const pace = split(MEASURES, within(MAX_PACE, columns.pace.read()));
   const bendPace = split(MEASURES, within(MAX_PACE, columns.bendPace.read()));
@@ -118,8 +122,8 @@ export const hierarchyOf = perMap((map): Hierarchy => {
       })
     ),
     firstUp: (node) => blockFirstUp[node >> BLOCK_BITS] + firstUp[node],
-    up: columns.up.read(),
-    upCost: split(METRICS, columns.upCost.read()),
+    up,
+    upCost,
     longEntry: columns.longEntry.read(),
     longCost: split(METRICS, within(UNREACHABLE, columns.longCost.read())),
     coreFirstIn: within(columns.coreTail.length, columns.coreFirstIn.read()),
@@ -129,7 +133,7 @@ export const hierarchyOf = perMap((map): Hierarchy => {
     linkCoreArc: columns.linkCoreArc.read(),
     linkTolls: columns.linkTolls.read(),
   };
-});
+}
 
 /** A node's place in the core, or -1. */
 export function corePlace({ firstUp, up }: Hierarchy, node: number): number {

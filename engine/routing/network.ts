@@ -1,8 +1,8 @@
 import { perMap, type RegionMap } from '../format/regionMap';
-import { graphOf, openGraph } from '../graph/roadGraph';
+import { openGraph } from '../graph/roadGraph';
 import type { RoadGraph } from '../graph/types';
 import type { Job } from '../work/job';
-import { hierarchyOf, type Hierarchy } from './hierarchy';
+import { loadHierarchy, type Hierarchy } from './hierarchy';
 import { trafficRules, type TrafficRules } from './rules';
 import { turnReader, type TurnAt } from './turns';
 
@@ -15,17 +15,17 @@ export interface Network {
   turnAt: TurnAt;
 }
 
-const networkOf = perMap((map): Network => {
-  const graph = graphOf(map);
-  const turnAt = turnReader(graph);
-  return { map, graph, hierarchy: hierarchyOf(map), rules: trafficRules(graph, turnAt), turnAt };
-});
+const slotOf = perMap((): { network?: Network } => ({}));
 
-/** The first call for a map reads tens of megabytes, so it takes them in turns. */
+/** The first call for a map reads tens of megabytes, a few at a time. */
 export function* openNetwork(map: RegionMap): Job<Network> {
-  yield* openGraph(map);
+  const slot = slotOf(map);
+  if (slot.network) return slot.network;
+  const graph = yield* openGraph(map);
   yield;
-  hierarchyOf(map);
+  const hierarchy = yield* loadHierarchy(map, graph);
   yield;
-  return networkOf(map);
+  const turnAt = turnReader(graph);
+  // Another job may have finished first, between two slices.
+  return (slot.network ??= { map, graph, hierarchy, rules: trafficRules(graph, turnAt), turnAt });
 }
