@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
-import { createWriteStream, existsSync, readFileSync, statSync } from 'node:fs';
+import { appendFileSync, closeSync, existsSync, openSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import type { AxiosResponse } from 'axios';
 import { taiwanDate } from '../build/dates';
 import { hiddenBeside, putInPlace } from './content';
@@ -50,20 +49,17 @@ async function append(body: Readable, file: string, onPiece: (bytes: number) => 
     () => body.destroy(new Error('the publisher stopped sending')),
     STALL_MS
   );
+  const descriptor = openSync(file, 'a');
   try {
-    await pipeline(
-      body,
-      async function* (pieces: AsyncIterable<Buffer>) {
-        for await (const piece of pieces) {
-          stall.refresh();
-          onPiece(piece.length);
-          yield piece;
-        }
-      },
-      createWriteStream(file, { flags: 'a' })
-    );
+    for await (const piece of body) {
+      stall.refresh();
+      // A write stream's last piece could land after the next try had measured the file.
+      appendFileSync(descriptor, piece);
+      onPiece(piece.length);
+    }
   } finally {
     clearTimeout(stall);
+    closeSync(descriptor);
   }
 }
 

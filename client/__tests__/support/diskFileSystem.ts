@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import path from 'node:path';
 
-// The part of expo-file-system that maps use, over a real folder. Where the Swift and the Kotlin
+// The part of expo-file-system that the app uses, over a real folder. Where the Swift and the Kotlin
 // source differ it follows the stricter: nothing opens, lists or deletes what is absent.
 
 export const disk = {
@@ -77,12 +77,16 @@ class FileHandle {
 }
 
 class Entry {
-  readonly location: string;
+  location: string;
 
   constructor(...parts: (string | Entry)[]) {
     this.location = path.join(
       ...parts.map((part) => (part instanceof Entry ? part.location : part))
     );
+  }
+
+  get uri(): string {
+    return this.location;
   }
 
   get name(): string {
@@ -99,6 +103,24 @@ class Entry {
 }
 
 export class File extends Entry {
+  get size(): number {
+    return this.exists ? fs.statSync(this.location).size : 0;
+  }
+
+  get lastModified(): number | null {
+    return this.exists ? Math.floor(fs.statSync(this.location).mtimeMs) : null;
+  }
+
+  get extension(): string {
+    return path.extname(this.location);
+  }
+
+  async move(to: File): Promise<void> {
+    if (to.exists) throw new Error('Destination already exists');
+    change(() => fs.renameSync(this.location, to.location));
+    this.location = to.location;
+  }
+
   create({ intermediates = false } = {}): void {
     change(() => {
       if (intermediates) fs.mkdirSync(path.dirname(this.location), { recursive: true });
@@ -112,6 +134,12 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  create({ idempotent = false, intermediates = false } = {}): void {
+    if (this.exists && idempotent) return;
+    if (this.exists) throw new Error('it already exists');
+    change(() => fs.mkdirSync(this.location, { recursive: intermediates }));
+  }
+
   list(): Entry[] {
     return fs
       .readdirSync(this.location, { withFileTypes: true })
@@ -122,6 +150,11 @@ export class Directory extends Entry {
 export const Paths = {
   get document(): Directory {
     return new Directory(disk.root);
+  },
+  get cache(): Directory {
+    const cache = new Directory(disk.root, 'cache');
+    fs.mkdirSync(cache.location, { recursive: true });
+    return cache;
   },
   get availableDiskSpace(): number {
     return Math.max(0, Math.min(64e9, disk.capacityBytes) - disk.usedBytes());

@@ -34,7 +34,7 @@ test('a new speed camera reaches the phone with no road rebuilt or downloaded', 
   const { requests } = link.set();
   await phone.install();
 
-  // The manifest, the header and the cameras.
-  expect(requests).toHaveLength(3);
+  // The manifest, the header, the cameras, and the build's record of its parts.
+  expect(requests).toHaveLength(4);
   expect(camerasOf((await openInstalled(phone.storage, 'taiwan'))!.map).all).toHaveLength(2);
 });
