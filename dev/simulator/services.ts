@@ -2,7 +2,10 @@ import type { Services } from '@/services';
 import type { Simulator } from './simulator';
 import type { Controls, LogEntry } from './world';
 
-type Replaced = Pick<Services, 'clock' | 'location' | 'network' | 'sound' | 'traffic' | 'tripHost'>;
+type Replaced = Pick<
+  Services,
+  'clock' | 'deviceHealth' | 'location' | 'network' | 'sound' | 'traffic' | 'tripHost'
+>;
 
 /** Moves each record's time by the clock's lead, so that the feed is as fresh as it really is. */
 function inSimulatedTime(answer: unknown, leadMs: number): unknown {
@@ -16,7 +19,7 @@ function inSimulatedTime(answer: unknown, leadMs: number): unknown {
 /** The phone as the simulator has it. Sounds, the feed and the event loop are still the real ones. */
 export function simulatedServices(
   simulator: Simulator,
-  real: Pick<Services, 'sound' | 'traffic' | 'tripHost'>
+  real: Pick<Services, 'deviceHealth' | 'sound' | 'traffic' | 'tripHost'>
 ): Replaced {
   const { controls, now, isRealTime } = simulator;
   const access = async () => controls().access;
@@ -31,6 +34,11 @@ export function simulatedServices(
 
   return {
     clock: { now },
+
+    deviceHealth: {
+      ...real.deviceHealth,
+      watchHeat: (listener) => void follow(['hot'], () => listener(controls().hot)),
+    },
 
     location: {
       access,

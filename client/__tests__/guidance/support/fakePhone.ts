@@ -17,6 +17,10 @@ const fresh = () => ({
     { identifier: 'cmn-tw-x-ctc-local', language: 'zh-TW' },
     { identifier: 'en-us-x-sfg-local', language: 'en-US' },
   ],
+  totalMemory: 4e9,
+  hardwareEncoder: true,
+  thermalState: 'nominal',
+  thermalListeners: new Set(),
   watches: new Set(),
   tickListeners: new Set(),
   stateListeners: new Set(),
@@ -54,6 +58,11 @@ export const phone = {
   setAppState(state) {
     phone.foreground = state !== 'background';
     phone.stateListeners.forEach((listener) => listener(state));
+  },
+
+  setThermalState(state) {
+    phone.thermalState = state;
+    phone.thermalListeners.forEach((listener) => listener({ state }));
   },
 
   /** Watches stop in the background. The task gets its readings either way. */
@@ -182,6 +191,10 @@ const mockNotifications = {
 const mockOthers = {
   taskManager: { defineTask: (name, task) => tasks.set(name, task) },
   device: {
+    __esModule: true,
+    get totalMemory() {
+      return phone.totalMemory;
+    },
     hasPlatformFeatureAsync: async (feature) => android() && phone.features.includes(feature),
   },
   keepAwake: {
@@ -191,8 +204,10 @@ const mockOthers = {
   native: {
     shunluDevice: {
       addListener: (event, listener) =>
-        listen(event === 'onTick' ? phone.tickListeners : new Set(), listener),
+        listen(event === 'onTick' ? phone.tickListeners : phone.thermalListeners, listener),
       nextTurn: async () => {},
+      thermalState: () => phone.thermalState,
+      hasHardwareEncoder: async () => phone.hardwareEncoder,
     },
   },
 };
