@@ -18,7 +18,7 @@ export const backupFiles: BackupFiles = {
   async share(name, json) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(json);
+    file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   async pick() {

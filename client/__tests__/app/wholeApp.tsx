@@ -48,7 +48,7 @@ axios.defaults.adapter = async ({ url, headers }) => {
 
 beforeEach(() => {
   jest.useFakeTimers({
-    doNotFake: ['Date', 'performance', 'queueMicrotask', 'nextTick', 'setImmediate'],
+    doNotFake: ['Date', 'queueMicrotask', 'nextTick', 'setImmediate'],
   });
   phone.reset(Platform.OS);
   network.up = true;

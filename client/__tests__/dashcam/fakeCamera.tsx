@@ -1,0 +1,67 @@
+import { appendFileSync, mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { Component } from 'react';
+import { Paths } from '../support/diskFileSystem';
+import { CLOSED_MARK } from '../support/fakeVideo';
+
+// expo-camera, with the refusals of its Swift and Kotlin source.
+
+export const camera = { permission: 'undetermined', answer: 'granted', mounts: 0, view: undefined };
+
+const permission = async () => ({
+  status: camera.permission,
+  granted: camera.permission === 'granted',
+});
+
+async function request() {
+  if (camera.permission === 'undetermined') camera.permission = camera.answer;
+  return permission();
+}
+
+export const Camera = {
+  getCameraPermissionsAsync: permission,
+  getMicrophonePermissionsAsync: permission,
+  requestCameraPermissionsAsync: request,
+  requestMicrophonePermissionsAsync: request,
+};
+
+let takes = 0;
+
+export class CameraView extends Component {
+  componentDidMount() {
+    camera.mounts++;
+    camera.view = this;
+    setTimeout(() => {
+      this.ready = true;
+      this.props.onCameraReady();
+    }, 300);
+  }
+
+  componentWillUnmount() {
+    camera.view = undefined;
+    this.stopRecording();
+  }
+
+  async recordAsync({ maxDuration }) {
+    if (!this.ready || this.props.mode !== 'video') throw new Error('Camera is not ready yet');
+    if (this.finish) return new Promise(() => {});
+    const uri = path.join(Paths.cache.uri, 'Camera', `${++takes}.mov`);
+    mkdirSync(path.dirname(uri), { recursive: true });
+    let seconds = 0;
+    const frames = setInterval(() => {
+      appendFileSync(uri, Buffer.alloc(5000));
+      if (++seconds === maxDuration) this.stopRecording();
+    }, 1000);
+    await new Promise((finish) => (this.finish = finish));
+    this.finish = undefined;
+    clearInterval(frames);
+    appendFileSync(uri, CLOSED_MARK + seconds);
+    return { uri };
+  }
+
+  stopRecording() {
+    this.finish?.();
+  }
+
+  render = () => null;
+}

@@ -1,0 +1,117 @@
+import { launchInstalled, press, wait } from '../app/wholeApp';
+import { existsSync, renameSync } from 'node:fs';
+import path from 'node:path';
+import { act, screen } from '@testing-library/react-native';
+import { isLowPowerModeEnabledAsync } from 'expo-battery';
+import { shareAsync } from 'expo-sharing';
+import { clipFiled } from '@/modules/dashcam/slice';
+import { phone } from '../guidance/support/fakePhone';
+import { disk } from '../support/diskFileSystem';
+import { camera } from './fakeCamera';
+
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-battery', () => ({
+  addLowPowerModeListener() {},
+  isLowPowerModeEnabledAsync: jest.fn(async () => false),
+}));
+
+beforeEach(() =>
+  Object.assign(camera, { permission: 'undetermined', answer: 'granted', mounts: 0 })
+);
+
+async function start() {
+  const app = await launchInstalled();
+  for (const button of ['Dashcam', '1 min', 'Start']) await press(button);
+  expect(screen.getByText(/Watch the surrounding temperature/)).toBeVisible();
+  await press('I understand');
+  return app;
+}
+
+test('one camera records across tabs, and a clip plays, locks, shares and deletes', async () => {
+  const { store } = await start();
+  await wait(30_000);
+  await press('Settings');
+  await wait(40_000);
+  for (const button of ['Dashcam', 'Stop']) await press(button);
+  expect(camera.mounts).toBe(1);
+
+  await press(/^1:00 · /);
+  const file = path.join(disk.root, 'clips', store.getState().dashcam.clips[0].fileUri);
+  expect(screen.getByText(`Playing ${file}`)).toBeVisible();
+  for (const button of ['Share', 'Lock', /^Delete Today/]) await press(button);
+  expect(shareAsync).toHaveBeenCalledWith(file);
+  expect(screen.getByText('Delete this locked clip?')).toBeVisible();
+  await press('Delete');
+  expect(existsSync(file)).toBe(false);
+  expect(screen.getByText(/^0:10 · /)).toBeOnTheScreen();
+});
+
+test('heat stops it, and its clip is still there after iOS moves the app’s folder', async () => {
+  await start();
+  await wait(20_000);
+  await act(async () => phone.setThermalState('serious'));
+  await wait();
+  expect(screen.getAllByText(/the phone is too hot/)).toHaveLength(2);
+  expect(camera.view).toBeUndefined();
+
+  screen.unmount();
+  renameSync(disk.root, `${disk.root}-moved`);
+  disk.mount(`${disk.root}-moved`);
+  await launchInstalled();
+  for (const button of ['Dashcam', /^0:20 · /]) await press(button);
+  expect(screen.getByText(/^Playing .*-moved/)).toBeVisible();
+});
+
+test('a refused camera is explained', async () => {
+  camera.answer = 'denied';
+  await start();
+  expect(screen.getByText(/Allow both in the system settings/)).toBeVisible();
+  expect(camera.mounts).toBe(0);
+});
+
+test.each([
+  [{ hardwareEncoder: false }, false],
+  [{ totalMemory: 1.45e9 }, false],
+  [{ totalMemory: 1.85e9 }, true],
+])('on a device with %j it is available: %s', async (device, available) => {
+  Object.assign(phone, device);
+  await launchInstalled();
+  await press('Dashcam');
+  expect(!screen.queryByText(/dashcam is unavailable/)).toBe(available);
+});
+
+test('low-power mode gets a notice', async () => {
+  isLowPowerModeEnabledAsync.mockResolvedValueOnce(true);
+  await launchInstalled();
+  await press('Dashcam');
+  expect(screen.getByText(/Low-power mode is on/)).toBeOnTheScreen();
+});
+
+test('lowering the cap asks before it deletes', async () => {
+  const { store } = await launchInstalled();
+  const clip = {
+    startedAt: '2027-01-06T04:00:00.000Z',
+    durationS: 300,
+    sizeBytes: 1.1e9,
+    damaged: false,
+  };
+  await act(async () =>
+    ['a', 'b', 'c'].forEach((id) =>
+      store.dispatch(clipFiled({ ...clip, id, fileUri: id, locked: id === 'a' }))
+    )
+  );
+  const kept = () => [
+    store.getState().settings.storageCapMB,
+    store
+      .getState()
+      .dashcam.clips.map(({ id }) => id)
+      .join(''),
+  ];
+
+  for (const button of ['Settings', 'Decrease Storage cap', 'Decrease Storage cap', 'Cancel'])
+    await press(button);
+  expect(kept()).toEqual([3500, 'abc']);
+  for (const button of ['Decrease Storage cap', 'Lower and delete']) await press(button);
+  expect(kept()).toEqual([3000, 'ac']);
+});

@@ -1,0 +1,40 @@
+import { useEvent } from 'expo';
+import { VideoView, useVideoPlayer } from 'expo-video';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Label } from '@/components/ui/Label';
+import { SPACE } from '@/constants/theme';
+
+interface ClipPlayerProps {
+  uri: string;
+}
+
+export function ClipPlayer({ uri }: ClipPlayerProps) {
+  const { t } = useTranslation();
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  useEffect(() => player.play(), [player]);
+
+  if (status === 'error') {
+    return (
+      <Label tone="onToast" centred style={styles.message}>
+        {t('dashcam.wontPlay')}
+      </Label>
+    );
+  }
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      playsInline
+      contentFit="contain"
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  message: { padding: SPACE.xl },
+});
