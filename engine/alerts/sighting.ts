@@ -8,7 +8,7 @@ import type { SpeedCamera } from './cameras';
 /** A camera this close to the road ahead stands beside it, whichever road it was tied to. */
 const ROADSIDE_M = 35;
 /** Traffic whose heading differs by more than this is going another way. */
-const SAME_WAY_DEG = 60;
+const SAME_WAY_DEG = 40;
 /** A compass word in a camera list is far rougher than a road's own heading. */
 const SAME_COMPASS_WAY_DEG = 90;
 
