@@ -149,7 +149,7 @@ describe('a number that the map lacks', () => {
     });
   });
 
-  it('keeps to the district that was typed', () => {
+  it('keeps to the district and the road that were typed', () => {
     expect(first('板橋區中山路102號')).toMatchObject({
       address: '新北市板橋區中山路100號',
       approximate: true,

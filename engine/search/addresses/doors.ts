@@ -16,6 +16,11 @@ const SAME_ROAD_M = 1500;
 const LOCAL_STREET_M = 2000;
 const NEXT_TOWN_M = 15_000;
 const CLOSE_GAP = 6;
+/** A street with a door within this many numbers runs past the one asked for. */
+const FITTING_GAP = 20;
+/** Among guesses, each number off counts as this much farther away, up to `MOST_GAP_M`. */
+const METRES_PER_NUMBER = 20;
+const MOST_GAP_M = 10_000;
 /** Farther than any two points of the coverage. */
 const FAR_M = 1e6;
 
@@ -40,6 +45,16 @@ function visit(candidates: Candidate[], typed: TypedAddress, near?: LatLon): Fou
   return found;
 }
 
+/** Where a district has both 中山路 and 中山路一段, a number that fits the first is meant for it. */
+function withoutNeedlessSections(doors: FoundDoor[]): FoundDoor[] {
+  const districtOf = ({ streets, street }: FoundDoor) => streets.district(street);
+  const fitting = doors.filter(({ streetDoubt, gap }) => !streetDoubt && gap <= FITTING_GAP);
+  const settled = new Set(fitting.filter(({ doubt }) => doubt < Doubt.otherLane).map(districtOf));
+  return doors.filter(
+    (one) => one.streetDoubt !== Doubt.sectionLeftOut || !settled.has(districtOf(one))
+  );
+}
+
 function countyAround(atlas: Atlas, area: Area): Area {
   const districts = districtsOf(atlas[0]);
   const counties = districts.filter(({ code }) => area.codes.has(code)).map((d) => d.county.zh);
@@ -59,7 +74,7 @@ export function findDoors(atlas: Atlas, typed: TypedAddress, near?: LatLon): Fou
       near
     );
 
-  const found = lookUp(typed.readings, candidatesFor);
+  const found = withoutNeedlessSections(lookUp(typed.readings, candidatesFor));
   if (!found.some(isExact)) found.push(...lookUp(typed.readings, candidatesWithLostCharacters));
   if (found.some(isExact)) return found;
 
@@ -93,9 +108,8 @@ export function doorHits(doors: FoundDoor[], near?: LatLon): Hit[] {
     const doubt = standsIn ? least : found.doubt;
     // A guess is noise beside the door itself.
     if (doubt >= least + Doubt.otherNumber - Doubt.otherVillage && !isExact(found)) return [];
-    const order = near
-      ? distanceM(near, toPoint(door)) + Math.min(gap, 500) * 20
-      : Math.min(gap, 500) * 100 - streets.importance[street];
+    const where = near ? distanceM(near, toPoint(door)) : -streets.importance[street];
+    const order = where + Math.min(gap * METRES_PER_NUMBER, MOST_GAP_M);
     return {
       score: DOOR_SCORE - doubt - order / FAR_M,
       describe() {

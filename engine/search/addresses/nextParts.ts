@@ -71,8 +71,9 @@ function namedStreets(streets: Streets, reading: AddressReading, near?: LatLon):
   for (const { candidate, score } of scored) {
     if (named.length === MAX_RESULTS) break;
     const { street, lane } = candidate;
-    const own = lane ? streets.lanes(street, lane).at(-1) : undefined;
-    if (lane && own?.name !== lane) continue;
+    // A lane may have doors only in its alleys.
+    const own = (lane ? streets.lanes(street, lane) : []).find(({ name }) => name.startsWith(lane));
+    if (lane && !own) continue;
     named.push({ candidate, score });
     const describe = () => describeStreet(streets, street, lane, own && readDoors(own, 0)[0]);
     hits.push(marked(describe, score, reading.path.length));

@@ -30,7 +30,10 @@ const POOR_SCORE = 0;
 /** A driver this far from an area's centre is taken to be outside it. */
 const ELSEWHERE_M = { county: 25_000, district: 6000 };
 const LONGEST_KIND = 16;
-const NEARBY = /^(最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
+/** Guessing tries every cut of the text, which is too slow for a pasted paragraph. */
+const LONGEST_GUESSED = 40;
+/** A postcode, and words for "near me". */
+const NEEDLESS = /^(\d{3,6}(?= ?..[縣市])|最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
 const LINKING_WORDS = /附近的?| (near|in|at) /g;
 const BRANCH_ENDING = /(分?店|门市|分行)$/;
 
@@ -140,12 +143,12 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   if (!typed) return list;
   const scope = { origin: near, trust: 1 };
   const areaNames = areaNamesOf(atlas[0]);
-  const plain = typed.replace(NEARBY, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
+  const plain = typed.replace(NEEDLESS, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
   const phrasings = [...new Set([typed, plain, withChineseWords(plain)])].filter(Boolean);
   for (const words of phrasings) gatherSubject(list, words, scope);
   gatherInAreas(list, areaNames, phrasings, near);
 
-  if (!isLastResort || list.ranked[0]?.isWhole) return list;
+  if (!isLastResort || list.ranked[0]?.isWhole || plain.length > LONGEST_GUESSED) return list;
   if (list.ranked.length === 0 || AROUND_A_PLACE.test(plain)) gatherAround(list, plain, near);
   if (list.ranked.length === 0) gatherBranches(list, areaNames, plain, near);
   const word = withoutSpaces(plain);
