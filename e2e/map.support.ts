@@ -130,7 +130,7 @@ export async function openExportedMap(
     scene: () => scene,
     frames: () => page.evaluate<number>('window.drawnFrames.size'),
     /** Software drawing is so slow that it would hide the map's own limit on its frame rate. */
-    skipDrawing: () => page.evaluate('window.skipDrawing = true'),
+    skipDrawing: (skip = true) => page.evaluate(`window.skipDrawing = ${skip}`),
     async idle() {
       await delivered;
       await page.waitForSelector('[data-map=idle]', { timeout: 120_000 });

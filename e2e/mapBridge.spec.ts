@@ -110,6 +110,15 @@ test('the map draws the installed package, turns to night in place, and takes a 
   expect(await map.coloursAt(STREET)).toEqual([inkAt('street', true)]);
 });
 
+test('in 3D the ground turns to night too', async ({ map }) => {
+  await map.skipDrawing();
+  map.show({ threeD: true });
+  await map.idle();
+  await map.skipDrawing(false);
+  map.show({ night: true });
+  expect(await map.coloursAt(STREET)).toEqual([inkAt('street', true)]);
+});
+
 test('a route fades behind the car, shows its jam and its turn, and another can be tapped', async ({
   map,
   page,

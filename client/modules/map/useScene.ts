@@ -45,7 +45,7 @@ export function useScene(props: MapCanvasProps): Scene {
     creditBottom: props.creditBottom ?? padding.bottom,
     threeD,
     night: useTheme().night,
-    hot: false,
+    hot: useAppSelector((state) => state.dashcam.hot),
     visible: focused && !inBackground,
     language: appLanguage(),
     textScale: Math.min(Math.max(useWindowDimensions().fontScale, 1), MOST_TEXT_SCALE),

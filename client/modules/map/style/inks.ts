@@ -99,7 +99,7 @@ export const inkAt = (name: Ink, isNight: boolean) => INKS[name][isNight ? 1 : 0
 
 /**
  * One value by day and another by night. No colour of the tiles also depends on a feature's
- * properties: the map could then not fade to the night, and would have to lay its tiles out again.
+ * properties: night would then have them laid out again, and arrive tile by tile.
  */
 export function byHour<T extends string | number>(byDay: T, byNight: T): ExpressionSpecification {
   return ['case', ['to-boolean', ['global-state', 'night']], byNight, byDay];

@@ -3,7 +3,19 @@ import type { PlaceCategory } from '@shunlu/engine/search/types';
 import type { LabelKind } from '@shunlu/engine/tiles/schema';
 import type { SymbolLayerSpecification } from 'maplibre-gl';
 import { byHour, ink, type Ink } from './inks';
-import { byZoom, from, is, nearerThan, state, when, type Expression, type Stops } from './parts';
+import {
+  SPACER_POINTS,
+  byScale,
+  byZoom,
+  from,
+  is,
+  nearerThan,
+  pointsPerMetre,
+  state,
+  when,
+  type Expression,
+  type Stops,
+} from './parts';
 
 type Layer = SymbolLayerSpecification;
 type Sizes = [zoom: number, points: number][];
@@ -93,6 +105,34 @@ const isOfUse: Expression = [
   ['in', ['get', 'category'], ['literal', ROADSIDE]],
 ];
 
+/** Labels show through buildings. Empty icons stacked up a tower keep them off it. */
+const towerSpacers = [0.125, 0.375, 0.625, 0.875].map((share, _, stack): Layer => {
+  const size = (zoom: number): Stops[number] => [
+    zoom,
+    ['*', ['get', 'height'], pointsPerMetre(zoom) / stack.length / SPACER_POINTS],
+  ];
+  return {
+    id: `tower spacer ${share}`,
+    type: 'symbol',
+    ...from('place'),
+    minzoom: 13,
+    filter: [
+      'all',
+      isLandmark,
+      ['>=', ['get', 'height'], 200],
+      nearerThan(2),
+      ['!', nearerThan(0.6)],
+    ],
+    layout: {
+      visibility: when('threeD', 'visible', 'none'),
+      'icon-image': 'spacer',
+      'icon-size': byScale(size(13), size(18)),
+      'icon-allow-overlap': true,
+      'symbol-height-offset': ['*', ['get', 'height'], share],
+    },
+  };
+});
+
 /** Least important first: a later layer takes room from an earlier one. */
 export const labelLayers: Layer[] = [
   roadNames(
@@ -178,6 +218,7 @@ export const labelLayers: Layer[] = [
     ...type('Medium', [9, 11.5], [14, 16]),
     'text-letter-spacing': 0.05,
   }),
+  ...towerSpacers,
   {
     id: 'landmark name',
     type: 'symbol',

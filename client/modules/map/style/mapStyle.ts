@@ -36,7 +36,8 @@ export function mapStyle(addressOf: (section: TileSection) => string): StyleSpec
   ]);
   return {
     version: 8,
-    transition: { duration: 300 },
+    // Terrain keeps the first frame of a fade, so the ground would stay in daylight.
+    transition: { duration: 0 },
     sources: {
       tiles: {
         type: 'vector',

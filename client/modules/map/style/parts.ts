@@ -47,4 +47,10 @@ export const byZoom = (...stops: Stops) =>
 export const byScale = (...stops: Stops) =>
   ['interpolate', ['exponential', 2], ['zoom'], ...stops.flat()] as Expression;
 
+/** Points for each metre of ground, at Taiwan's latitude. */
+export const pointsPerMetre = (zoom: number) => 2 ** zoom / 71_500;
+
+/** The height of the empty icon that keeps labels off a tower. */
+export const SPACER_POINTS = 32;
+
 export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;

@@ -2,7 +2,16 @@ import { RoadClass } from '@shunlu/engine/graph/types';
 import { DECKS } from '@shunlu/engine/tiles/schema';
 import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
 import { ink } from './inks';
-import { ROUND, byScale, byZoom, from, is, type Expression, type Stops } from './parts';
+import {
+  ROUND,
+  byScale,
+  byZoom,
+  from,
+  is,
+  pointsPerMetre,
+  type Expression,
+  type Stops,
+} from './parts';
 
 /** Roads of one colour, lesser first, which is the order they are drawn in. */
 const RANKS = [
@@ -27,9 +36,6 @@ const TWO_WAY_M = [14, 14, 14, 12, 10, 7, 6.5, 4.4, 3.6, 2.6, 7];
 const LANE_M = 3.3;
 /** From this zoom on, a road is as wide as it really is. */
 const TRUE_WIDTH_ZOOMS = [17, 20];
-
-/** Points for each metre of ground, at Taiwan's latitude. */
-const pointsPerMetre = (zoom: number) => 2 ** zoom / 71_500;
 
 const ofClass = (widths: number[]): Expression => [
   'at',

@@ -8,7 +8,7 @@ import type { Track } from '../motion/track';
 import type { Overlay } from '../style/parts';
 import { routeLayers } from '../style/routes';
 
-const ARROW = { firstZoom: 13, beforePoints: 48, afterPoints: 28 };
+const ARROW = { firstZoom: 13, beforePoints: 40, afterPoints: 28 };
 /**
  * The kilometre that the car is in is cut into short pieces, which fade one by one. New data or a
  * new gradient on every fix would have the whole map draped over its terrain again.

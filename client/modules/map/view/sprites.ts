@@ -7,6 +7,7 @@ import { SAVED_ICONS } from '@/modules/places/savedIcons';
 import type { SavedCategory } from '@/modules/places/savedPlace';
 import { CATEGORY_ICONS } from '@/modules/search/categoryIcons';
 import { SIGN_INKS as INK } from '../style/inks';
+import { SPACER_POINTS } from '../style/parts';
 
 // The map's icons are drawn when a tile first names them, such as `shield/freeway/3甲`.
 
@@ -116,6 +117,7 @@ const SPRITES: Record<string, (...words: string[]) => ImageData | Promise<ImageD
     return badge(CATEGORY_ICONS[category], ink, 9);
   },
   landmark: () => picture(10, 10, (pen) => shape(pen, disc(3), INK.accent, [INK.white, 1.4])),
+  spacer: () => picture(SPACER_POINTS / 2, SPACER_POINTS, () => {}),
   peak: () => picture(10, 10, (pen) => shape(pen, 'M0-4L4.5 3.5H-4.5Z', INK.outdoors)),
   oneWay: () => picture(192, 8, (pen) => shape(pen, 'M-64-.6h6V-2.8l4 2.8-4 2.8V.6h-6Z', INK.grey)),
   arrowhead: () =>
