@@ -1,6 +1,6 @@
 import { pointAlong } from '../geo/line';
 import { bearingDeg, turnDeg } from '../geo/point';
-import { classOf, lengthOfM, startHeadingDeg } from '../graph/arcs';
+import { classOf, isMainLine, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 import { isRamp, isSameRoad, pastJunction, turnBetween } from './arcs';
 import type { Side } from './types';
@@ -122,69 +122,61 @@ export function choiceAt(
 ): Choice | undefined {
   const from = arcs[index - 1];
   const to = arcs[index];
-  const { firstArc, nodeArcs } = graph;
   const node = graph.arcHead[from];
-  const end = firstArc[node + 1];
-  if (end - firstArc[node] < 3) return undefined;
+  if (graph.firstArc[node + 1] - graph.firstArc[node] < 3) return undefined;
+  const angleTo = (arc: number) => Math.abs(turnBetween(graph, from, arc));
 
-  const own = reluctance(graph, from, to);
-  const isFast = Math.max(classOf(graph, from), classOf(graph, to)) <= RoadClass.trunk;
-  let branches: number[] | undefined;
-  let close: number[] | undefined;
-  for (let i = firstArc[node]; i < end; i++) {
-    const arc = nodeArcs[i];
-    if (arc === to || arc === (from ^ 1) || !graph.isDrivable(arc)) continue;
-    if (isFast && isRamp(graph, arc) && !isRamp(graph, from) && !isRamp(graph, to)) continue;
-    if (
-      isFast &&
-      classOf(graph, arc) <= RoadClass.trunk &&
-      Math.abs(turnBetween(graph, from, arc)) < TURN_DEG
-    ) {
-      (branches ??= []).push(arc);
-    }
-    if (reluctance(graph, from, arc) - own < CLEAR_LEAD_DEG + OTHER_ROAD_DEG)
-      (close ??= []).push(arc);
-  }
   // At speed a fork is always said. Only an exit that the route passes by is not.
-  if (branches) return choiceAmong(graph, from, to, branches);
-
-  // At whatever angle it is drawn, a ramp runs into a freeway with no turn.
-  if (isFast && classOf(graph, to) === RoadClass.motorway && !close) return undefined;
-
-  let angle = Math.abs(turnBetween(graph, from, to));
-  // A turn across a divided road may be drawn as two or three gentle ones.
-  if (angle > STRAIGHT_DEG * 2) {
-    angle = Math.max(
-      angle,
-      Math.abs(turnBetween(graph, from, arcs[pastJunction(graph, arcs, index)]))
-    );
+  const isFast = (arc: number) => classOf(graph, arc) <= RoadClass.trunk;
+  const passesExits = isMainLine(graph, from) && isMainLine(graph, to);
+  const others = graph
+    .arcsAfter(from)
+    .filter((arc) => arc !== to && !(passesExits && isRamp(graph, arc)));
+  const most = reluctance(graph, from, to) + CLEAR_LEAD_DEG + OTHER_ROAD_DEG;
+  const close = others.filter((arc) => reluctance(graph, from, arc) < most);
+  if (isFast(from) && isFast(to)) {
+    const branches = others.filter((arc) => isFast(arc) && angleTo(arc) < TURN_DEG);
+    if (branches.length > 0) return choiceAmong(graph, from, to, branches);
+    // At whatever angle it is drawn, a ramp runs into a freeway with no turn.
+    if (classOf(graph, to) === RoadClass.motorway && close.length === 0) return undefined;
   }
-  if (!close && angle < TURN_DEG) return undefined;
 
-  // Only now are names read.
-  const stays = isSameRoad(graph, from, to);
-  const winds =
-    stays &&
-    classOf(graph, to) <= RoadClass.unclassified &&
-    Math.min(graph.edgeBend[from >> 1], graph.edgeBend[to >> 1]) >= WINDING;
-  // On a mountain road the bend is expected, and it is the straight side road that surprises.
-  const ours = own + (stays ? 0 : OTHER_ROAD_DEG) - (winds ? angle / 2 : 0);
-  const lead = (arc: number) =>
-    reluctance(graph, from, arc) + (isSameRoad(graph, from, arc) ? 0 : OTHER_ROAD_DEG) - ours;
+  let angle = angleTo(to);
+  // A turn across a divided road may be drawn as two or three gentle ones.
+  if (angle > STRAIGHT_DEG * 2)
+    angle = Math.max(angle, angleTo(arcs[pastJunction(graph, arcs, index)]));
+  if (close.length === 0 && angle < TURN_DEG) return undefined;
   // In back streets nobody follows the road round a corner when there is a way straight on.
   const goesStraight = angle <= STRAIGHT_DEG && classOf(graph, from) > RoadClass.tertiary;
-  const tempts = (arc: number) =>
-    !goesStraight || Math.abs(turnBetween(graph, from, arc)) < TEE_DEG;
-  const rivals = (close ?? []).filter((arc) => tempts(arc) && lead(arc) < CLEAR_LEAD_DEG);
-  if (rivals.length > 0) {
-    rivals.sort((a, b) => lead(a) - lead(b));
-    return choiceAmong(graph, from, to, rivals);
-  }
+  const tempting = goesStraight ? close.filter((arc) => angleTo(arc) < TEE_DEG) : close;
+  return choiceByName(graph, from, to, angle, tempting);
+}
+
+/** Settles, by the roads' names, what their angles and classes left open. */
+function choiceByName(
+  graph: RoadGraph,
+  from: number,
+  to: number,
+  angle: number,
+  close: number[]
+): Choice | undefined {
+  const stays = isSameRoad(graph, from, to);
+  const bend = Math.min(graph.edgeBend[from >> 1], graph.edgeBend[to >> 1]);
+  const winds = stays && classOf(graph, to) <= RoadClass.unclassified && bend >= WINDING;
+  // On a mountain road the bend is expected, and it is the straight side road that surprises.
+  const ours = reluctance(graph, from, to) + (stays ? 0 : OTHER_ROAD_DEG) - (winds ? angle / 2 : 0);
+  const lead = (arc: number) =>
+    reluctance(graph, from, arc) + (isSameRoad(graph, from, arc) ? 0 : OTHER_ROAD_DEG) - ours;
+  const rivals = close
+    .filter((arc) => lead(arc) < CLEAR_LEAD_DEG)
+    .sort((a, b) => lead(a) - lead(b));
+  if (rivals.length > 0) return choiceAmong(graph, from, to, rivals);
   if (angle < TURN_DEG) return undefined;
+
   // A road that bends at a side street needs no words. One that ends at a crossing road does.
   const turn = turnBetween(graph, from, to);
   const most = Math.max(winds ? 0 : STANDING[RoadClass.residential], standingOf(graph, from) + 15);
-  const isCorner = graph.arcsFrom(node).some((arc) => {
+  const isCorner = graph.arcsFrom(graph.arcHead[from]).some((arc) => {
     if (arc === to || arc === (from ^ 1) || standingOf(graph, arc) > most) return false;
     const other = turnBetween(graph, from, arc);
     const crosses = Math.abs(other) < 120 && Math.abs(other - turn) > 135;

@@ -80,12 +80,14 @@ function lanesOfFork(
   const from = arcs[first - 1];
   const isFast = classOf(graph, from) <= RoadClass.trunk;
   const parts = form === 'exit' || (peels && (isFast || form === 'enter' || step.deck));
-  if (!parts || !side || rival === undefined || !isOneWay(graph, from)) return undefined;
+  if (!parts || !side || rival === undefined) return undefined;
 
   const opposite = side === 'left' ? 'right' : 'left';
   const use = KEEP_ARROWS[side][0];
   const other = form === 'fork' ? KEEP_ARROWS[opposite][0] : 'straight';
   const count = graph.road(from).laneCount;
+  // A two-way road may have only one lane each way.
+  if (!count && !isOneWay(graph, from)) return undefined;
   const ours = count && graph.road(arcs[first]).laneCount;
   const theirs = ours && graph.road(rival).laneCount;
   const own = theirs > 0 && ours + theirs === count ? ours : 0;

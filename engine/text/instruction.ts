@@ -73,9 +73,9 @@ export function instructionOf(step: RouteStep, wording: Wording): string {
   }
   // The trip ends on the ring.
   if (way === 'roundabout') return action;
-  const toward = places.map(nameOf);
+  let toward = places.map(nameOf);
   if (road && step.headsFor && !bound) {
-    toward.splice(0, toward.length - 1, road);
+    toward = [road, ...toward.slice(0, 1)];
   } else if (road) {
     const signed = bound && step.form !== 'depart' ? fill(phrases.bound[bound], { road }) : road;
     action = fill(phrases.road[linkOf(step, !!way)], { action, compass, road: signed });

@@ -17,8 +17,11 @@ const REMARK = /(?!^)\s*[(（／/;].*$/;
 export const ELEVATED_NAME = /高架(道路)?$/;
 const DISTRICT_ROAD = /^(\p{Script=Han}{1,2})(\d{1,3})(?:-(\d{1,2}))?$/u;
 
+/** A translation typed into the name: 振英街 Zhenying Street. */
+const TRANSLATION = /(\p{Script=Han}) [A-Z][a-z][ -~]*$/u;
+
 export function withoutRemark(name: string): string {
-  return name.replace(REMARK, '');
+  return name.replace(REMARK, '').replace(TRANSLATION, '$1');
 }
 
 function numberLabel(shield: Shield): RoadLabel {

@@ -16,7 +16,7 @@ export interface Prompt {
 
 export type Notice =
   | { type: 'rerouting' | 'rerouteFailed' | 'signalLost' | 'signalBack' | 'paused' }
-  | { type: 'overLimit' | 'averageZoneEnd' }
+  | { type: 'averageZoneEnd' }
   | { type: 'fasterRoute'; savedS: number }
   /** A limit of 0 is unknown, and is not said. */
   | { type: 'camera' | 'averageZone'; limitKmh: number }

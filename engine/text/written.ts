@@ -38,8 +38,8 @@ export function bannerText(step: RouteStep, language: Language): BannerText {
     return { title: beside ?? written.destination };
   }
   const { deck, carriageway, interchange, roundaboutExit } = step;
-  // The farthest place on a sign is the best known.
-  const place = step.toward?.at(-1);
+  // A freeway's direction goes by its farthest place, and an exit by its first.
+  const place = step.toward?.at(step.bound ? -1 : 0);
   const title = joined([step.roadName, place && fill(written.toward, { places: place.zh })]);
   const exitName = interchange?.name ? shortInterchange(interchange.name).zh : '';
   const detail = joined([

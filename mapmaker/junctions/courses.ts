@@ -97,8 +97,9 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
     const from = graph.nodePoint(graph.arcHead[own[0] ^ 1]);
     const to = graph.nodePoint(graph.arcHead[own[own.length - 1]]);
     if (RING_ROADS.includes(ref)) return undefined;
-    if (Number(ref) % 2 === 1 || NORTH_SOUTH_BRANCHES.includes(ref))
-      return to.lat > from.lat ? 'north' : 'south';
+    const isNumberedNorthSouth = Number(ref) % 2 === 1 || NORTH_SOUTH_BRANCHES.includes(ref);
+    const runsDueEastWest = Math.abs(to.lon - from.lon) > 8 * Math.abs(to.lat - from.lat);
+    if (isNumberedNorthSouth && !runsDueEastWest) return to.lat > from.lat ? 'north' : 'south';
     return to.lon > from.lon ? 'east' : 'west';
   }
 

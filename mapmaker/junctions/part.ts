@@ -13,14 +13,16 @@ import { loadDistricts } from '../sources/districts';
 import { pictureKindOf } from './approaches';
 import { courseFinder } from './courses';
 import { listImageFiles, placeImages } from './images';
-import { settingFinder } from './settings';
+import { surveySettings } from './settings';
 
 export const junctionsPart: PartFactory = ({ sourcesDir, log }) => {
   const imageFiles = listImageFiles(sourcesDir, log);
+  const settings = surveySettings();
   return {
+    collect: settings.collect,
     async make({ region, map }) {
       const graph = graphOf(map);
-      const settingAt = settingFinder(graph);
+      const settingAt = settings.finderFor(graph);
       const approaches: Approach[] = [];
       for (let arc = 0; arc < graph.edgeCount * 2; arc++) {
         const kind = pictureKindOf(graph, arc);

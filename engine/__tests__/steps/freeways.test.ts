@@ -26,14 +26,14 @@ describe('an interchange', async () => {
   it('is passed in silence', () => expect(says('ABCD')).toEqual([]));
 
   it("says the exit's side, name and signposted places, then the turn at its end", () => {
-    expect(says('ABEFI')).toEqual(['靠右下堤頂交流道，往堤頂大道、松山', '右轉進入堤頂大道']);
+    expect(says('ABEFI')).toEqual(['靠右下堤頂交流道，往堤頂大道、內湖', '右轉進入堤頂大道']);
     const [exit] = turns('ABEFI');
     expect(exit).toMatchObject({ maneuver: 'ramp', form: 'exit', side: 'right' });
-    expect(bannerText(exit, 'zh')).toEqual({ title: '堤頂大道 往松山', detail: '出口 18 堤頂' });
+    expect(bannerText(exit, 'zh')).toEqual({ title: '堤頂大道 往內湖', detail: '出口 18 堤頂' });
   });
 
   it('names the freeway and its direction at the ramp, and says no more at the merge', () => {
-    expect(says('IFGCD')).toEqual([expect.stringMatching(/^右轉上匝道，進入國道1號(南下|北上)$/)]);
+    expect(says('IFGCD')).toEqual(['右轉上匝道，進入國道1號東向']);
   });
 
   it('says the merge to a driver who starts on the ramp', () => {

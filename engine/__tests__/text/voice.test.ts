@@ -34,6 +34,7 @@ it.each([
   [primary, '9', '臺9線(舊線)', '臺9線', '臺九線', 'Name'],
   [secondary, '110', undefined, '縣道110', '縣道一一〇', 'County Road 110'],
   [tertiary, '高52-1', undefined, '高52-1線', '高五十二之一線', 'District Road 52 dash 1'],
+  [tertiary, '', '振英街 Zhenying Street', '振英街', '振英街', 'Name'],
   [tertiary, '高52-1', '大埤路', '大埤路', '大埤路', 'Name'],
 ])('writes and says class %i, %s %s', (roadClass, ref, name, written, zh, en) => {
   expect(label(roadClass, ref, name)).toMatchObject({ written, spoken: { zh, en } });
@@ -113,11 +114,16 @@ describe('a prompt', () => {
       { zh: '石碇', en: 'Shiding' },
       { zh: '宜蘭', en: 'Yilan' },
     ];
-    const step = stepOnto(label(motorway, '5'), { form: 'exit', sharpness: 'slight', toward });
+    const step = stepOnto(label(motorway, '5'), {
+      form: 'exit',
+      sharpness: 'slight',
+      bound: 'south',
+      toward,
+    });
     expect(spokenPrompt({ step, distanceM: 300, language: 'zh' })).toBe(
-      '三百公尺後，靠右，接國道五號，往石碇、宜蘭。'
+      '三百公尺後，靠右，接國道五號南下，往石碇、宜蘭。'
     );
-    expect(spokenPrompt({ step, language: 'zh' })).toBe('靠右，接國道五號。');
+    expect(spokenPrompt({ step, language: 'zh' })).toBe('靠右，接國道五號南下。');
     expect(bannerText(step, 'zh')).toEqual({ title: '國道5號 往宜蘭' });
   });
 

@@ -105,7 +105,8 @@ function barrierOf(scene: CarriagewayScene, isMedian: boolean): Barrier {
   return !scene.highway ? 'kerb' : isMedian ? 'parapet' : 'guardrail';
 }
 
-function drawRoads(stage: Stage, scene: CarriagewayScene, { list, nose }: Roadways): void {
+function drawRoads(stage: Stage, scene: CarriagewayScene, roadways: Roadways): void {
+  const { list, gore, nose } = roadways;
   const { canvas } = stage;
   const oncoming = oncomingOf(scene, list);
   const far = list.map(({ end }, index) => spanOf(scene, list, index, nose, end));
@@ -142,9 +143,9 @@ function drawRoads(stage: Stage, scene: CarriagewayScene, { list, nose }: Roadwa
   );
   canvas.faces(surfaces, stage.asphalt);
   list.forEach((roadway, index) => {
-    const edgesFrom: [number, number] = [index > 0 ? SPLIT : START, index < last ? SPLIT : START];
+    const edgesFrom: [number, number] = [index > 0 ? gore : START, index < last ? gore : START];
     drawMarkings(stage, roadway, START, nose + 0.4, edgesFrom, index === 0);
-    if (index > 0) drawGore(stage, list[index - 1], roadway, nose, scene.deck === 'tunnel');
+    if (index > 0) drawGore(stage, list[index - 1], roadway, roadways, scene.deck === 'tunnel');
   });
   drawEdge(near[0], 0, 'left');
   drawEdge(near[last], last, 'right');
@@ -178,7 +179,7 @@ function drawGore(
   stage: Stage,
   left: Roadway,
   right: Roadway,
-  nose: number,
+  { dashes, gore, nose }: Roadways,
   inTunnel: boolean
 ): void {
   const edges = (s: number) => [left.track.at(s, left.halfM), right.track.at(s, -right.halfM)];
@@ -187,12 +188,13 @@ function drawGore(
     return { x: (a.x + b.x) / 2, y: 0, z: (a.z + b.z) / 2 };
   };
 
-  const chevrons = left.track.every(SPLIT + 6, nose - 0.6, 2.6).map((s) => {
+  const chevrons = left.track.every(gore + (nose - gore) * 0.35, nose - 0.6, 2.6).map((s) => {
     const [[a, b], [c, d]] = [edges(s), edges(s + 1)];
     return [middle(s - 1.8), a, c, middle(s - 0.8), d, b];
   });
+  const [{ track }, across] = left.main ? [left, left.halfM] : [right, -right.halfM];
   stage.canvas.faces(
-    [...chevrons, ...right.track.dashes(START, SPLIT, -right.halfM, 2.4, 0.36)],
+    [...chevrons, ...track.dashes(dashes, gore, across, 2.4, 0.36)],
     stage.palette.paint
   );
   drawNose(stage, middle(nose), inTunnel);

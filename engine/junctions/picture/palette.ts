@@ -21,7 +21,6 @@ const day = {
   asphaltFar: '#868D95',
   paint: '#F6F7F4',
   yellow: '#F4C22F',
-
   concrete: '#B9BCB9',
   concreteLit: '#E4E5E1',
   concreteShade: '#898F92',
@@ -61,7 +60,6 @@ const night: Palette = {
   asphaltFar: '#262A36',
   paint: '#D5D7D6',
   yellow: '#D5AA2E',
-
   concrete: '#4C5159',
   concreteLit: '#757A80',
   concreteShade: '#30353F',

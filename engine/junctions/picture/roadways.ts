@@ -5,6 +5,7 @@ import { LANE_M, Track, clamp, ease, headingOn, stations } from './track';
 // side by side, follow their real curves, and are held apart. Distances are metres from the eye.
 
 export const START = 12;
+const OPENS = 19;
 export const SPLIT = 29;
 const FARTHEST = 420;
 /** Real distances are shortened by this much, so that a ramp's curve shows before the horizon. */
@@ -25,7 +26,9 @@ export interface Roadway extends Branch {
 
 export interface Roadways {
   list: Roadway[];
-  /** Where the branches become separate roads. */
+  /** Where the short dashes between branches begin, then the painted gore, then separate roads. */
+  dashes: number;
+  gore: number;
   nose: number;
 }
 
@@ -73,8 +76,10 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
     ...branch,
     lanes: branch.lanes + (index === main ? Math.max(0, spare) : 0),
   }));
+  // With fewer lanes than its branches have, the road's outer lane widens into the ramp.
+  const opens = spare < 0 && branches.length === 2 && mainIndex(branches) !== undefined;
   const widthM = branches.reduce((sum, { lanes }) => sum + lanes * LANE_M, 0);
-  const distances = stations(START, FARTHEST);
+  const distances = stations(START, FARTHEST, 2.2);
   const headings = new Map(
     distances.map((s) => [s, headingsAt(branches, scene.deck === 'tunnel', s)])
   );
@@ -90,7 +95,9 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
         { x: edge - halfM, y: 0, z: START },
         distances,
         (s) => headings.get(s)?.[index] ?? 0,
-        (s) => riseM * ease(s, nose - 4, nose + (branch.rise > 0 ? 62 : dropM * dropM * 1.6))
+        (s) => riseM * ease(s, nose - 4, nose + (branch.rise > 0 ? 62 : dropM * dropM * 1.6)),
+        (s) =>
+          opens && index !== main ? (main - index) * LANE_M * (1 - ease(s, OPENS, SPLIT + 8)) : 0
       );
       const { tunnelAtM } = branch;
       const end =
@@ -109,10 +116,14 @@ export function layRoadways(scene: CarriagewayScene, climbM: number): Roadways {
           level[index].track.at(s, level[index].halfM),
           right.track.at(s, -right.halfM),
         ];
-        return Math.hypot(a.x - b.x, a.z - b.z);
+        return Math.sign(b.x - a.x) * Math.hypot(a.x - b.x, a.z - b.z);
       })
     );
-  let nose = SPLIT;
-  while (nose < SPLIT + 40 && gapAt(nose) < NOSE_GAP_M) nose += 0.5;
-  return { list: lay(nose), nose };
+  const whereApart = (gapM: number) => {
+    let s = SPLIT;
+    while (s < SPLIT + 40 && gapAt(s) < gapM) s += 0.5;
+    return s;
+  };
+  const nose = whereApart(NOSE_GAP_M);
+  return { list: lay(nose), dashes: opens ? OPENS + 5 : START, gore: whereApart(0), nose };
 }

@@ -51,7 +51,8 @@ export class Track {
     start: Spot,
     distances: readonly number[],
     headingDeg: (s: number) => number,
-    rise: Measure = 0
+    rise: Measure = 0,
+    sideways: Measure = 0
   ) {
     this.stations = distances;
     this.end = distances[distances.length - 1];
@@ -63,7 +64,7 @@ export class Track {
         x += Math.sin(heading) * (s - distances[i - 1]);
         z += Math.cos(heading) * (s - distances[i - 1]);
       }
-      return { x, y: start.y + measured(rise, s), z };
+      return { x: x + measured(sideways, s), y: start.y + measured(rise, s), z };
     });
   }
 
