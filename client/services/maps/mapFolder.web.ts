@@ -1,13 +1,12 @@
 import { memorySource } from '@shunlu/engine/format/bytes';
 import { CHUNK_BYTES } from '@shunlu/engine/format/header';
 import type { MapFolder } from '@shunlu/engine/updates/types';
+import { originFolder, originFreeBytes, writeInto } from '../originFiles.web';
 
 // Outside a worker, the origin's private file system copies a whole file for each write into it.
 // So each of our files is a directory there, with one entry for each chunk.
 
-async function maps(): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle('maps', { create: true });
-}
+const maps = () => originFolder('maps');
 
 async function storedChunk(name: string, index: number): Promise<Blob> {
   try {
@@ -29,13 +28,8 @@ export const mapFolder: MapFolder = {
   readChunk: async (name, index) =>
     new Uint8Array(await (await storedChunk(name, index)).arrayBuffer()),
 
-  async writeChunk(name, index, bytes) {
-    const chunks = await (await maps()).getDirectoryHandle(name, { create: true });
-    const chunk = await chunks.getFileHandle(String(index), { create: true });
-    const writer = await chunk.createWritable();
-    await writer.write(bytes as Uint8Array<ArrayBuffer>);
-    await writer.close();
-  },
+  writeChunk: async (name, index, bytes) =>
+    writeInto(await originFolder('maps', name), String(index), bytes as Uint8Array<ArrayBuffer>),
 
   // The engine reads synchronously, which a page can do only from memory.
   async open(name) {
@@ -47,8 +41,5 @@ export const mapFolder: MapFolder = {
 
   remove: async (name) => (await maps()).removeEntry(name, { recursive: true }),
 
-  async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
+  freeBytes: originFreeBytes,
 };
