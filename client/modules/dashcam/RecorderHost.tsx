@@ -1,6 +1,5 @@
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { RADIUS } from '@/constants/theme';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { HeatDialog } from './HeatDialog';
@@ -19,12 +18,6 @@ function placeWithin(host: LayoutRectangle, { x, y, width, height }: LayoutRecta
   };
 }
 
-/** A screen that goes dark sends the app to the background, where nothing records. */
-function StayAwake() {
-  useKeepAwake('dashcam', { suppressDeactivateWarnings: true });
-  return null;
-}
-
 /**
  * The one camera view. Unmounting it would end the clip, so it lives outside the navigators: over
  * the Dashcam tab's preview while that shows, and otherwise as a speck in a corner.
@@ -33,7 +26,6 @@ export function RecorderHost() {
   const { Viewfinder } = useServices().recorder;
   const cameraOn = useAppSelector(selectCameraOn);
   const recording = useAppSelector(selectRecording);
-  const wanted = useAppSelector(({ dashcam }) => dashcam.wanted);
   const previewAt = useAppSelector(({ dashcam }) => dashcam.previewAt);
   const askingAboutHeat = useAppSelector(({ dashcam }) => dashcam.askingAboutHeat);
   const { frame, measured } = useWindowFrame();
@@ -48,7 +40,6 @@ export function RecorderHost() {
           </View>
         )}
       </View>
-      {wanted && <StayAwake />}
       {askingAboutHeat && <HeatDialog />}
     </>
   );

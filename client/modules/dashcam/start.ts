@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { i18n } from '@/locales';
 import { showToast } from '@/modules/toasts/slice';
 import type { AppStore } from '@/providers/store';
@@ -19,6 +20,14 @@ export async function startDashcam(store: AppStore, services: Services): Promise
       if (getState().dashcam.wanted)
         dispatch(showToast(i18n.t(interrupted ? 'dashcam.interrupted' : 'dashcam.resumed')));
     }
+  );
+
+  // A screen that goes dark sends the app to the background, where nothing records. If the system
+  // refuses to stay awake, that shows as an interruption.
+  watch(
+    store,
+    ({ dashcam }) => dashcam.wanted,
+    (wanted) => (wanted ? activateKeepAwakeAsync : deactivateKeepAwake)('dashcam').catch(() => {})
   );
 
   deviceHealth.watchHeat((hot) => {
