@@ -78,7 +78,7 @@ export function MapDataScreen() {
           renderItem={({ item: road }) => (
             <ListRow
               icon={ROAD_ICONS[road.kind]}
-              title={road.name || t(`packages.roads.kinds.${road.kind}`)}
+              title={road.name}
               detail={factsText(
                 t('packages.roads.length', { distance: format.distance(road.lengthM) }),
                 dayText(road.openedOn)

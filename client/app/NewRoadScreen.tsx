@@ -32,14 +32,11 @@ export function NewRoadScreen({ route }: ScreenProps<'NewRoad'>) {
     bounds: boundsOf([road, ...road.polylines.flatMap((line) => decodePolyline(line))]),
   }));
   const kind = t(`packages.roads.kinds.${road.kind}`);
-  const name = road.name || kind;
+  const { name, lat, lon } = road;
 
   function navigate() {
-    const { lat, lon } = road;
     const id = `new-road:${roadKey(road)}`;
-    dispatch(
-      previewRoute({ id, name, lat, lon, address: '', category: 'road', roadName: road.name })
-    );
+    dispatch(previewRoute({ id, name, lat, lon, address: '', category: 'road', roadName: name }));
     showTab('Map');
   }
 

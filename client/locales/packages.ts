@@ -175,8 +175,8 @@ export const zh: typeof en = {
     added: '{{date}} 加入地圖',
     kinds: { road: '新道路', bridge: '新橋梁', tunnel: '新隧道' },
     announceTitle: '地圖已更新',
-    announceOne: '新增 1 條新通車的道路，規劃路線時立即採用。',
-    announceMany: '新增 {{number}} 條新通車的道路，規劃路線時立即採用。',
+    announceOne: '新增 1 條道路，規劃路線時立即採用。',
+    announceMany: '新增 {{number}} 條道路，規劃路線時立即採用。',
     see: '查看新道路',
   },
   welcome: {

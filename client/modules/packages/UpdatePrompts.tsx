@@ -98,7 +98,7 @@ function OpenedRoadsPrompt({ roads }: { roads: NewRoad[] }) {
         <View key={roadKey(road)} style={styles.road}>
           <Icon name={ROAD_ICONS[road.kind]} size={22} tone="accentText" />
           <Label type="label" numberOfLines={2} style={styles.name}>
-            {road.name || t(`packages.roads.kinds.${road.kind}`)}
+            {road.name}
           </Label>
           <Label type="caption" tone="muted">
             {format.distance(road.lengthM)}

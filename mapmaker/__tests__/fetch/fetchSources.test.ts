@@ -77,6 +77,15 @@ test('a busy publisher and a dropped connection are tried again', async () => {
   expect(filesIn('cameras')).toEqual(['list.csv']);
 });
 
+test('no byte is lost or doubled, wherever the connection drops', async () => {
+  for (let cutAt = 60_000; cutAt < 150_000; cutAt += 4500) {
+    out = scratchDir();
+    site.mishaps['/list'] = Array(3).fill({ cutAt });
+    await fetchAll();
+    expect(read() === TABLE, `cut at ${cutAt}`).toBe(true);
+  }
+});
+
 test('the next run goes on from where a failed one stopped', async () => {
   site.mishaps['/list'] = [...DROPS];
   expect((await fetchAll()).out[0]).toMatch(/^failed +cameras.list.csv .*connection dropped/);
