@@ -37,7 +37,10 @@ export function junctionId(graph: RoadGraph, arc: number): string {
   return viewpointId(approachViewpoint(graph, arc));
 }
 
-/** How a step passes through a pictured junction, if it does. */
+/**
+ * How a step passes through a pictured junction, if it does. In a tangle of nodes the picture's side
+ * can differ from the step's, and no picture is better than one that contradicts the voice.
+ */
 export function passageOf(
   map: RegionMap,
   { arcs, arcEndM }: RoutePath,
@@ -49,8 +52,10 @@ export function passageOf(
     const inArc = arcs[i];
     const kind = junctionsOf(map).approachOf(inArc)?.kind;
     if (!kind || (kind === 'ramp' && i < arcIndex - 1)) continue;
-    if (kind === 'ramp' && branchesOf(graph, inArc).includes(arcs[arcIndex])) {
-      return { kind, inArc, outArc: arcs[arcIndex] };
+    const branches = kind === 'ramp' ? branchesOf(graph, inArc) : [];
+    if (branches.includes(arcs[arcIndex])) {
+      const agrees = !side || branches.at(side === 'left' ? 0 : -1) === arcs[arcIndex];
+      return agrees ? { kind, inArc, outArc: arcs[arcIndex] } : undefined;
     }
     // The picture of an intersection draws a road's carriageways as one, so it cannot show a fork.
     if (form !== 'turn' && sharpness === 'slight') return undefined;
@@ -59,7 +64,6 @@ export function passageOf(
     while (out < arcs.length && !arms.some((arm) => arm.arcs.includes(arcs[out]))) out++;
     const arm = arms.find((one) => one.arcs.includes(arcs[out]));
     if (!arm || out < arcIndex) continue;
-    // In a tangle of nodes the two can differ, and no picture is better than one that contradicts.
     const agrees = !side || arm.angleDeg * (side === 'left' ? -1 : 1) > LEAST_TURN_DEG;
     return agrees ? { kind: 'intersection', inArc, outArc: arcs[out] } : undefined;
   }

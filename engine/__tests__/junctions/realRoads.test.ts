@@ -1,11 +1,16 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { realMaps } from '../../../dev/maps/realMaps';
+import { seededRandom } from '../../../dev/random';
 import type { RegionMap } from '../../format/regionMap';
+import { graphOf } from '../../graph/roadGraph';
 import { junctionsAlong } from '../../junctions/along';
 import { sceneOf } from '../../junctions/scene/scene';
+import { junctionsOf } from '../../junctions/section';
+import { stepsFor } from '../../maneuvers/steps';
 import { createRouter } from '../../routing/router';
 import type { Route } from '../../routing/types';
 import { runToEnd } from '../../work/job';
+import { pathOver } from '../steps/drive';
 
 describe.skipIf(!process.env.SHUNLU_SOURCES)('from Taipei Main Station to 礁溪', () => {
   let map: RegionMap;
@@ -40,3 +45,36 @@ describe.skipIf(!process.env.SHUNLU_SOURCES)('from Taipei Main Station to 礁溪
     );
   });
 });
+
+it.skipIf(!process.env.SHUNLU_SOURCES)(
+  'gives ordered steps, and pictures that agree with them, on any wander',
+  async () => {
+    const { map } = await realMaps();
+    const graph = graphOf(map);
+    const random = seededRandom(1);
+    const pick = <T>(list: T[]) => list[Math.floor(random() * list.length)];
+    const starts = junctionsOf(map).approaches();
+    const contradictions: string[] = [];
+    for (let walk = 0; walk < 300; walk++) {
+      const arcs = [pick(starts).arc];
+      while (arcs.length <= walk % 30)
+        arcs.push(pick(graph.arcsAfter(arcs.at(-1)!)) ?? arcs.at(-1)! ^ 1);
+      const path = pathOver(graph, arcs);
+      const steps = stepsFor(map, path, graph.nodePoint(0), 'zh');
+      expect(
+        steps.filter(({ distanceM, instruction }) => !(distanceM >= 0 && instruction))
+      ).toEqual([]);
+      expect(steps.reduce((sum, { distanceM }) => sum + distanceM, 0)).toBe(
+        Math.round(path.arcEndM.at(-1)!)
+      );
+
+      for (const junction of junctionsAlong(map, { path, steps })) {
+        const { arrowDeg = 0 } = sceneOf(map, junction).signs.find(({ taken }) => taken)!;
+        const side = junction.stepIndex && steps[junction.stepIndex].side;
+        if (arrowDeg !== 0 && side === (arrowDeg < 0 ? 'right' : 'left'))
+          contradictions.push(`${junction.kind} ${junction.id}`);
+      }
+    }
+    expect(contradictions).toEqual([]);
+  }
+);

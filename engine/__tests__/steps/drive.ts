@@ -2,6 +2,7 @@ import { drawMap, type DrawOptions, type DrawnMap } from '../../../dev/maps/draw
 import { nearestOnLine } from '../../geo/line';
 import { lengthOfM } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
+import type { RoadGraph } from '../../graph/types';
 import { stepsFor } from '../../maneuvers/steps';
 import type { RoutePath } from '../../routing/types';
 import type { Language } from '../../text/language';
@@ -37,6 +38,10 @@ function pathThrough({ map, at }: DrawnMap, marks: string): RoutePath {
     if (arc < 0) throw new Error(`no car can drive from ${marks[i - 1]} to ${marks[i]}`);
     if (arc !== arcs.at(-1)) arcs.push(arc);
   }
+  return pathOver(graph, arcs);
+}
+
+export function pathOver(graph: RoadGraph, arcs: number[]): RoutePath {
   let goneM = 0;
   const arcEndM = arcs.map((arc) => (goneM += lengthOfM(graph, arc)));
   return {
