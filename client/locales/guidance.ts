@@ -73,7 +73,7 @@ export const en = {
   overview: 'Overview',
   mute: 'Mute voice',
   unmute: 'Unmute voice',
-  tunnel: 'Tunnel · position estimated',
+  tunnel: 'Tunnel · estimated',
   signalLost: 'Searching for satellites',
   rerouting: 'Off route. Rerouting…',
   fasterRoute: 'Switched to a faster route, saving {{minutes}} min',

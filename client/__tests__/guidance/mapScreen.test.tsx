@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { MapScreen } from '@/app/MapScreen';
+import { PALETTES } from '@/constants/theme';
 import { BackgroundNavSetting } from '@/modules/guidance/BackgroundNavSetting';
+import { viewChanged } from '@/modules/guidance/state/journey';
 import { MapCanvas } from '@/modules/map/MapCanvas';
 import { packagesActions } from '@/modules/packages/slice';
 import { toLatLon } from '../../../dev/demo/plane';
@@ -37,6 +39,15 @@ describe('the Map tab', () => {
     expect(screen.getByText(/Demo/)).toBeVisible();
     await press('Search addresses and places');
     expect(mockScreens.showTab).toHaveBeenCalledWith('Search');
+  });
+
+  test('shows the running average and the distance left in an average-speed zone', async () => {
+    const drive = await show();
+    const averageZone = { limitKmh: 40, averageKmh: 46.4, remainingM: 2340, overLimit: true };
+    await act(async () => drive.dispatch(viewChanged({ ...drive.view(), averageZone })));
+    expect(screen.getByLabelText('Average speed 46 km/h, 2.3 km to go')).toHaveStyle({
+      backgroundColor: PALETTES.day.danger,
+    });
   });
 
   test('tilts for 3D, and adds an overview for the split view', async () => {

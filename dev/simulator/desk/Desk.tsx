@@ -1,9 +1,10 @@
 import { useLayoutEffect, useMemo, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { Simulator } from '../simulator';
-import './desk.css';
 import { BARE, usePhoneLayout } from './layout';
 import { Panel } from './Panel';
+import { PANEL_CSS } from './panelCss';
+import { PHONE_CSS } from './phoneCss';
 
 interface DeskProps extends PropsWithChildren {
   simulator: Simulator;
@@ -26,6 +27,7 @@ export function Desk({ simulator, children }: DeskProps) {
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
+        <style>{PHONE_CSS + PANEL_CSS}</style>
         {children}
         {!BARE && <Panel simulator={simulator} foldable={!framed} />}
       </SafeAreaInsetsContext>

@@ -40,14 +40,14 @@ export function Panel({ simulator, foldable }: PanelProps) {
       <header>
         <h2>Drive simulator</h2>
         <Clock simulator={simulator} />
-        <p>Pick a place in the app and press Start. The car follows the route by itself.</p>
+        <p>Search for “hot spring” or long-press the map. After Start, the car drives by itself.</p>
       </header>
       <Group title="Car">
         <PositionField simulator={simulator} />
         <Choice label="Driving" options={[['route', 'Follow route'], ['roam', 'Roam'], ['parked', 'Park']]} {...setting('driving')} />
         <Choice label="Speed" options={[[undefined, 'Limit'], [30, '30'], [60, '60'], [90, '90'], [120, '120']]} {...setting('speedKmh')} />
         <Choice label="Signal" options={[['auto', 'Lost in tunnels'], ['on', 'On'], ['off', 'Off']]} {...setting('signal')} />
-        <Choice label="Mistake" options={[[null, 'Leave the route at the next street']]} onChoose={simulator.leaveRoute} />
+        <Choice label="Mistake" options={[[null, 'Leave the route']]} onChoose={simulator.leaveRoute} />
       </Group>
       <Group title="Time">
         <Choice label="Pace" options={[[0, 'Hold'], [1, '1×'], [3, '3×'], [10, '10×'], [30, '30×']]} {...setting('timeScale')} />

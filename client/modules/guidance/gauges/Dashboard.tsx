@@ -65,6 +65,7 @@ export function Dashboard({
         <View style={styles.foot}>
           <SpeedGauge />
           <View style={[styles.buttons, landscape ? styles.column : styles.row]}>
+            {watched && !landscape ? <CameraGauge /> : spareButton}
             {onRecentre ? (
               <RoundButton
                 look="accent"
@@ -75,7 +76,6 @@ export function Dashboard({
             ) : (
               button
             )}
-            {watched && !landscape ? <CameraGauge /> : spareButton}
           </View>
         </View>
       </View>
@@ -98,10 +98,11 @@ const styles = StyleSheet.create({
   buttons: { flex: 1, gap: SPACE.s, pointerEvents: 'box-none' },
   row: {
     minHeight: GAUGE_HEIGHT,
-    flexDirection: 'row-reverse',
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     alignContent: 'center',
   },
-  column: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  column: { alignItems: 'flex-end' },
 });
