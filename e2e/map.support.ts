@@ -97,6 +97,9 @@ export async function openExportedMap(
       traffic.reads++;
       return readArchive(atlas, ...range);
     },
+    onUnreadable() {
+      throw new Error('the view could not read a tile');
+    },
     onStarted: () =>
       link.connect({
         open: command('open'),

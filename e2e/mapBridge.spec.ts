@@ -12,7 +12,7 @@ const { atlasScene, inkAt, openExportedMap } = await import('../.cache/map-suppo
 
 // The map as a phone runs it: the Android export's page, from a file, across a text-only bridge.
 
-const { SHUNLU_EXPORT } = process.env;
+const EXPORT_DIR = process.env.SHUNLU_EXPORT;
 const START = { lat: DEMO_START.lat, lon: DEMO_START.lon };
 const PARKED = { ...DEMO_START, speedMs: 0 };
 
@@ -37,7 +37,7 @@ const test = base.extend({
     page.on('console', (line) => line.type() === 'error' && faults.push(line.text()));
     page.on('request', (request) => request.url().startsWith('http') && faults.push(request.url()));
     const atlas = openMaps(process.env.SHUNLU_DEMO_MAPS);
-    const map = await openExportedMap(page, SHUNLU_EXPORT, atlas, { pin: at(60, 0) });
+    const map = await openExportedMap(page, EXPORT_DIR, atlas, { pin: at(60, 0) });
     map.link.moveCar(PARKED);
     await map.idle();
 
@@ -83,7 +83,7 @@ const test = base.extend({
   },
 });
 
-test.skip(!SHUNLU_EXPORT, 'SHUNLU_EXPORT is not set');
+test.skip(!EXPORT_DIR, 'SHUNLU_EXPORT is not set');
 test.use({ viewport: VIEW, hasTouch: true });
 
 const STREET = onScreen(0, -48);

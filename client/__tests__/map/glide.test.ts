@@ -1,5 +1,5 @@
 import { nearestOnLine } from '@shunlu/engine/geo/line';
-import { distanceM, movedBy } from '@shunlu/engine/geo/point';
+import { movedBy } from '@shunlu/engine/geo/point';
 import { Glide } from '@/modules/map/motion/glide';
 import { START, cornerTrack, fixOn } from './support';
 

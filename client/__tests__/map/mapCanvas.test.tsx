@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
+import { statusChanged } from '@/modules/dashcam/slice';
 import { MapCanvas } from '@/modules/map/MapCanvas';
 import { placeSaved } from '@/modules/places/slice';
 import { demoMap, install } from '../guidance/support/demoMap';
@@ -120,6 +121,12 @@ test('a saved place is sent without its note', async () => {
   const shown = { ...START, name: '家', category: 'home' };
   act(() => void store.dispatch(placeSaved({ ...shown, id: '1', note: 'gate code 1234' })));
   expect(received()).toEqual([['change', { saved: [shown] }]]);
+});
+
+test('the view hears that the phone is hot', async () => {
+  const { store } = await mount();
+  act(() => void store.dispatch(statusChanged({ hot: true })));
+  expect(received()).toEqual([['change', { hot: true }]]);
 });
 
 test('the view rests in the background, and catches up on return', async () => {

@@ -1,3 +1,4 @@
+import { PackageError } from '@shunlu/engine/format/bytes';
 import type { DOMProps } from 'expo/dom';
 import { memo, useEffect, useReducer, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,20 +35,14 @@ const LinkedView = memo(function LinkedView({ link, owner, onGone }: LinkedViewP
   const store = useAppStore();
   const view = useRef<ViewCommands>(null);
 
-  async function read(checksum: string, offset: number, length: number) {
-    try {
-      return readArchive(selectAtlas(store.getState()), checksum, offset, length);
-    } catch (error) {
-      store.dispatch(reportMapError(error));
-      throw error;
-    }
-  }
-
   return (
     <MapSurface
       ref={view}
       dom={{ ...WEB_VIEW, onRenderProcessGone: onGone }}
-      readArchive={read}
+      readArchive={async (...range) => readArchive(selectAtlas(store.getState()), ...range)}
+      onUnreadable={() =>
+        void store.dispatch(reportMapError(new PackageError('damaged', 'a map tile is damaged')))
+      }
       onStarted={() => link.connect(view.current!)}
       onLeftAt={(pose) => link.leftAt(pose)}
       onMovedByUser={() => void owner.current.onMovedByUser?.()}

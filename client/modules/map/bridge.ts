@@ -80,6 +80,8 @@ export interface ViewCommands {
 /** What the view asks of the app. */
 export interface ViewRequests {
   readArchive(checksum: string, offset: number, length: number): Promise<string>;
+  /** A tile could not be read or unpacked, so an installed map may be damaged. */
+  onUnreadable(): void;
   /** The view has started, or the system has reloaded it, and it knows nothing. */
   onStarted(): void;
   onMovedByUser(): void;

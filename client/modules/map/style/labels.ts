@@ -1,8 +1,16 @@
 import { RoadClass } from '@shunlu/engine/graph/types';
 import type { PlaceCategory } from '@shunlu/engine/search/types';
 import type { LabelKind } from '@shunlu/engine/tiles/schema';
-import type { SymbolLayerSpecification } from 'maplibre-gl';
-import { byHour, ink, type Ink } from './inks';
+import { byHour, type Ink } from './inks';
+import {
+  UNDER_ICON,
+  asSigned,
+  hasRoom,
+  translated,
+  typeface,
+  written,
+  type Layer,
+} from './lettering';
 import {
   SPACER_POINTS,
   byScale,
@@ -11,44 +19,10 @@ import {
   is,
   nearerThan,
   pointsPerMetre,
-  state,
   when,
   type Expression,
   type Stops,
 } from './parts';
-
-type Layer = SymbolLayerSpecification;
-type Sizes = [zoom: number, points: number][];
-
-/** The style names no glyphs, so text is in the device's fonts. The first name gives the weight. */
-function type(weight: 'Regular' | 'Medium' | 'Bold', ...sizes: Sizes): Layer['layout'] {
-  const scaled: Stops = sizes.map(([zoom, points]) => [zoom, ['*', points, state('textScale')]]);
-  return { 'text-font': [weight, 'system-ui'], 'text-size': byZoom(...scaled) };
-}
-
-const written = (colour: Ink): Layer['paint'] => ({
-  'text-color': ink(colour),
-  'text-halo-color': ink('halo'),
-  'text-halo-width': 1.4,
-});
-
-const asSigned: Expression = ['get', 'name'];
-const translated: Expression = [
-  'case',
-  ['==', state('language'), 'en'],
-  ['coalesce', ['get', 'en'], asSigned],
-  asSigned,
-];
-
-/** The builder has given each point the zoom from which there is room for it. */
-const hasRoom: Expression = ['>=', ['zoom'], ['get', 'zoom']];
-
-const UNDER_ICON: Layer['layout'] = {
-  'text-anchor': 'top',
-  'text-offset': [0, 1],
-  'text-max-width': 7,
-  'text-line-height': 1.15,
-};
 
 function named(kind: LabelKind, colour: Ink, maxzoom: number, layout: Layer['layout']): Layer {
   return {
@@ -139,7 +113,7 @@ export const labelLayers: Layer[] = [
     'lane name',
     16.3,
     ['>', roadClass, RoadClass.residential],
-    type('Regular', [16, 11], [19, 14])
+    typeface('Regular', [16, 11], [19, 14])
   ),
   {
     id: 'river name',
@@ -147,7 +121,7 @@ export const labelLayers: Layer[] = [
     ...from('river'),
     minzoom: 11,
     layout: {
-      ...type('Medium', [11, 11], [16, 14]),
+      ...typeface('Medium', [11, 11], [16, 14]),
       'text-field': asSigned,
       'symbol-placement': 'line',
       'symbol-spacing': 500,
@@ -155,21 +129,21 @@ export const labelLayers: Layer[] = [
     },
     paint: written('waterText'),
   },
-  named('water', 'waterText', 24, type('Medium', [11, 11], [16, 14])),
+  named('water', 'waterText', 24, typeface('Medium', [11, 11], [16, 14])),
   named('peak', 'peakText', 24, {
-    ...type('Regular', [8, 11], [15, 12]),
+    ...typeface('Regular', [8, 11], [15, 12]),
     ...UNDER_ICON,
     'text-offset': [0, 0.55],
     'icon-image': 'peak',
   }),
-  named('village', 'mutedText', 16.5, type('Medium', [12, 11], [16, 14])),
+  named('village', 'mutedText', 16.5, typeface('Medium', [12, 11], [16, 14])),
   {
     id: 'place',
     type: 'symbol',
     ...from('place'),
     filter: ['all', ['!', isLandmark], hasRoom, isOfUse, nearerThan(1.7)],
     layout: {
-      ...type('Medium', [13, 11], [18, 12]),
+      ...typeface('Medium', [13, 11], [18, 12]),
       ...UNDER_ICON,
       'text-field': asSigned,
       'text-padding': 4,
@@ -182,13 +156,13 @@ export const labelLayers: Layer[] = [
     'street name',
     15,
     ['in', roadClass, ['literal', [RoadClass.unclassified, RoadClass.residential]]],
-    type('Medium', [15, 11], [19, 15])
+    typeface('Medium', [15, 11], [19, 15])
   ),
   roadNames(
     'road name',
     12.5,
     ['<=', roadClass, ['step', ['zoom'], RoadClass.secondary, 14, RoadClass.tertiary]],
-    type('Medium', [13, 11], [16, 13.5], [19, 17])
+    typeface('Medium', [13, 11], [16, 13.5], [19, 17])
   ),
   {
     id: 'shield',
@@ -213,9 +187,9 @@ export const labelLayers: Layer[] = [
     },
     paint: { 'icon-opacity': byHour(1, 0.88) },
   },
-  named('interchange', 'exitText', 24, type('Bold', [12, 11], [16, 13])),
+  named('interchange', 'exitText', 24, typeface('Bold', [12, 11], [16, 13])),
   named('town', 'roadText', 15, {
-    ...type('Medium', [9, 11.5], [14, 16]),
+    ...typeface('Medium', [9, 11.5], [14, 16]),
     'text-letter-spacing': 0.05,
   }),
   ...towerSpacers,
@@ -231,7 +205,7 @@ export const labelLayers: Layer[] = [
       ['!', nearerThan(0.5)],
     ],
     layout: {
-      ...type('Bold', [13, 11.5], [17, 13]),
+      ...typeface('Bold', [13, 11.5], [17, 13]),
       'text-field': translated,
       'text-max-width': 8,
       'text-anchor': 'bottom',
@@ -243,14 +217,14 @@ export const labelLayers: Layer[] = [
     },
     paint: written('accentText'),
   },
-  named('city', 'strongText', 12, { ...type('Bold', [5, 12], [11, 18]), 'text-padding': 1 }),
+  named('city', 'strongText', 12, { ...typeface('Bold', [5, 12], [11, 18]), 'text-padding': 1 }),
   {
     id: 'saved',
     type: 'symbol',
     source: 'saved',
     minzoom: 9,
     layout: {
-      ...type('Bold', [12, 11.5], [17, 13]),
+      ...typeface('Bold', [12, 11.5], [17, 13]),
       ...UNDER_ICON,
       'text-offset': [0, 1.2],
       'text-field': ['step', ['zoom'], '', 12, asSigned],

@@ -39,11 +39,11 @@ export class Archives {
   private installed: Scene['archives'] = { tiles: [], terrain: [] };
   private opened = new Map<string, PMTiles>();
   private readonly protocol: string;
-  private readonly read: ViewRequests['readArchive'];
+  private readonly app: ViewRequests;
 
-  constructor(protocol: string, read: ViewRequests['readArchive']) {
+  constructor(protocol: string, app: ViewRequests) {
     this.protocol = protocol;
-    this.read = read;
+    this.app = app;
   }
 
   install(archives: Scene['archives']): void {
@@ -63,7 +63,13 @@ export class Archives {
     const [section, z, x, y] = address.split('/').slice(2);
     const answers = await Promise.all(
       this.installed[section as TileSection].map((key) => this.opened.get(key)!.getZxy(+z, +x, +y))
-    );
+    ).catch((error) => {
+      // Forgets what was read, since a repaired map keeps its checksum.
+      this.opened.clear();
+      this.install(this.installed);
+      this.app.onUnreadable();
+      throw error;
+    });
     const found = answers.flatMap((answer) => answer?.data ?? []);
     if (section !== TILES.section) return found[0] ?? new ArrayBuffer(0);
 
@@ -79,7 +85,7 @@ export class Archives {
     return new PMTiles({
       getKey: () => checksum,
       getBytes: async (offset, length) => {
-        const bytes = strToU8(atob(await this.read(checksum, offset, length)), true);
+        const bytes = strToU8(atob(await this.app.readArchive(checksum, offset, length)), true);
         return { data: bytes.buffer as ArrayBuffer };
       },
     });

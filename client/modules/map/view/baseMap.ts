@@ -31,14 +31,9 @@ export class BaseMap extends maplibre.Map {
   private archives!: Archives;
   private posed?: string;
 
-  static open(
-    container: HTMLElement,
-    scene: Scene,
-    state: StyleState,
-    read: ViewRequests['readArchive']
-  ): BaseMap {
+  static open(container: HTMLElement, scene: Scene, state: StyleState, app: ViewRequests): BaseMap {
     const protocol = `shunlu${++mapsOpened}`;
-    const archives = new Archives(protocol, read);
+    const archives = new Archives(protocol, app);
     archives.install(scene.archives);
     maplibre.addProtocol(protocol, async ({ url }) => ({ data: await archives.load(url) }));
 

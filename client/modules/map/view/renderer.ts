@@ -40,7 +40,7 @@ export class Renderer {
     [scene, car, left]: [Scene, CarFix | null, Pose | null]
   ) {
     this.scene = scene;
-    this.map = BaseMap.open(container, scene, styleStateOf(scene), app.readArchive);
+    this.map = BaseMap.open(container, scene, styleStateOf(scene), app);
     this.map.onStale = () => this.wake();
     this.markers = new Markers(this.map, elements);
     this.listen(app);
