@@ -33,10 +33,12 @@ export function MapScreen() {
   const tilted = useAppSelector((state) => state.settings.mapView !== '2d');
   const carFeed = useCarFeed();
   const { aim, onMoved, recentre } = useMapAim();
-  const { margins, onScreenLayout, onClearLayout, onSheetLayout } = useMapMargins(stage);
 
   const [pressed, setPressed] = useState<PressedPoint>();
   if (pressed && stage !== 'idle') setPressed(undefined);
+
+  const shown = pressed ? 'point' : stage;
+  const { margins, onScreenLayout, onClearLayout, onSheetLayout } = useMapMargins(shown);
 
   function pressPoint(point: LatLon) {
     if (stage !== 'idle') return;
@@ -66,8 +68,14 @@ export function MapScreen() {
         onRoutePress={pressRoute}
         style={styles.fill}
       />
-      {stage === 'idle' && <IdleOverlay onClearLayout={onClearLayout} onRecentre={recentre} />}
-      {pressed && <PointSheet found={pressed.found} onClose={() => setPressed(undefined)} />}
+      {shown === 'idle' && <IdleOverlay onClearLayout={onClearLayout} onRecentre={recentre} />}
+      {pressed && (
+        <PointSheet
+          found={pressed.found}
+          onLayout={onSheetLayout}
+          onClose={() => setPressed(undefined)}
+        />
+      )}
       {stage === 'preview' && <PreviewOverlay onSheetLayout={onSheetLayout} />}
       {stage === 'guidance' && (
         <GuidanceOverlay onClearLayout={onClearLayout} onRecentre={recentre} />

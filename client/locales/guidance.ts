@@ -22,7 +22,7 @@ export const en = {
   },
   access: {
     undetermined: 'Shunlu needs your location to show where you are and to guide you.',
-    denied: 'Shunlu is not allowed to use your location, so it cannot guide you.',
+    denied: 'Shunlu is not allowed to use your location.',
     off: 'Location is switched off on this phone.',
     imprecise: 'Turn on Precise Location, so that Shunlu can tell which road you are on.',
     allow: 'Allow',

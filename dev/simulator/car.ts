@@ -25,6 +25,7 @@ const CORNER_MS = 20 * KMH;
 const UNDER_LIMIT_KMH = 3;
 const FIND_ROAD_M = 300;
 const LOOK_AHEAD_M = 400;
+const RECENT_ARCS = 20;
 
 const isCorner = ({ form, side, sharpness }: RouteStep) =>
   form === 'arrive' ||
@@ -58,6 +59,7 @@ export function createCar(start: Pose, underWay?: Route) {
   /** The car's arc in the followed route, or -1. */
   let index = -1;
   let straying = false;
+  let recent: number[] = [];
 
   function join(route: Route | undefined): void {
     const arcs = route?.path.arcs ?? [];
@@ -93,7 +95,10 @@ export function createCar(start: Pose, underWay?: Route) {
   function turnAtEnd(graph: RoadGraph, arc: number): number {
     const ways = waysOn(graph, arc);
     const planned = index < 0 ? undefined : followed?.path.arcs[index + 1];
-    if (planned === undefined) return ways[0] ?? arc ^ 1;
+    // Straight on, in a roundabout, would be round and round.
+    recent = [arc, ...recent.slice(0, RECENT_ARCS)];
+    if (planned === undefined)
+      return ways.find((way) => !recent.includes(way)) ?? ways[0] ?? arc ^ 1;
     const isStreet = (way: number) =>
       way !== planned && graph.road(way).roadClass < RoadClass.alley;
     const wrong = straying ? ways.find(isStreet) : undefined;

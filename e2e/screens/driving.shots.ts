@@ -81,3 +81,15 @@ test('guidance', async ({ app, page, say, shoot }) => {
   await driver.driveUntil(({ state }) => state === 'arrived');
   await shoot('arrival');
 });
+
+test('average-speed zone', async ({ app, page, say, shoot }) => {
+  test.skip(!process.env.SHUNLU_SOURCES, 'the demo map has none');
+  const driver = driverOf(page, app);
+  await app.open({ timeScale: 0, position: { lat: 24.96, lon: 121.54 } });
+  await driver.run(2);
+  await driver.previewRouteTo(DESTINATION);
+  await page.getByRole('radio', { name: say(/^Avoid tolls/, /^避開收費/) }).click();
+  await driver.start();
+  await driver.driveUntil(({ averageZone, camera }) => averageZone && !camera);
+  await shoot('guidance-average-zone');
+});

@@ -4,9 +4,9 @@ import { destinationChosen } from '@/modules/search/slice';
 import { settingsChanged } from '@/modules/settings/slice';
 import type { AppThunk } from '@/providers/store';
 import {
-  selectAccess,
   selectCanGuide,
   selectChosenRoute,
+  selectLocationGranted,
   selectTripUnderWay,
   selectVoiceNoticeDue,
 } from './slice';
@@ -47,7 +47,7 @@ export const enableBackgroundNav =
   async (dispatch, getState, { location, tripHost }) => {
     dispatch(settingsChanged({ backgroundNav: true }));
     // Both systems offer "always" only to an app that already has the lesser permission.
-    if (isGranted(selectAccess(getState())) || (await dispatch(requestLocation()))) {
+    if (selectLocationGranted(getState()) || (await dispatch(requestLocation()))) {
       dispatch(phoneChanged({ access: await location.requestAlways() }));
     }
     await tripHost.requestNotices();

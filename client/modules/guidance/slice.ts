@@ -27,6 +27,7 @@ export const selectDestination = (state: RootState) => selectJourney(state).dest
 export const selectRoute = (state: RootState) => selectJourney(state).route;
 export const selectSessionId = (state: RootState) => selectJourney(state).session?.id;
 export const selectAccess = (state: RootState) => selectPhone(state).access;
+export const selectLocationGranted = (state: RootState) => isGranted(selectAccess(state));
 
 /** What the Map screen shows. */
 export type Stage = 'idle' | 'preview' | 'guidance' | 'arrival';
@@ -54,7 +55,7 @@ export const selectRoutesOnMap = createSelector(
 );
 
 export const selectCanGuide = (state: RootState) =>
-  isGranted(selectAccess(state)) && !selectPhone(state).missingHardware;
+  selectLocationGranted(state) && !selectPhone(state).missingHardware;
 
 export const selectVoiceNoticeDue = (state: RootState) =>
   state.settings.voiceOn &&

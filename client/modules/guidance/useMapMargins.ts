@@ -8,14 +8,14 @@ import { GAUGE_ROW } from './gauges/Dashboard';
 import type { Stage } from './slice';
 
 /** Measures what each stage's controls cover, so that the map keeps its subject clear of them. */
-export function useMapMargins(stage: Stage) {
+export function useMapMargins(stage: Stage | 'point') {
   const landscape = useLandscape();
   const sheet = useSheetPadding();
   const [screen, setScreen] = useState<LayoutRectangle>();
   const [clear, setClear] = useState<LayoutRectangle>();
 
   function margins(): Pick<MapCanvasProps, 'padding' | 'creditBottom'> {
-    if (stage === 'arrival') return { padding: sheet.padding };
+    if (stage === 'arrival' || stage === 'point') return { padding: sheet.padding };
     if (stage === 'preview') {
       const byBackButton = landscape ? 'left' : 'top';
       return {

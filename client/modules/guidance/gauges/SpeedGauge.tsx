@@ -6,14 +6,14 @@ import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import type { RootState } from '@/providers/store';
-import { selectView } from '../slice';
+import { selectLocationGranted, selectView } from '../slice';
 
 export const GAUGE_HEIGHT = 64;
 const SIGN_SIZE = GAUGE_HEIGHT - 2 * SPACE.xs;
 
 function selectSpeed(state: RootState) {
   const { car, signalLost } = selectView(state);
-  if (!car) return undefined;
+  if (!car || !selectLocationGranted(state)) return undefined;
   const { limitKmh, limitPosted, overLimit } = car;
   return {
     kmh: signalLost ? '–' : Math.round(car.speedMs * 3.6),

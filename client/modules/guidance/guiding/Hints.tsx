@@ -6,8 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
-import { selectAccess, selectCar, selectThenStep, selectView } from '../slice';
-import { isGranted } from '../state/phone';
+import { selectCar, selectLocationGranted, selectThenStep, selectView } from '../slice';
 import { ManeuverArrow } from './Arrows';
 
 function Hint({ style, ...props }: PropsWithChildren<ViewProps>) {
@@ -39,7 +38,7 @@ export function SignalHint() {
   const styles = useStyles();
   const reason = useAppSelector((state) => {
     if (selectCar(state)?.simulated) return 'tunnel';
-    const lost = selectCar(state) && selectView(state).signalLost && isGranted(selectAccess(state));
+    const lost = selectCar(state) && selectView(state).signalLost && selectLocationGranted(state);
     return lost ? 'signalLost' : undefined;
   });
   if (!reason) return null;

@@ -1,8 +1,13 @@
 import { i18n } from '@/locales';
 import type { AppStore, RootState } from '@/providers/store';
 import type { Services } from '@/services';
-import { selectAccess, selectBackgroundAllowed, selectGuiding, selectPhone } from '../slice';
-import { isGranted, phoneChanged } from '../state/phone';
+import {
+  selectBackgroundAllowed,
+  selectGuiding,
+  selectLocationGranted,
+  selectPhone,
+} from '../slice';
+import { phoneChanged } from '../state/phone';
 import type { FeedEngine } from './engineLoop';
 import { whileTrue } from './whileTrue';
 
@@ -48,7 +53,7 @@ export async function startPositioning(
 
   whileTrue(
     store,
-    (state) => selectRunning(state) && isGranted(selectAccess(state)),
+    (state) => selectRunning(state) && selectLocationGranted(state),
     () =>
       location.watch((fix) => {
         ticksSinceFix = 0;

@@ -50,10 +50,12 @@ function Controls() {
         onChange={(view) => dispatch(settingsChanged({ mapView: view }))}
       />
       {label && (
-        <View style={styles.mapLabel}>
-          <Label type="tiny" tone="onToast">
-            {label}
-          </Label>
+        <View style={styles.rest}>
+          <View style={styles.mapLabel}>
+            <Label type="tiny" tone="onToast" numberOfLines={1}>
+              {label}
+            </Label>
+          </View>
         </View>
       )}
     </>
@@ -71,7 +73,12 @@ export function IdleOverlay(props: OverlayProps) {
   const overview = split && (
     <View style={[styles.overview, landscape && styles.rightHalf]}>
       <Overview
-        padding={{ top: paddingTop + SIZE.control, right: insets.right, bottom: 0, left: 0 }}
+        padding={{
+          top: paddingTop + SIZE.control * (landscape ? 1 : 2),
+          right: insets.right,
+          bottom: 0,
+          left: 0,
+        }}
       />
     </View>
   );
@@ -139,10 +146,11 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.surface,
       boxShadow: SHADOW,
     },
-    shortSearch: { width: '47%', maxWidth: SIZE.sidePanel },
+    shortSearch: { width: '50%' },
     fill: { flex: 1 },
+    rest: { flex: 1, alignItems: 'flex-end', pointerEvents: 'none' },
     mapLabel: {
-      marginLeft: 'auto',
+      maxWidth: '100%',
       paddingHorizontal: SPACE.m,
       paddingVertical: 6,
       borderRadius: RADIUS.pill,

@@ -2,7 +2,7 @@ import type { LatLon } from '@shunlu/engine/geo/point';
 import { placeAt } from '@shunlu/engine/search/placeAt';
 import type { Place } from '@shunlu/engine/search/types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/theme';
@@ -35,10 +35,11 @@ export const lookUpPoint =
 
 interface PointSheetProps extends Pick<PressedPoint, 'found'> {
   onClose(): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 /** What a long press on the map opens. */
-export function PointSheet({ found, onClose }: PointSheetProps) {
+export function PointSheet({ found, onClose, onLayout }: PointSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { open } = useScreens();
@@ -53,7 +54,7 @@ export function PointSheet({ found, onClose }: PointSheetProps) {
     />
   );
   return (
-    <Sheet style={styles.aboveTabs}>
+    <Sheet onLayout={onLayout} style={styles.aboveTabs}>
       {'error' in found ? (
         <Failure failure={found}>{close}</Failure>
       ) : (

@@ -5,8 +5,7 @@ import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import type { RootState } from '@/providers/store';
-import { selectAccess, selectCar } from '../slice';
-import { isGranted } from '../state/phone';
+import { selectCar, selectLocationGranted } from '../slice';
 
 const POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
@@ -21,9 +20,10 @@ export function RoadPill() {
   const styles = useStyles();
   const road = useAppSelector((state) => selectCar(state)?.roadName);
   const point = useAppSelector(selectCompassPoint);
-  const locating = useAppSelector((state) => !selectCar(state) && isGranted(selectAccess(state)));
+  const granted = useAppSelector(selectLocationGranted);
+  const locating = useAppSelector((state) => !selectCar(state));
   const aside = locating ? t('guidance.locating') : point && t(`guidance.compass.${point}`);
-  if (!road && !aside) return null;
+  if (!granted || (!road && !aside)) return null;
   return (
     <View accessible style={styles.pill}>
       <Label type="strong" numberOfLines={1} style={styles.road}>

@@ -11,6 +11,7 @@ interface FailureProps {
   failure: PlanFailure;
   /** It is the car, not the place, that is outside the coverage. */
   carOutside?: boolean;
+  /** A control for the heading, by which the sheet is closed. Without one, it gets an OK. */
   children?: ReactNode;
 }
 
@@ -66,6 +67,9 @@ export function Failure({ failure, carOutside, children }: FailureProps) {
     <>
       <SheetHeading {...heading}>{children}</SheetHeading>
       {action && <PillButton icon="download" label={action} onPress={openMapData} />}
+      {!action && !children && (
+        <PillButton look="tinted" label={t('common.ok')} onPress={() => dispatch(tripEnded())} />
+      )}
     </>
   );
 }

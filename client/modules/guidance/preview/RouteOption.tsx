@@ -35,7 +35,7 @@ export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) 
       onPress={() => onPress()}
       style={[styles.card, chosen && styles.chosen]}>
       <View style={styles.line}>
-        <Label type="strong">
+        <Label type="strong" style={styles.kind}>
           {t(`guidance.preview.kinds.${route.kind}`)}
           {route.alsoKinds.includes('fastest') && (
             <Label type="caption" tone="muted">{`  ${t('guidance.preview.alsoFastest')}`}</Label>
@@ -100,6 +100,7 @@ const useStyles = themed((colors) =>
       justifyContent: 'space-between',
       columnGap: SPACE.s,
     },
+    kind: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
     flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     flagText: { fontWeight: '700' },
   })
