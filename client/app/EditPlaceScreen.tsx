@@ -86,6 +86,7 @@ export function EditPlaceScreen({ route: { params } }: ScreenProps<'EditPlace'>)
         scrolls>
         {!!draft.address && <Notice icon="map-marker" text={draft.address} />}
         <CountedField
+          testID="place-name"
           label={t('places.name')}
           value={draft.name}
           limit={MAX_NAME_LENGTH}

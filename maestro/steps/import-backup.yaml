@@ -1,0 +1,5 @@
+appId: tw.shunlu.navigator
+---
+- tapOn: Backup
+- tapOn: Import backup
+- tapOn: ${FILE}.*

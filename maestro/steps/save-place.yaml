@@ -1,0 +1,11 @@
+appId: tw.shunlu.navigator
+---
+- runFlow: search.yaml
+- tapOn: .*(Address|Coordinates) · .*
+- tapOn: Save to list
+- tapOn: { id: place-name }
+- eraseText: 60
+- inputText: ${NAME}
+- pressKey: Enter
+- tapOn: Save
+- tapOn: Back
