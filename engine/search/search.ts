@@ -61,7 +61,16 @@ export function search(atlas: Atlas, { query, near }: SearchRequest): SearchAnsw
 
   const { typed, hits } = findAddress(atlas, query, near);
   const missingRegion = missingRegionOf(atlas, typed);
-  const names = findByName(atlas, query, near, hits.length === 0 && !missingRegion);
+  const isFullAddress =
+    typed.houses.length > 0 &&
+    !typed.isUnfinished &&
+    typed.readings.some(({ area }) => area?.isFormal);
+  const names = findByName(
+    atlas,
+    query,
+    near,
+    hits.length === 0 && !missingRegion && !isFullAddress
+  );
   // 中山路18號咖啡 is a café before it is a door.
   const [best] = names.ranked;
   const isName =

@@ -65,8 +65,9 @@ export function allNames(
     const short = name
       .replace(/(?<=..)[一二三四五六七八九]段$/, '')
       .replace(/^國道(\d+)號$/, '國$1');
-    const spoken = short.replace(/(?<=^國)\d$/, (digit) => NUMERALS[Number(digit)]);
-    return [...new Set([name, short, spoken])];
+    const spoken = (written: string) =>
+      written.replace(/(?<=^國道?|^台)\d(?!\d)/, (digit) => NUMERALS[Number(digit)]);
+    return [...new Set([name, short, spoken(name), spoken(short)])];
   }
   // A shop's brackets hold its branch, but a sight's hold another name for it.
   const [first] = piecesOf(name);

@@ -15,16 +15,25 @@ function loadDictionaries() {
   const require = createRequire(import.meta.url);
   const { Converter } = require('opencc-js/t2cn') as typeof OpenCC;
   const { pinyin } = require('pinyin-pro') as typeof PinyinPro;
-  return { simplify: Converter({ from: 'tw', to: 'cn' }), pinyin };
+  const simplify = Converter({ from: 'tw', to: 'cn' });
+  // By simplified form, so that a variant such as 厦 for 廈 is read alike.
+  const inTaiwan = new Map(
+    Object.entries(CHARACTER_READINGS).map(([character, reading]) => [simplify(character), reading])
+  );
+  return {
+    simplify,
+    pinyin,
+    taiwanReading: (character: string) => inTaiwan.get(simplify(character)),
+  };
 }
 
 let dictionaries: ReturnType<typeof loadDictionaries> | undefined;
 
 /** Toneless pinyin for each character of a run of Chinese characters, as Taiwan reads it. */
 export function syllablesOf(run: string): string[] {
-  const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
+  const { simplify, pinyin, taiwanReading } = (dictionaries ??= loadDictionaries());
   const read = pinyin(simplify(run), { type: 'array', toneType: 'none', v: true });
-  const syllables = [...run].map((character, at) => CHARACTER_READINGS[character] ?? read[at]);
+  const syllables = [...run].map((character, at) => taiwanReading(character) ?? read[at]);
   for (const { 0: word, index } of run.matchAll(WORDS)) {
     const at = [...run.slice(0, index)].length;
     syllables.splice(at, word.length, ...WORD_READINGS[word].split(' '));
@@ -36,13 +45,13 @@ export function syllablesOf(run: string): string[] {
 
 /** Every way to read one character, with v for ü. Taiwan's usual reading is first. */
 export function readingsOf(character: string): { pinyin: string; isRare: boolean }[] {
-  const { simplify, pinyin } = (dictionaries ??= loadDictionaries());
+  const { simplify, pinyin, taiwanReading } = (dictionaries ??= loadDictionaries());
   const options = { type: 'array', toneType: 'none', v: true, multiple: true } as const;
   const [usual, ...rare] = pinyin(simplify(character.normalize('NFKC')), options);
   const inWords = Object.entries(WORD_READINGS).flatMap(
     ([word, reading]) => reading.split(' ')[word.indexOf(character)] ?? []
   );
-  const common = [CHARACTER_READINGS[character] ?? usual, ...inWords];
+  const common = [taiwanReading(character) ?? usual, ...inWords];
   return [...new Set([...common, usual, ...rare])].map((reading) => ({
     pinyin: reading,
     isRare: !common.includes(reading),
@@ -56,6 +65,7 @@ const KINDS: Record<string, string> = {
   快速道路: 'Expressway', 高架道路: 'Elevated Road', 產業道路: 'Farm Road', 聯絡道路: 'Access Road',
   聯絡道: 'Access Road', 連絡道: 'Access Road', 服務區: 'Service Area', 休息站: 'Rest Area',
   地下道: 'Underpass', 高架橋: 'Viaduct', 高架: 'Viaduct', 陸橋: 'Overpass', 大橋: 'Bridge',
+  出口: 'Exit', 入口: 'Entrance',
   隧道: 'Tunnel', 匝道: 'Ramp', 大道: 'Boulevard', 公路: 'Highway', 道路: 'Road', 路: 'Road',
   街: 'Street', 橋: 'Bridge', 巷: 'Lane', 弄: 'Alley',
 };
@@ -106,7 +116,10 @@ function translate(name: string): string {
     return `${translate(before)} ${NUMBERED[kind]} ${NUMERALS.indexOf(number) + 1 || number}`;
   }
   const named = KIND_AT_END.exec(name);
-  return named ? `${spellStem(named[1])} ${KINDS[named[2]]}` : spellAll(name);
+  if (!named) return spellAll(name);
+  // 濱江街出口 is the exit for a street.
+  const stem = /..([路街橋段]|大道)$/.test(named[1]) ? translate(named[1]) : spellStem(named[1]);
+  return `${stem} ${KINDS[named[2]]}`;
 }
 
 /** A name as an English sign would have it: 中山北路二段 is Zhongshan North Road Section 2. */

@@ -94,7 +94,7 @@ describe('sounds', () => {
   it.each([
     ['ㄔㄑㄋㄌ', 'cqnl', '重慶南路一段'],
     ['ㄔㄢㄉㄌ', 'cadl', '長安東路一段'],
-    ['ㄒㄇㄐ', 'xmj', '廈門街'],
+    ['ㄒㄇㄐ', 'xmj', '厦門街'],
     ['ㄗㄨㄌ', 'zwl', '曾文路'],
   ])('%s and %s find %s, as Taiwan reads it', (zhuyin, pinyin, name) => {
     expect([first(zhuyin).name, first(pinyin).name]).toEqual([name, name]);

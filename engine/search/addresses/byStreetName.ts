@@ -45,7 +45,8 @@ export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: 
     const [street, lane] = splitLane(path);
     const [, stem, section = ''] = /^(.*?)(.段)?$/.exec(street) ?? [];
     const word = withSignedNumerals(stem);
-    if (word.length < 2) continue;
+    // Without its 號, 台北101 is far likelier a name than a misspelt street.
+    if (word.length < 2 || (typed.isUnfinished && !/[a-zㄅ-ㄩ路街道]$/.test(word))) continue;
     const list = new Shortlist(regions, MAX_RESULTS);
     const matcher = allWords([[...patternsOf(word), soundAlikePattern(regions[0], word)]]);
     list.gather(matcher, { origin: near, area, categories: ['road', 'town'], trust: 1 });

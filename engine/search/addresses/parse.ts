@@ -30,6 +30,7 @@ const NUMBER_AT_END = /(\d)之?$/;
 const LISTED_NUMBERS = /(\d)(?: \d+)+號/;
 const LONGEST_VILLAGE = 5;
 const MAX_LEADING_WORDS = 4;
+const HAS_DOOR = /[路街道里村].*[號号]/;
 
 /** With no space after 8號之1, the digits of a floor run on from those of the sub-number. */
 function withoutFloorDigits(house: HouseNumber, after: string): HouseNumber[] {
@@ -51,9 +52,10 @@ function withVillages(area: Area | undefined, path: string): AddressReading[] {
 
 /** Where the address may begin in pasted text that has a name or a label before it. */
 export function afterLeadingWords(text: string): string[] {
+  if (!HAS_DOOR.test(text)) return [];
   return [...text.matchAll(/[\s,，:：;；。]+|.(?=..[縣市].{1,3}[區鄉鎮市])/g)]
     .map(({ 0: skipped, index }) => text.slice(index + skipped.length))
-    .filter((rest) => /[路街道里村].*[號号]/.test(rest))
+    .filter((rest) => HAS_DOOR.test(rest))
     .slice(0, MAX_LEADING_WORDS);
 }
 

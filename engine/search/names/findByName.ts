@@ -4,6 +4,7 @@ import { areaNamesOf, leadingAreas, trailingAreas, type Area, type AreaNames } f
 import { placesOf } from '../places';
 import { MAX_RESULTS } from '../ranking';
 import { foldWords, isHan, isLetter, withoutSpaces } from '../text/fold';
+import { NO_MATCH } from './match';
 import { allWords, mostCharacters, ofKind } from './matchers';
 import { patternsOf, soundAlikePattern } from './patterns';
 import { Shortlist, type Ranked, type Scope } from './shortlist';
@@ -35,6 +36,8 @@ const LONGEST_GUESSED = 40;
 /** A postcode, and words for "near me". */
 const NEEDLESS = /^(\d{3,6}(?= ?..[縣市])|最?附?近的|附近|nearest |nearby )| (near me|nearby)$/g;
 const LINKING_WORDS = /附近的?| (near|in|at) /g;
+/** One character, or two letters, begin too many names to say which place is meant. */
+const TOO_SHORT = /^(.|[a-zㄅ-ㄩ ]{2})$/;
 const BRANCH_ENDING = /(分?店|门市|分行)$/;
 
 /** The places where folded words can be cut in two: anywhere but inside an English word. */
@@ -102,11 +105,12 @@ function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
   let best: { anchor: Ranked; subject: string } | undefined;
   const importanceOf = ({ places, entry }: Ranked) => places.importance[entry];
   for (const halves of cuts(words.replace(BRANCH_ENDING, ''))) {
-    if (halves.some((half) => half.length < 2)) continue;
+    if (halves.some((half) => TOO_SHORT.test(half))) continue;
     for (const [name, subject] of [halves, [halves[1], halves[0]]]) {
       if (kindNamed(withoutSpaces(name))) continue;
       const anchors = new Shortlist(list.regions, 1);
-      gatherName(anchors, name, { origin: near, trust: 1 });
+      const whole = { ...allWords([patternsOf(withoutSpaces(name))]), mostPoints: NO_MATCH };
+      anchors.gather(whole, { origin: near, trust: 1 });
       const [anchor] = anchors.ranked;
       if (!anchor?.isWhole || (best && importanceOf(best.anchor) >= importanceOf(anchor))) continue;
       best = { anchor, subject };

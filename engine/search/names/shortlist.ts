@@ -8,7 +8,7 @@ import type { Area } from '../areas';
 import { PlaceFlag, type Places } from '../places';
 import { Match, distancePoints, importancePoints, type Hit } from '../ranking';
 import type { PlaceCategory } from '../types';
-import { joinMarks, type Marks } from './match';
+import { NO_MATCH, joinMarks, type Marks } from './match';
 import type { Matcher } from './matchers';
 
 /** Where a matcher looks, and what its matches are worth. */
@@ -62,16 +62,17 @@ export class Shortlist {
       const isInArea = area && places.districtFlags(area);
       matcher.candidates(places, (entry) => {
         if (isInArea && !isInArea[district[entry]]) return;
+        const mayBeWhole = nameLengths[entry] & wholeLengths;
+        if (!mayBeWhole && mostPoints === NO_MATCH) return;
         const north = (lat[entry] - originLat) * northM;
         const east = (lon[entry] - originLon) * eastM;
         const metres = Math.sqrt(north * north + east * east);
         if (metres > radiusM) return;
         const importance = isByDistance ? 0 : places.importance[entry];
         const distance = distancePoints(importance, metres);
-        const most =
-          nameLengths[entry] & wholeLengths
-            ? Match.whole + importancePoints(importance, true)
-            : mostPoints + importancePoints(importance, isKind);
+        const most = mayBeWhole
+          ? Match.whole + importancePoints(importance, true)
+          : mostPoints + importancePoints(importance, isKind);
         if (!(most * trust + distance > this.floor)) return;
         if (categories && !categories.includes(places.category(entry))) return;
         let points = matcher.points(places, entry);

@@ -12,6 +12,7 @@ it.each([
   ['曾文水庫', 'Zengwen Shuiku'],
   ['中山二路', 'Zhongshan 2nd Road'],
   ['三重交流道', 'Sanchong Interchange'],
+  ['濱江街出口', 'Binjiang Street Exit'],
   ['都會公園', 'Duhui Gongyuan'],
 ])('says %s in English as %s', (name, english) => expect(romanize(name)).toBe(english));
 
