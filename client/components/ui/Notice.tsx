@@ -39,11 +39,14 @@ const useStyles = themed((colors) =>
       paddingHorizontal: SPACE.l,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: SPACE.m,
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      alignContent: 'center',
+      columnGap: SPACE.m,
       borderRadius: RADIUS.card,
       backgroundColor: colors.card,
     },
     floating: { backgroundColor: colors.surface, boxShadow: SHADOW },
-    text: { flex: 1, paddingVertical: SPACE.m },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: SPACE.m },
   })
 );

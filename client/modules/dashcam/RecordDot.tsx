@@ -14,7 +14,7 @@ export function RecordDot() {
     return (
       <RoundButton
         look="tinted"
-        icon="record-circle-outline"
+        icon="video-outline"
         tone="muted"
         label={t('dashcam.startRecording')}
         onPress={() => dispatch(startRecording())}
