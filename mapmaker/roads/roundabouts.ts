@@ -7,11 +7,13 @@ import type { Draft } from './draft';
 const MAX_RING_M = 550;
 /** A ring's area over a circle's of the same girth. A square of one-way streets has 0.79. */
 const MIN_ROUNDNESS = 0.9;
+/** A two-way ring with arms further apart than this is a street round a park. */
+const MAX_TWO_WAY_ARC_M = 100;
 /** With fewer roads off it, a ring is a turning loop. */
 const MIN_ARMS = 3;
 
-/** Keeps left along one-way roads, and gives the ring if that leads back to the first arc. */
-function ringFrom(draft: Draft, first: number, isOneWay: (arc: number) => boolean) {
+/** Keeps left along the arcs that may be part of one, and gives the ring if that leads back to the first arc. */
+function ringFrom(draft: Draft, first: number, mayCircle: (arc: number) => boolean) {
   const ring = [first];
   let lengthM = 0;
   for (const arc of ring) {
@@ -19,7 +21,7 @@ function ringFrom(draft: Draft, first: number, isOneWay: (arc: number) => boolea
     const turn = (next: number) => turnDeg(endHeadingDeg(draft, arc), startHeadingDeg(draft, next));
     const [next] = draft
       .arcsAfter(arc)
-      .filter(isOneWay)
+      .filter(mayCircle)
       .sort((a, b) => turn(a) - turn(b));
     if (lengthM > MAX_RING_M || next === undefined) break;
     if (next === first) return { ring, lengthM };
@@ -41,19 +43,27 @@ function areaWithin(draft: Draft, ring: number[]): number {
   return (twice / 2) * METRES_PER_DEGREE_LAT * metresPerDegreeLon(lat);
 }
 
-/** Flags the roundabouts that are mapped only as a ring of one-way roads. */
+/** Flags the roundabouts that are mapped only as a ring of roads, and makes them one-way. */
 export function flagRoundabouts(draft: Draft): void {
-  const isOneWay = (arc: number) =>
+  // A roundabout needs no `oneway` tag, so one that lost its own tag is a two-way ring, still drawn
+  // in the direction of travel.
+  const isShortAndAsDrawn = (arc: number) =>
+    !(arc & 1) && lengthOfM(draft, arc) < MAX_TWO_WAY_ARC_M;
+  const mayCircle = (arc: number) =>
     draft.isDrivable(arc) &&
-    !draft.isDrivable(arc ^ 1) &&
-    draft.profile(arc).roadClass <= RoadClass.alley;
+    (draft.isDrivable(arc ^ 1)
+      ? draft.profile(arc).roadClass <= RoadClass.residential && isShortAndAsDrawn(arc)
+      : draft.profile(arc).roadClass <= RoadClass.alley);
   for (let arc = 0; arc < draft.edgeCount * 2; arc++) {
-    const found = isOneWay(arc) && ringFrom(draft, arc, isOneWay);
+    const found = mayCircle(arc) && ringFrom(draft, arc, mayCircle);
     if (!found) continue;
     const { ring, lengthM } = found;
     const arms = ring.filter((a) => draft.arcsFrom(draft.arcHead[a]).length > 2);
     const roundness = (4 * Math.PI * areaWithin(draft, ring)) / lengthM ** 2;
     if (arms.length < MIN_ARMS || roundness < MIN_ROUNDNESS) continue;
-    for (const a of ring) draft.flags[a >> 1] |= RoadFlag.roundabout;
+    for (const a of ring) {
+      const against = a & 1 ? RoadFlag.forward : RoadFlag.backward;
+      draft.flags[a >> 1] = (draft.flags[a >> 1] & ~against) | RoadFlag.roundabout;
+    }
   }
 }

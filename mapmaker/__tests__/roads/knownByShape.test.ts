@@ -47,7 +47,7 @@ it('tells a viaduct and its ramp from a bridge that only crosses', async () => {
   expect(['AB', 'CD', 'PQ', 'QT'].map((ends) => road(ends).level)).toEqual([2, 0, 1, -1]);
 });
 
-it('knows an untagged roundabout from a block of one-way streets', async () => {
+it.each([ONE_WAY, STREET])('knows a ring of %j from a block of one-way streets', async (ring) => {
   const { has } = await drawRoads(
     `
        ab     K--L
@@ -58,8 +58,8 @@ it('knows an untagged roundabout from a block of one-way streets', async () => {
     {
       gridM: 10,
       ways: {
-        hgf: ONE_WAY,
-        fedcbah: ONE_WAY,
+        hgf: ring,
+        fedcbah: ring,
         Wh: STREET,
         fS: STREET,
         cEJ: STREET,
@@ -69,6 +69,7 @@ it('knows an untagged roundabout from a block of one-way streets', async () => {
       },
     }
   );
+  expect(has('hf', RoadFlag.backward)).toBe(false);
   expect(['hf', 'fc', 'ch', 'JM'].filter((ends) => has(ends, RoadFlag.roundabout))).toEqual([
     'hf',
     'fc',
