@@ -95,7 +95,7 @@ test('acceptance check 9: with the live feed unreachable, the preview loads with
   await driver.previewPoint(DESTINATION);
   await expect(app.text('Live traffic unavailable')).toBeVisible();
   await expect(page.getByRole('radio', { name: /^Recommended/ })).toHaveText(
-    /km · Arrive 12:\d\d · 1 toll$/
+    /km · ETA 12:\d\d · 1 toll$/
   );
   await expect(app.button('Start')).toBeEnabled();
 });

@@ -73,3 +73,23 @@ test.describe('on real data', () => {
     );
   });
 });
+
+test('on the desk, the car follows the route by itself and obeys the panel', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await page.goto(process.env.SHUNLU_APP_URL);
+  const driver = driverOf(page, app);
+  const panel = page.getByRole('complementary', { name: 'Drive simulator' });
+  await expect(page.locator('body')).toHaveCSS('width', '390px');
+
+  await panel.getByRole('textbox').fill('湯泉大飯店');
+  await app.button('Move').click();
+  await driver.previewRouteTo('湯泉溫泉公園');
+  await driver.start();
+  await expect(panel).toContainText('出發');
+  await app.button('30×').click();
+  await expect(app.text('已抵達目的地')).toBeVisible();
+});

@@ -65,7 +65,7 @@ export const en = {
     engineHint: 'It may be damaged. Downloading it again keeps your places and clips.',
     mapData: 'Open map data',
   },
-  arriveAt: 'Arrive {{time}}',
+  arriveAt: 'ETA {{time}}',
   then: 'Then',
   findingRoute: 'Finding a new route',
   lanes: 'Use lane {{lanes}} of {{total}}, from the left',

@@ -111,7 +111,7 @@ describe('the route preview', () => {
     const drive = await show({ services: { traffic: fixedFeed([freewayStatus('slow', NOON)]) } });
     await act(drive.preview);
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
-      /^Recommended.*km · Arrive \d\d:\d\d · 1 toll.*1 slow/
+      /^Recommended.*km · ETA \d\d:\d\d · 1 toll.*1 slow/
     );
     await act(async () => map().onRoutePress(map().routes.at(-1).id));
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(

@@ -7,7 +7,7 @@ import type { RootState } from '@/providers/store';
 /** Rounds to the nearest minute, as the duration beside it does. */
 const HALF_MINUTE_S = 30;
 
-/** "Arrive 10:26". The store changes every second, so it keeps up with the clock. */
+/** "ETA 10:26". The store changes every second, so it keeps up with the clock. */
 export function useArrivalTime(selectRemainingS: (state: RootState) => number): string {
   const { t } = useTranslation();
   const { clock } = useServices();

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
-import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useLandscape } from '@/hooks/useLandscape';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import { selectView } from '../slice';
-import { GAUGE_HEIGHT } from './SpeedGauge';
+import { GAUGE_HEIGHT, gaugeFace } from './face';
 
 /** The countdown to a camera ahead, or else the running average in a zone that measures it. */
 export function CameraGauge() {
@@ -79,17 +79,13 @@ function Gauge({ icon, label, value, unit, caption, alarming }: GaugeProps) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     gauge: {
-      height: GAUGE_HEIGHT,
-      flexDirection: 'row',
-      alignItems: 'center',
+      ...gaugeFace(colors),
       gap: SPACE.xs,
       paddingLeft: SPACE.s,
       paddingRight: 10,
       borderRadius: RADIUS.sheet,
       borderWidth: 3,
       borderColor: colors.danger,
-      backgroundColor: colors.surface,
-      boxShadow: SHADOW,
     },
     leading: { alignSelf: 'flex-start' },
     alarming: { backgroundColor: colors.danger },

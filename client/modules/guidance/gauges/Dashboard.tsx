@@ -8,7 +8,8 @@ import { useLandscape } from '@/hooks/useLandscape';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectView } from '../slice';
 import { CameraGauge } from './CameraGauge';
-import { GAUGE_HEIGHT, SpeedGauge } from './SpeedGauge';
+import { GAUGE_HEIGHT } from './face';
+import { SpeedGauge } from './SpeedGauge';
 
 export interface OverlayProps {
   /** Reports the part of the screen that is left for the car and the road ahead. */
@@ -58,10 +59,6 @@ export function Dashboard({
   return (
     <View onLayout={onClearLayout} style={[styles.clear, clear, { marginRight: insetRight }]}>
       <View style={[styles.whole, whole]}>
-        <View style={styles.hints}>
-          {landscape && <CameraGauge />}
-          {hints}
-        </View>
         <View style={styles.foot}>
           <SpeedGauge />
           <View style={[styles.buttons, landscape ? styles.column : styles.row]}>
@@ -78,13 +75,17 @@ export function Dashboard({
             )}
           </View>
         </View>
+        <View style={styles.hints}>
+          {landscape && <CameraGauge />}
+          {hints}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  clear: { flex: 1, pointerEvents: 'box-none' },
+  clear: { flex: 1, minHeight: 100, pointerEvents: 'box-none' },
   whole: { position: 'absolute', top: SPACE.s, right: SPACE.l, pointerEvents: 'box-none' },
   hints: { gap: SPACE.s, pointerEvents: 'box-none' },
   foot: {

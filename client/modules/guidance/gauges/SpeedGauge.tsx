@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/ui/Label';
-import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import type { RootState } from '@/providers/store';
 import { selectLocationGranted, selectView } from '../slice';
+import { GAUGE_HEIGHT, gaugeFace } from './face';
 
-export const GAUGE_HEIGHT = 64;
 const SIGN_SIZE = GAUGE_HEIGHT - 2 * SPACE.xs;
 
 function selectSpeed(state: RootState) {
@@ -65,13 +65,9 @@ export function SpeedGauge() {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     gauge: {
-      height: GAUGE_HEIGHT,
-      flexDirection: 'row',
-      alignItems: 'center',
+      ...gaugeFace(colors),
       padding: SPACE.xs,
       borderRadius: RADIUS.pill,
-      backgroundColor: colors.surface,
-      boxShadow: SHADOW,
     },
     over: { backgroundColor: colors.danger },
     sign: {

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   half: { flex: 1, pointerEvents: 'box-none' },
   panel: { maxWidth: 520 },
   footBar: {
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.l,
     paddingTop: SPACE.l,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

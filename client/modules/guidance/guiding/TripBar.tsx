@@ -72,7 +72,9 @@ function Remaining() {
   return (
     <View accessible style={styles.words}>
       <Label type="heading">{arrival}</Label>
-      <Label tone="muted">{rest}</Label>
+      <Label type="caption" tone="muted">
+        {rest}
+      </Label>
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function TurnPanel() {
     <View style={[styles.docked, { paddingTop: insets.top }, landscape && styles.fill]}>
       {!landscape && <StatusBar style="light" />}
       <TurnBanner style={{ paddingRight: Math.max(insets.right, SPACE.l) }} />
-      <View style={landscape ? styles.fill : { height: pictureHeight }}>
+      <View style={landscape ? styles.fill : { height: pictureHeight, flexShrink: 1 }}>
         {split && <Overview padding={landscape ? { ...insets, top: 0, left: 0 } : undefined} />}
         <NextJunction />
       </View>
@@ -79,7 +79,8 @@ const useStyles = themed((colors) =>
       overflow: 'hidden',
       boxShadow: SHADOW,
     },
-    docked: { backgroundColor: colors.accent, boxShadow: SHADOW },
+    // On a small screen the picture gives way, and the car stays in view.
+    docked: { flexShrink: 1, backgroundColor: colors.accent, boxShadow: SHADOW },
     fill: { flex: 1 },
   })
 );
