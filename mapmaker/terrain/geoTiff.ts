@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
 import { TERRAIN } from '@shunlu/engine/tiles/schema';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
+import sharp, { type Region } from 'sharp';
 import { fromGrid, toGrid, type Grid } from '../sources/projection';
 import { latOfY, lonOfX } from '../tiles/mercator';
 import { isHeight, type HeightGrid, type HeightSource } from './heightGrid';
@@ -36,8 +37,22 @@ function georeference(image: GeoTIFFImage) {
   };
 }
 
+/** geotiff tells where a picture lies, and sharp unpacks it ten times as fast. */
+async function readPixels(file: string, window: Region): Promise<Float32Array> {
+  const picture = sharp(file, { limitInputPixels: false });
+  // In any colour space but their own, heights would be scaled as if they were light.
+  const { space } = await picture.metadata();
+  const { buffer, byteOffset } = await picture
+    .extract(window)
+    .pipelineColourspace(space)
+    .toColourspace(space)
+    .raw({ depth: 'float' })
+    .toBuffer();
+  return new Float32Array(buffer, byteOffset, window.width * window.height);
+}
+
 /** Paints one row of our tiles. Each of our pixels takes the mean of the picture's under it. */
-async function paintBand(grid: HeightGrid, image: GeoTIFFImage, firstRow: number) {
+async function paintBand(grid: HeightGrid, file: string, image: GeoTIFFImage, firstRow: number) {
   const { pixelAt } = georeference(image);
   const world = SIZE * 2 ** grid.zoom;
   // Over one tile the two projections differ from a straight blend of its corners by about 3 m.
@@ -67,8 +82,7 @@ async function paintBand(grid: HeightGrid, image: GeoTIFFImage, firstRow: number
   const [top, bottom] = extent(1, image.getHeight());
   if (left >= right || top >= bottom) return;
 
-  const window = [left, top, right, bottom];
-  const values = await image.readRasters({ window, samples: [0], interleave: true });
+  const values = await readPixels(file, { left, top, width: right - left, height: bottom - top });
   const noData = image.getGDALNoData();
   const reach = Math.max((upper[1][0] - upper[0][0]) / SIZE, 1) / 2;
   for (let at = 0; at < grid.width * SIZE; at++) {
@@ -89,8 +103,9 @@ async function paintBand(grid: HeightGrid, image: GeoTIFFImage, firstRow: number
   }
 }
 
-/** The library reads zeros past a file's end, which would flatten the rest of the country. */
-async function checkWhole(file: string, image: GeoTIFFImage) {
+/** Finds a cut-off download, or a photograph, before the long part of the build. */
+async function check(file: string, image: GeoTIFFImage) {
+  if (image.getSamplesPerPixel() !== 1) throw new Error('it has more than one band');
   const piece = image.isTiled ? 'Tile' : 'Strip';
   const offsets = await image.fileDirectory.loadValue(`${piece}Offsets`);
   const lengths = await image.fileDirectory.loadValue(`${piece}ByteCounts`);
@@ -120,7 +135,7 @@ async function withImage<T>(file: string, work: (image: GeoTIFFImage) => T | Pro
 /** Reads one band at a time, since the whole island at 20 m is 760 MB. */
 export async function openGeoTiff(file: string): Promise<HeightSource> {
   const bounds = await withImage(file, async (image) => {
-    await checkWhole(file, image);
+    await check(file, image);
     const corners = [0, image.getWidth()].flatMap((column) =>
       [0, image.getHeight()].map((row): Pixel => [column, row])
     );
@@ -128,7 +143,7 @@ export async function openGeoTiff(file: string): Promise<HeightSource> {
   });
   const paint = (grid: HeightGrid) =>
     withImage(file, async (image) => {
-      for (let row = 0; row < grid.height; row += SIZE) await paintBand(grid, image, row);
+      for (let row = 0; row < grid.height; row += SIZE) await paintBand(grid, file, image, row);
     });
   return { bounds, paint };
 }

@@ -92,6 +92,25 @@ test.each([
   expect(await build({ 'terrain/dem.tif': tiff }, 'kinmen')).toBeUndefined();
 });
 
+test.each([
+  ['unsigned', Uint16Array, 1],
+  ['signed', Uint16Array, 2],
+  ['floating', Float32Array, 3],
+])('a GeoTIFF of %s numbers keeps its heights', async (_, Values, format) => {
+  const tiff = writeArrayBuffer(new Values(400).fill(3001), {
+    width: 20,
+    height: 20,
+    BitsPerSample: [Values.BYTES_PER_ELEMENT * 8],
+    SampleFormat: [format],
+    GTModelTypeGeoKey: 2,
+    GeographicTypeGeoKey: 4326,
+    ModelPixelScale: [0.001, 0.001, 0],
+    ModelTiepoint: [0, 0, 0, 121, 24, 0],
+  });
+  const terrain = await build({ 'terrain/dem.tif': new Uint8Array(tiff) });
+  expect(await heightAt(terrain, { lat: 23.99, lon: 121.01 })).toBe(3001);
+});
+
 test('a wrong file is named', async () => {
   await expect(build({ [TILE]: '<html>' })).rejects.toThrow(/880\.png: not a terrain-RGB picture/);
   await expect(build({ 'terrain/dem.tif': '<html>' })).rejects.toThrow(/dem\.tif: not a usable/);
