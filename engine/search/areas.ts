@@ -8,7 +8,7 @@ import { fold, isLetter } from './text/fold';
 const nameSchema = z.object({ zh: z.string(), en: z.string() });
 
 /** Every package lists all of Taiwan's districts, so it can tell which region an address needs. */
-export const districtsSchema = z.array(
+const districtsSchema = z.array(
   z.object({ code: z.int(), county: nameSchema, name: nameSchema, region: z.enum(REGIONS) })
 );
 
