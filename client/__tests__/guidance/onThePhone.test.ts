@@ -169,7 +169,15 @@ test('on iOS a prompt leaves the audio session alone while the dashcam records',
   phone.reset('ios');
   await sound.duckOthers(true, true);
   await sound.duckOthers(false, true);
-  expect([phone.audioMode, phone.sessionActive]).toEqual([undefined, true]);
+  expect([phone.audioModesSet, phone.sessionActive]).toEqual([0, true]);
+});
+
+test('on Android later prompts do not set the audio mode, which turns the loudspeaker on', async () => {
+  phone.reset('android');
+  await sound.duckOthers(true, false);
+  phone.audioModesSet = 0;
+  await sound.duckOthers(true, false);
+  expect([phone.audioModesSet, phone.othersDucked()]).toEqual([0, true]);
 });
 
 test('a fix takes the phone’s time, and leaves out what the system does not know', () => {

@@ -15,6 +15,7 @@ const FILES = { ...TONE_FILES, silence: require('../../assets/sounds/silence.wav
 
 const players = new Map<string, AudioPlayer>();
 const voices = new Map<Language, Speech.Voice>();
+let modeSet = false;
 
 function playerOf(name: keyof typeof FILES): AudioPlayer {
   // Left to itself, a player ends iOS's audio session as it stops, under a prompt or a recording.
@@ -46,13 +47,15 @@ export const sound: SoundService = {
       if (ownsSession && Platform.OS === 'ios') await setIsAudioActiveAsync(false);
       return;
     }
-    // Set each time, since the camera and the clip player both leave their own mode behind.
-    if (ownsSession) {
+    // On iOS the camera and the clip player leave their own mode behind. On Android nothing does,
+    // and each setting would throw a call onto the loudspeaker.
+    if (Platform.OS === 'ios' ? ownsSession : !modeSet) {
       await setAudioModeAsync({
         interruptionMode: 'duckOthers',
         playsInSilentMode: true,
         shouldPlayInBackground: true,
       });
+      modeSet = true;
     }
     silence.loop = true;
     silence.play();

@@ -30,7 +30,7 @@ export type AlertTone = 'camera' | 'overLimit';
 /** One sound at a time. `speak` and `playTone` settle when it ends, fails or is stopped. */
 export interface SoundService {
   hasVoice(language: Language): Promise<boolean>;
-  /** Lowers other apps' audio, or gives it back. `recording` says that the dashcam is running. */
+  /** Lowers other apps' audio, or gives it back. `recording` says that the dashcam has the microphone. */
   duckOthers(ducked: boolean, recording: boolean): Promise<void>;
   speak(text: string, language: Language, volume: number, stop: AbortSignal): Promise<void>;
   playTone(tone: AlertTone, volume: number, stop: AbortSignal): Promise<void>;

@@ -21,6 +21,7 @@ const fresh = () => ({
   hardwareEncoder: true,
   thermalState: 'nominal',
   thermalListeners: new Set(),
+  notBackedUp: [],
   watches: new Set(),
   tickListeners: new Set(),
   stateListeners: new Set(),
@@ -28,7 +29,7 @@ const fresh = () => ({
   awake: false,
   noticesAllowed: false,
   notices: new Map(),
-  audioMode: undefined,
+  audioModesSet: 0,
   sessionActive: false,
   spoken: [],
   tonesPlayed: 0,
@@ -45,6 +46,8 @@ function listen(listeners, listener) {
 
 export const phone = {
   ...fresh(),
+  /** Like the players, it lasts as long as the process. */
+  audioMode: undefined,
 
   reset(os) {
     Object.assign(phone, fresh());
@@ -139,7 +142,10 @@ const mockLocation = {
 const audible = () => phone.foreground || phone.audioMode?.shouldPlayInBackground === true;
 
 const mockAudio = {
-  setAudioModeAsync: async (mode) => void (phone.audioMode = mode),
+  async setAudioModeAsync(mode) {
+    phone.audioMode = mode;
+    phone.audioModesSet++;
+  },
   async setIsAudioActiveAsync(active) {
     if (android() && !active) throw new Error('this would disable every later play on Android');
     phone.sessionActive = active;
@@ -206,6 +212,7 @@ const mockOthers = {
       addListener: (event, listener) =>
         listen(event === 'onTick' ? phone.tickListeners : phone.thermalListeners, listener),
       nextTurn: async () => {},
+      excludeFromBackup: (uri) => phone.notBackedUp.push(uri),
       thermalState: () => phone.thermalState,
       hasHardwareEncoder: async () => phone.hardwareEncoder,
     },

@@ -9,6 +9,8 @@ const HEAD = 'M-10 0L0-12.5L10 0Z';
 const PIN =
   'M24 45C17 36 10 28 10 18a14 14 0 0 1 28 0c0 10-7 18-14 27ZM24 12.5a5.5 5.5 0 1 0 .01 0Z';
 const MIRROR = `translate(${ARROW_BOX} 0) scale(-1 1)`;
+/** iOS keeps a transform that is merely taken away, and a right turn would still point left. */
+const UNMIRRORED = 'scale(1)';
 const UNLIT = 0.36;
 
 function Drawing({ size, children }: PropsWithChildren<{ size: number }>) {
@@ -24,7 +26,7 @@ function Drawing({ size, children }: PropsWithChildren<{ size: number }>) {
 
 function Arrow({ shaft, head: [x, y, deg], ghost, weight = 1, mirrored }: ArrowShape) {
   return (
-    <G transform={mirrored ? MIRROR : undefined} strokeWidth={SHAFT_WIDTH * weight}>
+    <G transform={mirrored ? MIRROR : UNMIRRORED} strokeWidth={SHAFT_WIDTH * weight}>
       {ghost && <Path d={ghost} fill="none" opacity={UNLIT} />}
       <Path d={shaft} fill="none" />
       <Path
