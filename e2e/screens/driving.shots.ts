@@ -50,7 +50,7 @@ test('guidance', async ({ app, page, say, shoot }) => {
   await driver.run(2);
   await driver.previewRouteTo(DESTINATION);
   await driver.start();
-  await driver.run(8);
+  await driver.driveUntil(({ progress }) => progress.travelledM > 50 && !progress.junction);
   await shoot('guidance');
 
   await driver.driveUntil(
@@ -71,7 +71,9 @@ test('guidance', async ({ app, page, say, shoot }) => {
   await driver.run(2);
   await shoot('map-resume');
   await app.button(say('Resume', '繼續')).click();
-  await driver.driveUntil(({ progress }) => progress?.travelledM > 3000 && !progress.junction);
+  await driver.driveUntil(
+    ({ progress, camera }) => progress?.travelledM > 3000 && !progress.junction && !camera
+  );
   const nextView = () => app.button(say(/^Map view/, /^地圖模式/)).click();
   await nextView();
   await nextView();

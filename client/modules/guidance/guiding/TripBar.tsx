@@ -65,16 +65,19 @@ function Remaining() {
   const styles = useStyles();
   const format = useFormat();
   const arrival = useArrivalTime((state) => selectProgress(state)?.remainingS ?? 0);
-  const rest = useAppSelector((state) => {
-    const { remainingS = 0, remainingM = 0 } = selectProgress(state) ?? {};
-    return `${format.duration(remainingS)} · ${format.distance(remainingM)}`;
-  });
+  const time = useAppSelector((state) => format.duration(selectProgress(state)?.remainingS ?? 0));
+  const distance = useAppSelector((state) =>
+    format.distance(selectProgress(state)?.remainingM ?? 0)
+  );
   return (
     <View accessible style={styles.words}>
       <Label type="heading">{arrival}</Label>
-      <Label type="caption" tone="muted">
-        {rest}
-      </Label>
+      <View style={styles.rest}>
+        <Label type="caption" tone="muted">{`${time} ·`}</Label>
+        <Label type="caption" tone="muted">
+          {distance}
+        </Label>
+      </View>
     </View>
   );
 }
@@ -89,6 +92,7 @@ const useStyles = themed((colors) =>
       boxShadow: SHADOW,
     },
     words: { flex: 1 },
+    rest: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
     end: { minWidth: '27%' },
   })
 );
