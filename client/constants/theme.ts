@@ -68,7 +68,8 @@ export const SIZE = {
   sidePanel: 380,
 } as const;
 
-export const SHADOW = '0 2px 8px rgba(0, 0, 0, 0.22)';
+/** Its faint rim is what parts a control from the map at night, when no shadow shows. */
+export const SHADOW = '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 8px rgba(0, 0, 0, 0.22)';
 
 export const TYPE = {
   distance: { fontSize: 44, lineHeight: 50, fontWeight: '700' },
