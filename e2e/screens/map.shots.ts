@@ -7,15 +7,19 @@ const VIEWS = {
   'civic-boulevard': {
     view: '2D',
     speedKmh: 20,
-    position: { lat: 25.04467, lon: 121.5345, headingDeg: 100 },
+    position: { lat: 25.04492, lon: 121.53484, headingDeg: 100 },
   },
   interchange: {
     view: '2D',
     speedKmh: 90,
-    position: { lat: 25.0722, lon: 121.639, headingDeg: 65 },
+    position: { lat: 25.06947, lon: 121.63641, headingDeg: 44 },
   },
-  taroko: { view: '3D', speedKmh: 80, position: { lat: 24.1577, lon: 121.6105, headingDeg: 290 } },
-  magong: { view: '2D', speedKmh: 80, position: { lat: 23.5677, lon: 119.5669, headingDeg: 260 } },
+  taroko: {
+    view: '3D',
+    speedKmh: 50,
+    position: { lat: 24.15413, lon: 121.62305, headingDeg: 319 },
+  },
+  magong: { view: '2D', speedKmh: 40, position: { lat: 23.5677, lon: 119.5692, headingDeg: 260 } },
   // With the car off the map, the Map tab shows all that is installed.
   island: { view: '2D', speedKmh: 0, position: { lat: 22.3, lon: 114.17 } },
 };

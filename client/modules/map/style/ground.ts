@@ -39,7 +39,7 @@ export const groundLayers: LayerSpecification[] = [
         ['elevation'],
         ...ELEVATION_INKS.flat(),
       ] as Expression,
-      'color-relief-opacity': byHour(0.8, 0.1),
+      'color-relief-opacity': byHour(0.8, 0.12),
     },
   },
   {

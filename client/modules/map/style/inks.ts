@@ -14,7 +14,7 @@ const INKS = {
   park: ['#C9E6BA', '#1B3127'],
   sand: ['#F5EBCB', '#2B2B26'],
   slopeShadow: ['#4A7C4B', '#0B0F13'],
-  slopeLight: ['#FFFFF4', '#394A4E'],
+  slopeLight: ['#FFFFF4', '#465A5E'],
   border: ['#B5A7B5', '#565467'],
   rail: ['#B4B3B8', '#474D58'],
   runway: ['#D9D9DF', '#333944'],
