@@ -89,6 +89,7 @@ describe('on a damaged map', () => {
   });
 
   test('a trip that the engine cannot follow stops with a message', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const sound = await openDrive();
     await sound.preview();
     const broken = { ...sound.journey().plan.routes[0], steps: [] };
@@ -96,6 +97,7 @@ describe('on a damaged map', () => {
     await drive.start();
     expect(stageOf(drive)).toBe('idle');
     expect(drive.toast()).toMatch(/^Guidance stopped/);
+    expect(warn).toHaveBeenCalledTimes(1);
     expect((await drive.run(2)).car.roadName).toBe('港邊街');
   });
 });

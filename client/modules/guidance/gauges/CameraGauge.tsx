@@ -9,7 +9,7 @@ import { useLandscape } from '@/hooks/useLandscape';
 import { useAppSelector } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import { selectView } from '../slice';
-import { GAUGE_HEIGHT, gaugeFace } from './face';
+import { gaugeFace } from './face';
 
 /** The countdown to a camera ahead, or else the running average in a zone that measures it. */
 export function CameraGauge() {
