@@ -1,6 +1,7 @@
 import { connect, edition, launch, press, see, world } from './mapWorld';
 import { act, screen } from '@testing-library/react-native';
 import { WelcomeScreen } from '@/app/WelcomeScreen';
+import { shunluDevice } from '@/modules/native/shunluDevice';
 import { mapServerOver } from '@/services/maps/mapServer';
 import { disk } from '../support/diskFileSystem';
 import { renderWith } from '../support/harness';
@@ -38,6 +39,7 @@ test('the first run shows the size, then progress, and picks up where it was clo
   await see('Paused · 2.1 / 4.0 MB');
   await press('Resume');
   await press('Open the map');
+  expect(shunluDevice.excludeFromBackup).toHaveBeenCalledWith(`${disk.root}/maps`);
   expect([app.version(), done(app)]).toEqual(['v1', true]);
 });
 

@@ -16,6 +16,9 @@ import { NOON, openStore } from '../support/harness';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/diskFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('../support/nodeCrypto'));
+jest.mock('@/modules/native/shunluDevice', () => ({
+  shunluDevice: { excludeFromBackup: jest.fn() },
+}));
 
 export const road = (name: string, openedOn: string) => ({
   ...{ name, openedOn, lengthM: 4200, lat: 25, lon: 121.5 },

@@ -2,6 +2,7 @@ import { PackageError } from '@shunlu/engine/format/bytes';
 import { CHUNK_BYTES } from '@shunlu/engine/format/header';
 import type { MapFolder } from '@shunlu/engine/updates/types';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { ensureLargeFolder } from '../largeFolder';
 
 // Among the documents, since the system may empty the cache just before a drive with no signal.
 const directory = () => new Directory(Paths.document, 'maps');
@@ -33,7 +34,10 @@ export const mapFolder: MapFolder = {
 
   async writeChunk(name, index, bytes) {
     const file = fileNamed(name);
-    if (!file.exists) file.create({ intermediates: true });
+    if (!file.exists) {
+      ensureLargeFolder(directory());
+      file.create();
+    }
     atChunk(file, index, FileMode.ReadWrite, (handle) => handle.writeBytes(bytes));
   },
 

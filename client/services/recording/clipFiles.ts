@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
+import { ensureLargeFolder } from '../largeFolder';
 import type { ClipFiles, StoredFile } from './types';
 
 const PROBE_TIMEOUT_MS = 5000;
@@ -26,7 +27,7 @@ export const clipFiles: ClipFiles = {
   takes: async () => filesIn(takeFolder()),
 
   async keep(take, id) {
-    clipFolder().create({ idempotent: true });
+    ensureLargeFolder(clipFolder());
     const file = new File(takeFolder(), take);
     const kept = clipFile(id + file.extension);
     await file.move(kept);
@@ -50,5 +51,6 @@ export const clipFiles: ClipFiles = {
 
   uriOf: async (name) => clipFile(name).uri,
   share: (name) => shareAsync(clipFile(name).uri),
-  freeBytes: async () => Paths.availableDiskSpace,
+  // iOS gives null where it can't tell.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 };
