@@ -20,6 +20,7 @@ import { NOON } from '../support/harness';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/diskFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('../support/nodeCrypto'));
+jest.mock('expo-camera', () => jest.requireActual('../dashcam/fakeCamera'));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );

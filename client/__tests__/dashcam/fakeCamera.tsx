@@ -1,12 +1,25 @@
 import { appendFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Component } from 'react';
+import { Platform } from 'react-native';
 import { Paths } from '../support/diskFileSystem';
 import { CLOSED_MARK } from '../support/fakeVideo';
 
 // expo-camera, with the refusals of its Swift and Kotlin source.
 
-export const camera = { permission: 'undetermined', answer: 'granted', mounts: 0, view: undefined };
+export const freshCamera = () => ({
+  permission: 'undetermined',
+  answer: 'granted',
+  mounts: 0,
+  view: undefined,
+  /** How long a take needs to open its file. A stop in that time does nothing. */
+  openingMs: 0,
+  screen: 'portrait',
+  /** Which way up each take was filmed. */
+  filmed: [],
+});
+
+export const camera = freshCamera();
 
 const permission = async () => ({
   status: camera.permission,
@@ -31,6 +44,12 @@ export class CameraView extends Component {
   componentDidMount() {
     camera.mounts++;
     camera.view = this;
+    void this.resumePreview();
+  }
+
+  async resumePreview() {
+    this.ready = false;
+    this.boundAt = camera.screen;
     setTimeout(() => {
       this.ready = true;
       this.props.onCameraReady();
@@ -45,6 +64,8 @@ export class CameraView extends Component {
   async recordAsync({ maxDuration }) {
     if (!this.ready || this.props.mode !== 'video') throw new Error('Camera is not ready yet');
     if (this.finish) return new Promise(() => {});
+    if (camera.openingMs) await new Promise((opened) => setTimeout(opened, camera.openingMs));
+    camera.filmed.push(Platform.OS === 'android' ? this.boundAt : camera.screen);
     const uri = path.join(Paths.cache.uri, 'Camera', `${++takes}.mov`);
     mkdirSync(path.dirname(uri), { recursive: true });
     let seconds = 0;

@@ -4,21 +4,22 @@ import path from 'node:path';
 import { act, screen } from '@testing-library/react-native';
 import { isLowPowerModeEnabledAsync } from 'expo-battery';
 import { shareAsync } from 'expo-sharing';
-import { clipFiled } from '@/modules/dashcam/slice';
+import { clipFiled, statusChanged } from '@/modules/dashcam/slice';
 import { phone } from '../guidance/support/fakePhone';
 import { disk } from '../support/diskFileSystem';
-import { camera } from './fakeCamera';
+import { camera, freshCamera } from './fakeCamera';
 
-jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-battery', () => ({
   addLowPowerModeListener() {},
   isLowPowerModeEnabledAsync: jest.fn(async () => false),
 }));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  getOrientationAsync: async () => jest.requireActual('./fakeCamera').camera.screen,
+}));
 
-beforeEach(() =>
-  Object.assign(camera, { permission: 'undetermined', answer: 'granted', mounts: 0 })
-);
+beforeEach(() => Object.assign(camera, freshCamera()));
 
 async function start() {
   const app = await launchInstalled();
@@ -38,6 +39,7 @@ test('one camera records across tabs, and a clip plays, locks, shares and delete
 
   await press(/^1:00 · /);
   const file = path.join(disk.root, 'clips', store.getState().dashcam.clips[0].fileUri);
+  expect(phone.notBackedUp).toEqual([path.dirname(file)]);
   expect(screen.getByText(`Playing ${file}`)).toBeVisible();
   for (const button of ['Share', 'Lock', /^Delete Today/]) await press(button);
   expect(shareAsync).toHaveBeenCalledWith(file);
@@ -61,6 +63,49 @@ test('heat stops it, and its clip is still there after iOS moves the app’s fol
   await launchInstalled();
   for (const button of ['Dashcam', /^0:20 · /]) await press(button);
   expect(screen.getByText(/^Playing .*-moved/)).toBeVisible();
+});
+
+test.each(['ios', 'android'])(
+  'on %s the clips after a rotation are the right way up',
+  async (os) => {
+    phone.reset(os);
+    const { store } = await start();
+    await wait(30_000);
+    camera.screen = 'landscape';
+    await wait(100_000);
+    expect(camera.filmed).toEqual(['portrait', 'landscape', 'landscape']);
+    expect(store.getState().dashcam.clips.map(({ durationS }) => durationS)).toEqual([60, 60]);
+  }
+);
+
+test('Stop holds even when it falls between two clips', async () => {
+  camera.openingMs = 400;
+  const { store } = await start();
+  // The preview keeps the camera on, and nothing is measured without a screen.
+  const previewAt = { x: 0, y: 0, width: 320, height: 180 };
+  await act(async () => store.dispatch(statusChanged({ previewAt })));
+  await wait(59_000);
+  while (store.getState().dashcam.clips.length === 0) await wait();
+  await press('Stop');
+  await wait(10_000);
+  expect(camera.filmed).toHaveLength(2);
+  expect(camera.view.finish).toBeUndefined();
+  expect(store.getState().dashcam.clips.filter(({ damaged }) => damaged)).toEqual([]);
+});
+
+test.each([
+  ['ios', 'off'],
+  ['android', 'recording'],
+])('on %s the camera is %s while a clip plays, and records afterwards', async (os, meanwhile) => {
+  phone.reset(os);
+  const { store } = await start();
+  await wait(70_000);
+  await press(/^1:00 · /);
+  await wait(5000);
+  expect(store.getState().dashcam.camera).toBe(meanwhile);
+  await press('Back');
+  await wait(3000);
+  expect(store.getState().dashcam).toMatchObject({ camera: 'recording', interrupted: false });
 });
 
 test('a refused camera is explained', async () => {

@@ -2,9 +2,11 @@ import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/useStore';
+import { statusChanged } from './slice';
 
 interface ClipPlayerProps {
   uri: string;
@@ -12,9 +14,15 @@ interface ClipPlayerProps {
 
 export function ClipPlayer({ uri }: ClipPlayerProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   useEffect(() => player.play(), [player]);
+
+  useEffect(() => {
+    dispatch(statusChanged({ playerHasAudio: Platform.OS === 'ios' }));
+    return () => void dispatch(statusChanged({ playerHasAudio: false }));
+  }, [dispatch]);
 
   if (status === 'error') {
     return (

@@ -19,7 +19,8 @@ const GRACE_MS = 4000;
 
 const pause = (ms: number) => new Promise<undefined>((over) => setTimeout(over, ms));
 
-const shouldRecord = ({ dashcam }: RootState) => dashcam.wanted && dashcam.foreground;
+const shouldRecord = ({ dashcam }: RootState) =>
+  dashcam.wanted && dashcam.foreground && !dashcam.playerHasAudio;
 
 /** Records clip after clip while the driver wants it and the app is in view. */
 export class RecordingLoop {
@@ -105,6 +106,8 @@ export class RecordingLoop {
         watchTake(services.clipFiles, {
           onGrowth: (bytes) => {
             this.takeBytes = bytes;
+            // A camera that was still opening its file has missed the stop.
+            if (!shouldRecord(store.getState())) return services.recorder.stop();
             if (store.getState().dashcam.camera !== 'recording')
               store.dispatch(statusChanged({ camera: 'recording', interrupted: false }));
           },

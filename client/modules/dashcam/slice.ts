@@ -24,7 +24,7 @@ interface Status {
   wanted: boolean;
   /** `recording` only while the file is seen to grow. */
   camera: 'off' | 'starting' | 'recording';
-  /** A call or the background broke the recording off, and it has not come back yet. */
+  /** A call, the player or the background broke the recording off, and it has not come back yet. */
   interrupted: boolean;
   askingAboutHeat: boolean;
   stoppedBy?: StopReason;
@@ -33,6 +33,8 @@ interface Status {
   hot: boolean;
   lowPower: boolean;
   foreground: boolean;
+  /** On iOS a video player takes the app's one audio session, and the microphone goes off. */
+  playerHasAudio: boolean;
   heatAccepted: boolean;
   /** Where in the window the Dashcam tab wants the preview. */
   previewAt?: LayoutRectangle;
@@ -51,6 +53,7 @@ const initialState: z.infer<typeof storedSchema> & Status = {
   hot: false,
   lowPower: false,
   foreground: true,
+  playerHasAudio: false,
 };
 
 const slice = createSlice({
