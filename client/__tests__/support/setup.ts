@@ -2,6 +2,8 @@ import { createMMKV } from 'react-native-mmkv';
 
 jest.mock('react-native-nitro-modules', () => ({}));
 
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakeModal'));
+
 jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 
 // MMKV's own test double, shared so that a second store finds what the first one saved.

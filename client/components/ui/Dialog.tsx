@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useLandscape } from '@/hooks/useLandscape';
+import { useModalRetry } from '@/hooks/useModalRetry';
 import { themed } from '@/hooks/useTheme';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -25,8 +26,11 @@ export function Dialog({ title, icon, message, children, actions, onDismiss }: D
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const landscape = useLandscape();
+  const { attempt, onShow } = useModalRetry();
   return (
     <Modal
+      key={attempt}
+      onShow={onShow}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
