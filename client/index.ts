@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/createApp';
+import { reloadedOnRemount } from '@/providers/reloadedOnRemount';
 import { deviceServices } from '@/services';
 
-registerRootComponent(createApp(deviceServices(process.env.EXPO_PUBLIC_SERVER_URL ?? '')).App);
+const { App } = createApp(deviceServices(process.env.EXPO_PUBLIC_SERVER_URL ?? ''));
+
+registerRootComponent(reloadedOnRemount(App));

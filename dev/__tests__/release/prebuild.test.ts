@@ -53,6 +53,8 @@ it('asks iOS for the same, in both languages, with no entitlement', () => {
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    // Never asked for, but the App Store refuses an app that links expo-location without it.
+    'NSMotionUsageDescription',
   ]);
   for (const key of reasons)
     expect(read('ios/Shunlu/Supporting/zh-Hant.lproj/InfoPlist.strings')).toContain(key);
