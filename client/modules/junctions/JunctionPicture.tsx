@@ -55,6 +55,7 @@ const Drawing = memo(function Drawing({ map, night, width, height, ...passage }:
   return (
     <>
       <Image
+        accessibilityLabel=""
         source={{ uri }}
         contentFit="fill"
         cachePolicy="none"
@@ -95,8 +96,15 @@ const OperatorImage = memo(function OperatorImage({ map, inArc, outArc, night }:
   // Cropping could cut a sign, so the whole image stands on a blurred copy that fills the box.
   return (
     <View style={[StyleSheet.absoluteFill, night && styles.dimmed]}>
-      <Image source={source} blurRadius={24} cachePolicy="none" style={StyleSheet.absoluteFill} />
       <Image
+        accessibilityLabel=""
+        source={source}
+        blurRadius={24}
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+      <Image
+        accessibilityLabel=""
         source={source}
         contentFit="contain"
         cachePolicy="none"
