@@ -57,14 +57,13 @@ test('guidance', async ({ app, page, say, shoot }) => {
     ({ progress }) => progress.junction?.kind === 'ramp' && progress.toStepM < 200
   );
   await shoot('guidance-junction');
-  await driver.set({ speedKmh: 105 });
-  await driver.driveUntil(({ camera }) => camera);
-  await shoot('guidance-camera');
-  await driver.set({ speedKmh: undefined });
   await driver.driveUntil(({ progress }) => progress.junction?.kind === 'toll');
   await shoot('guidance-gantry');
   await driver.driveUntil(({ car, progress }) => car.simulated && !progress.junction);
   await shoot('guidance-tunnel');
+  await driver.set({ speedKmh: 105, signal: 'on' });
+  await driver.driveUntil(({ camera, car }) => camera && car.overLimit);
+  await shoot('guidance-camera');
 
   await page.reload();
   await app.button(say('Resume', '繼續')).waitFor();
