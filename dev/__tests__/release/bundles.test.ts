@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { DEV_OPERATOR_TOKEN } from '../../host/operatorToken';
 
 // SHUNLU_EXPORT is the output of `expo export --no-bytecode --source-maps` for both platforms.
-const { SHUNLU_EXPORT } = process.env;
+const SHUNLU_EXPORT = process.env.SHUNLU_EXPORT;
 const read = (file) => readFileSync(path.join(SHUNLU_EXPORT, file), 'utf8');
 
 const HERMES_LACKS =
