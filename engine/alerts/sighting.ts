@@ -53,7 +53,10 @@ function limitFor(graph: RoadGraph, camera: SpeedCamera, headingDeg: number, arc
   })?.limitKmh;
 }
 
-function onRoadAhead({ watches }: SpeedCamera, ahead: readonly Stretch[]): Sighting | undefined {
+export function onRoadAhead(
+  { watches }: SpeedCamera,
+  ahead: readonly Stretch[]
+): Sighting | undefined {
   for (const { arc, startM } of ahead) {
     for (const watch of watches) {
       if (watch.arc === arc && startM + watch.offsetM >= 0) {

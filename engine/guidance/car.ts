@@ -1,14 +1,26 @@
 import { camerasOf } from '../alerts/cameras';
 import { isSpeeding } from '../alerts/speeding';
 import type { RegionMap } from '../format/regionMap';
+import { isMainLine } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
-import { RoadFlag } from '../graph/types';
+import { RoadFlag, type RoadGraph } from '../graph/types';
+import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import type { Position } from '../matching/position';
+import { hasFlag, mappedLimitKmh } from '../matching/roadKinds';
 import { writtenRoad } from '../text/written';
 import type { Car } from './types';
 
+/** Beside an exit the car may yet be on the main line, and the ramp's limit would be a false alarm. */
+function arcForLimit(graph: RoadGraph, { chosen, candidates }: Match, arc: number): number {
+  if (!chosen || !hasFlag(graph, arc, RoadFlag.ramp)) return arc;
+  const rival = candidates.find(
+    (other) => isMainLine(graph, other.arc) && other.cost - chosen.cost < PLAIN_LEAD
+  );
+  return rival?.arc ?? arc;
+}
+
 export function describeCar(
-  { pose, motion, simulated }: Position,
+  { pose, motion, match, simulated }: Position,
   map: RegionMap | undefined,
   signalLost: boolean,
   toleranceKmh: number
@@ -31,16 +43,18 @@ export function describeCar(
   };
   if (!map || !place) return car;
 
-  const road = graphOf(map).road(place.arc);
-  const enforcedKmh = camerasOf(map).limitOn(place.arc);
-  const limitKmh = enforcedKmh ?? road.limitKmh;
+  const graph = graphOf(map);
+  const road = graph.road(place.arc);
+  const limitArc = arcForLimit(graph, match, place.arc);
+  const enforcedKmh = camerasOf(map).limitOn(limitArc);
+  const limitKmh = enforcedKmh ?? mappedLimitKmh(graph, limitArc);
   return {
     ...car,
     onRoad: { arc: place.arc, offsetM: place.offsetM },
     roadName: writtenRoad(road),
     level: road.level,
     limitKmh,
-    limitPosted: enforcedKmh !== undefined || (road.flags & RoadFlag.limitPosted) !== 0,
+    limitPosted: enforcedKmh !== undefined || hasFlag(graph, limitArc, RoadFlag.limitPosted),
     overLimit: isSpeeding(car.speedMs, limitKmh, toleranceKmh),
   };
 }

@@ -1,7 +1,7 @@
 import { distanceM, turnDeg, type LatLon } from '../geo/point';
 import { classOf, levelOf } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import type { Match } from '../matching/matcher';
+import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import { accuracyOf } from '../matching/motion';
 import type { Pose, Position } from '../matching/position';
 import { isOnCourse } from '../matching/roadAhead';
@@ -20,8 +20,6 @@ const LEAST_FIXES = 5;
  */
 const MOST_DRIFT_M = 50;
 const UNSTEADY_JITTER = 4;
-/** The other deck is plain once it is about fifty times as likely as the route. */
-const PLAIN_LEAD = 4;
 const BACKWARDS_DEG = 135;
 /** A car has come out onto the roads once it has driven this far along them. */
 const UNDER_WAY_M = 50;

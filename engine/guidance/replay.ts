@@ -1,10 +1,16 @@
 import type { LatLon } from '../geo/point';
 import type { RoadPosition } from '../graph/types';
+import { accuracyOf } from '../matching/motion';
+import { USABLE_ACCURACY_M } from '../matching/trust';
 import type { Route, RouteFailure, RouteKind, Router } from '../routing/types';
 import { runToEnd } from '../work/job';
+import { isFalseStart } from './falseStart';
 import { advance, initialGuidance, viewOf } from './guidance';
 import type { GuidanceState } from './state';
 import type { DriveView, Fix, GuidanceContext, GuidanceEvent, GuidanceInput } from './types';
+
+/** The app has a settled position before it plans. A track's road is a guess for about this long. */
+const SETTLING_MS = 5000;
 
 /** A fix, or only a time, for a second with no signal. */
 export type TrackPoint = Fix | { t: number };
@@ -13,7 +19,7 @@ export interface ReplayPlan {
   router: Router;
   to: LatLon;
   kind: RouteKind;
-  /** The route to start on. Without one, it is planned from the first fix. */
+  /** The route to start on. Without one, it is planned from the first usable fix. */
   route?: Route;
 }
 
@@ -34,6 +40,7 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
   let guidance = initialGuidance;
   let route: Route | undefined;
   let failure: RouteFailure | undefined;
+  let startedAt: number | undefined;
 
   return (point: TrackPoint): Frame => {
     const { t } = point;
@@ -53,13 +60,20 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
       const { language } = context.settings;
       const planFrom = (from: LatLon, headingDeg?: number, onRoad?: RoadPosition) =>
         runToEnd(router.route({ from, to, headingDeg, onRoad, atMs: t, language }, kind));
-      const { car } = guidance.driving;
+      const { car, position } = guidance.driving;
+      const usable = position.motion && accuracyOf(position.motion.fix) <= USABLE_ACCURACY_M;
+      const settling = !plan.route && t - (startedAt ?? t) < SETTLING_MS;
+      if (settling && isFalseStart(guidance, context.atlas)) {
+        send({ type: 'end', t });
+        route = undefined;
+      }
       const asked = events.find((event) => event.type === 'reroute');
       if (asked) {
         const found = planFrom(asked.from, asked.headingDeg, asked.onRoad);
         if ('error' in found) send({ type: 'rerouteFailed', t });
         else follow(found);
-      } else if (car && !route && !failure) {
+      } else if (car && usable && !route && !failure) {
+        startedAt ??= t;
         // Which way a standing car faces on its road is a guess, so the router chooses.
         const onRoad = car.headingDeg === undefined ? undefined : car.onRoad;
         const found =

@@ -1,6 +1,7 @@
 import { followZone, type ZoneRun } from '../alerts/averageZone';
 import { NO_ALERTS, memoryRangeM, watchCameras, type CameraAlerts } from '../alerts/cameraAlerts';
 import { camerasOf } from '../alerts/cameras';
+import { deepCameraLimit } from '../alerts/tunnelCameras';
 import type { RegionMap } from '../format/regionMap';
 import { graphOf } from '../graph/roadGraph';
 import { roadAhead, type Course, type RoadPlace } from '../matching/roadAhead';
@@ -11,6 +12,7 @@ import type { Car, GuidanceEvent, GuidanceSettings } from './types';
 export interface Roadside {
   alerts: CameraAlerts;
   zone?: ZoneRun;
+  inTunnel?: boolean;
 }
 
 export const QUIET_ROADSIDE: Roadside = { alerts: NO_ALERTS };
@@ -30,7 +32,7 @@ export function watchRoadside(
   { map, car, place, course, turnOffM }: Approach,
   { cameraAlertOn, overLimitToleranceKmh, language }: GuidanceSettings
 ): { roadside: Roadside; events: GuidanceEvent[] } {
-  const { t, headingDeg, speedMs } = car;
+  const { t, headingDeg, speedMs, inTunnel } = car;
   if (!cameraAlertOn || headingDeg === undefined) return { roadside: QUIET_ROADSIDE, events: [] };
 
   const graph = graphOf(map);
@@ -56,5 +58,10 @@ export function watchRoadside(
     events.push(announce({ type, limitKmh: fresh.limitKmh }, t, language));
   }
   if (before.zone?.view && !zone) events.push(announce({ type: 'averageZoneEnd' }, t, language));
-  return { roadside: { alerts, zone }, events };
+  if (place && inTunnel && !before.inTunnel) {
+    const limitKmh = deepCameraLimit(graph, cameras, course, place);
+    if (limitKmh !== undefined)
+      events.push(announce({ type: 'tunnelCameras', limitKmh }, t, language));
+  }
+  return { roadside: { alerts, zone, inTunnel }, events };
 }

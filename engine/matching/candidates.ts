@@ -40,6 +40,8 @@ export const BEAM_COST = 22;
 const FIRST_MISS_COST = 6;
 const NEXT_MISS_COST = 2.5;
 const JOLT_COST = 4;
+/** After this many outliers in a row the fixes are believed, and the candidate is not shown. */
+export const MOST_SHOWN_MISSES = 4;
 /** A car that points this far from a road isn't driving along it. */
 const CROSSWISE_DEG = 100;
 /** It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off. */
@@ -134,7 +136,16 @@ function asTrue(
   return { offsetM: fit.offsetM, cost, belief: corrected, misses: 0 };
 }
 
-/** After an outlier, a drift that has changed is little further surprise. */
+/**
+ * After an outlier, a drift that has changed is little further surprise. After a run of them it is
+ * the better account of the whole run, so what they were charged is given back.
+ */
+function joltCost(misses: number): number {
+  if (misses === 0) return JOLT_COST;
+  const refund = misses >= MOST_SHOWN_MISSES ? MOST_SHOWN_MISSES * NEXT_MISS_COST : 0;
+  return JOLT_COST / 4 - refund;
+}
+
 function asJolt(
   belief: Belief,
   branch: Branch,
@@ -143,7 +154,7 @@ function asJolt(
   scene: Scene
 ): Account | undefined {
   const account = asTrue(shakeBelief(belief, scene.motion), branch, windowM, scene);
-  return account && { ...account, cost: account.cost + (misses > 0 ? JOLT_COST / 4 : JOLT_COST) };
+  return account && { ...account, cost: account.cost + joltCost(misses) };
 }
 
 /** The car is carried on by its speed and heading alone. */

@@ -2,7 +2,14 @@ import { pointAlong } from '../geo/line';
 import { turnDeg } from '../geo/point';
 import { levelOf } from '../graph/arcs';
 import type { RoadGraph } from '../graph/types';
-import { BEAM_COST, newcomers, successorsOf, type Candidate, type Scene } from './candidates';
+import {
+  BEAM_COST,
+  MOST_SHOWN_MISSES,
+  newcomers,
+  successorsOf,
+  type Candidate,
+  type Scene,
+} from './candidates';
 import {
   BESIDE_NEW_ROUTE_COST,
   DECK_JUMP_COST,
@@ -26,10 +33,11 @@ export interface Match {
 
 export const NO_MATCH: Match = { candidates: [], fixes: 0, headingVariance: 7 ** 2 };
 
+/** A road is plainly the car's once it is about fifty times as likely as its rival. */
+export const PLAIN_LEAD = 4;
+
 const MOST_CANDIDATES = 12;
-/** After this many outliers in a row the fixes are believed, and the candidate is not shown. */
-const MOST_SHOWN_MISSES = 4;
-/** It is kept a while longer, so that a long burst of reflections doesn't lose the deck. */
+/** A hidden candidate is kept a while, so that a long burst of reflections doesn't lose the deck. */
 const MOST_KEPT_MISSES = 12;
 /** Candidates this close on one arc are the same candidate. */
 const SAME_PLACE_M = 30;

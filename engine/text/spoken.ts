@@ -19,7 +19,7 @@ export type Notice =
   | { type: 'averageZoneEnd' }
   | { type: 'fasterRoute'; savedS: number }
   /** A limit of 0 is unknown, and is not said. */
-  | { type: 'camera' | 'averageZone'; limitKmh: number }
+  | { type: 'camera' | 'tunnelCameras' | 'averageZone'; limitKmh: number }
   /** `step` is the manoeuvre just made. */
   | { type: 'longStretch'; step: RouteStep; distanceM: number };
 
@@ -45,6 +45,7 @@ function noticeClause(notice: Notice, language: Language): string {
         minutes: amount(Math.round(notice.savedS / 60), language),
       });
     case 'camera':
+    case 'tunnelCameras':
     case 'averageZone': {
       if (!notice.limitKmh) return phrases[notice.type];
       const limit = amount(notice.limitKmh, language);

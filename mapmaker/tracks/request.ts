@@ -38,8 +38,8 @@ export const settingsSchema = z.object({
 export const driveRequestSchema = z.object({
   fixes: z.array(z.unknown()).max(MOST_FIXES).pipe(z.array(trackPointSchema)),
   to: pointSchema.nullish(),
-  kind: z.enum(ROUTE_KINDS).default('recommended'),
-  settings: settingsSchema.prefault({}),
+  kind: z.preprocess((kind) => kind ?? 'recommended', z.enum(ROUTE_KINDS)),
+  settings: z.preprocess((settings) => settings ?? {}, settingsSchema),
 });
 
 function tickOf({ t, state, car, events, progress, camera, averageZone }: Frame) {

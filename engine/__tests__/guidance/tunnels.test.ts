@@ -45,6 +45,13 @@ const hills = await drawMap(
     }),
   }
 );
+const mountain = await drawMap('A-B=====1=C-D', {
+  gridM: 400,
+  ways: { AB: road, BC: tunnel, CD: road },
+  files: (at) => ({
+    'cameras/list.csv': `Address,Latitude,Longitude,direct,limit\n北宜路隧道,${at('1').lat},${at('1').lon},往東,70`,
+  }),
+});
 const route = routeOf(hills, 'ABCDEFGHJ');
 const truths = along(hills, 'ABCDEFGHJ', 72).map((truth) => ({
   ...truth,
@@ -83,6 +90,17 @@ describe('a chain of tunnels', () => {
     expect(eventsOf(frames, 'camera').map(({ frame }) => frame.state)).toEqual([
       'simulatingTunnel',
     ]);
+  });
+
+  it('warns at the portal of a camera so deep that a faster car would beat its alert', () => {
+    const warnings = (drawn: typeof hills, marks: string) =>
+      eventsOf(play(drawn, exact(along(drawn, marks, 72))), 'voice').filter(({ text }) =>
+        text.includes('隧道內')
+      );
+    const [warning, ...more] = warnings(mountain, 'ABCD');
+    expect(warning.text).toBe('隧道內有測速照相，速限七十公里。');
+    expect(distanceM(warning.frame.car!, mountain.at('B'))).toBeLessThan(50);
+    expect([...more, ...warnings(hills, 'ABCDEFGHJ')]).toEqual([]);
   });
 
   it.each([1, 2, 3, 4])('arrives with no reroute on a real receiver (seed %i)', (seed) => {

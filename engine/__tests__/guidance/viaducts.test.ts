@@ -68,6 +68,13 @@ describe('a viaduct over a street', () => {
     expect([72, 73, 110, 150].map((second) => frames[second].car?.level)).toEqual([1, 1, 1, 1]);
   });
 
+  it.each([25, 35])('keeps its deck while the fixes are thrown %i m aside for 30 s', (metres) => {
+    const track = altered(exact(along(town, 'ABEFCD', 50)), 70, 100, shifted(180, metres));
+    const frames = play(town, track, routeOf(town, 'ABEFCD'));
+    expect(levels(frames)).toEqual([0, 1, 0]);
+    expect(eventsOf(frames, 'reroute')).toEqual([]);
+  });
+
   it('heals a wrong first guess once the jam on the viaduct clears', () => {
     const crawl = along(town, 'EF', 10).slice(0, 40);
     const frames = play(
@@ -100,5 +107,30 @@ describe('a viaduct over a street', () => {
     const frames = play(town, track, routeOf(town, 'ABEFCD'));
     expect(levels(frames)).toEqual([0, 1, 0]);
     expect(eventsOf(frames, 'reroute')).toEqual([]);
+  });
+});
+
+describe('an exit that runs beside the main line', async () => {
+  const exit = await drawMap([row({ A: 0, B: 100, C: 260 }), row({ r: 110, D: 160 })].join('\n'), {
+    gridM: 5,
+    ways: { ABC: { ...ramp, highway: 'trunk', maxspeed: '80' }, BrD: { ...ramp, maxspeed: '40' } },
+  });
+  const limits = (frames: ReturnType<typeof play>) =>
+    changes(frames.map(({ car }) => car?.limitKmh));
+
+  it('keeps the main line’s limit while the fixes only lean to the ramp', () => {
+    const veering = altered(exact(along(exit, 'ABC', 54)), 34, 36, (fix) => ({
+      ...fix,
+      headingDeg: 96,
+    }));
+    const frames = play(exit, veering);
+    expect(frames.map(({ car }) => car?.onRoad?.arc)).toContain(exit.arc('BD'));
+    expect(limits(frames)).toEqual([80]);
+  });
+
+  it('gives the ramp’s limit to a car that is guided down it', () => {
+    expect(limits(play(exit, exact(along(exit, 'ABD', 45)), routeOf(exit, 'ABD')))).toEqual([
+      80, 40,
+    ]);
   });
 });

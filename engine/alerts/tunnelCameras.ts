@@ -1,0 +1,30 @@
+import { RoadFlag, type RoadGraph } from '../graph/types';
+import { roadAhead, type Course, type RoadPlace, type Stretch } from '../matching/roadAhead';
+import { hasFlag } from '../matching/roadKinds';
+import type { Cameras } from './cameras';
+import { onRoadAhead } from './sighting';
+
+/** This far underground, a car that has sped up by a fifth reaches a camera before its alert. */
+const DEEP_M = 1500;
+/** 雪山隧道 is 12.9 km long. */
+const LONGEST_TUNNEL_M = 14_000;
+
+/** The lowest limit of the cameras deep in the tunnel that the car is in, if it has any. */
+export function deepCameraLimit(
+  graph: RoadGraph,
+  cameras: Cameras,
+  course: Course,
+  place: RoadPlace
+): number | undefined {
+  const isOpenAir = ({ arc }: Stretch) => !hasFlag(graph, arc, RoadFlag.tunnel);
+  if (roadAhead(graph, course, place, DEEP_M).some(isOpenAir)) return undefined;
+
+  const ahead = roadAhead(graph, course, place, LONGEST_TUNNEL_M);
+  const exitM = ahead.find(isOpenAir)?.startM ?? LONGEST_TUNNEL_M;
+  const limits = cameras
+    .near(graph.line(place.arc).points[0], place.offsetM + exitM)
+    .flatMap((camera) => onRoadAhead(camera, ahead) ?? [])
+    .filter(({ distanceM }) => distanceM > DEEP_M && distanceM <= exitM)
+    .map(({ limitKmh }) => limitKmh);
+  return limits.length > 0 ? Math.min(...limits) : undefined;
+}
