@@ -12,6 +12,8 @@ export interface PlaceHints {
   deck?: 'above' | 'below';
   inTunnel: boolean;
   onRamp: boolean;
+  /** Where two streets meet, which no viaduct does. */
+  atCrossing: boolean;
   /** Where in the text a road's name or number first comes, or -1. */
   mentionOf(road: Road): number;
 }
@@ -30,12 +32,13 @@ export function readPlace(place: string): PlaceHints {
   const text = fold(place);
   const freeway = FREEWAY.exec(text)?.slice(1, 3).join('');
   const numbers = [...text.matchAll(ROUTE_NUMBER)];
-  const below = /橋下|側車道|平面|便道|慢車道/.test(text);
+  const below = /橋下|側車道|平面|便道|慢車(專用)?道/.test(text);
   return {
     freeway,
     deck: below ? 'below' : /高架(?!橋?[前旁下])|汐5|5楊/.test(text) ? 'above' : undefined,
     inTunnel: text.includes('隧道') || text.includes('地下道'),
     onRamp: text.includes('匝道'),
+    atCrossing: /[路街]口/.test(text) && !/高架|上方|橋/.test(text),
     mentionOf({ name, refs, roadClass }) {
       const isFreeway = roadClass === RoadClass.motorway;
       if (freeway) return isFreeway && (refs.length === 0 || refs.includes(freeway)) ? 0 : -1;

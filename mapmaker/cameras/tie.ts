@@ -53,6 +53,7 @@ function kindMisfitM(road: Road, mainLine: boolean, hints: PlaceHints, limitKmh 
     [mainLine && limitKmh <= 50 && road.limitKmh >= 80, 80],
     [hints.deck === 'above' && road.level <= 0, 40],
     [hints.deck === 'below' && (mainLine || road.level > 0), 80],
+    [hints.atCrossing && mainLine && road.level > 0, 20],
     [!hints.inTunnel && road.level < 0, 15],
   ];
   return misfits.reduce((sum, [applies, metres]) => sum + (applies ? metres : 0), 0);

@@ -244,3 +244,21 @@ describe('a damaged cameras section', () => {
     expect(new Set(outcomes)).toEqual(new Set([1, 'refused']));
   });
 });
+
+describe('a street’s camera beside a bigger road', () => {
+  const BESIDE = `
+    A---------------------------------------B
+                        1
+    C---------------------------------------D`;
+  const viaduct = { highway: 'trunk', oneway: 'yes', bridge: 'viaduct', layer: '1' };
+
+  it.each([
+    ['基隆路長興街口', { ...viaduct, name: '基隆路高架道路' }, road('基隆路三段')],
+    ['三商街機慢車專用道', { ...freeway, maxspeed: '60' }, { highway: 'residential' }],
+  ])('at %s watches only the street', async (place, AB, CD) => {
+    const { watched, arc } = await build(BESIDE, { gridM: 8, ways: { AB, CD } }, [
+      `1,${place},西向東,50`,
+    ]);
+    expect(watched).toEqual([[arc('CD')]]);
+  });
+});
