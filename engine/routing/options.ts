@@ -34,6 +34,17 @@ function serves({ network, timer }: Conditions, route: Route, kind: RouteKind, f
   return savedS <= (apartM <= route.distanceM * UNSEEN_SHARE ? UNSEEN_SAVING_S : 0);
 }
 
+/** The search for Fastest shuns alleys and is not quite exact, so Avoid tolls may come out quicker. */
+export function withTrueFastest(routes: Route[]): Route[] {
+  const free = routes.find(({ kind }) => kind === 'avoidTolls');
+  const others = routes.filter((route) => route !== free);
+  if (!free || others.some(({ durationS }) => durationS <= free.durationS)) return routes;
+  return [
+    { ...routes[0], alsoKinds: [] },
+    { ...free, alsoKinds: ['fastest'] },
+  ];
+}
+
 export function* planOptions(
   conditions: Conditions,
   request: RouteRequest
@@ -54,5 +65,5 @@ export function* planOptions(
     }
     yield;
   }
-  return routes;
+  return withTrueFastest(routes);
 }

@@ -19,6 +19,7 @@ import { runBatch, timed } from './batch';
 /** A time with no zone is by Taiwan's clock, wherever the command runs. */
 const timeSchema = z.iso
   .datetime({ offset: true, local: true })
+  .or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }))
   .transform((text) => Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}+08:00`));
 
 const requestSchema = z.object({

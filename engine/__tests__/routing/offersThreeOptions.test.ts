@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { drawMap, type DrawnMap } from '../../../dev/maps/drawMap';
 import { boundsOf } from '../../geo/point';
+import { withTrueFastest } from '../../routing/options';
 import { decodePolyline, encodePolyline } from '../../routing/polyline';
 import { runToEnd } from '../../work/job';
 import {
@@ -50,6 +51,18 @@ describe('the options for a trip', () => {
       { kind: 'recommended', alsoKinds: ['fastest'], way: 'ABCKDEF', tolls: 2 },
       { kind: 'avoidTolls', alsoKinds: [], way: 'ABGMHEF', tolls: 0, tollsUnavoidable: false },
     ]);
+  });
+
+  it('never offers a Fastest that another option beats', () => {
+    const [recommended, free] = options(tollRoad, 'AF');
+    const offered = (freeS: number) =>
+      withTrueFastest([
+        { ...recommended, alsoKinds: [], durationS: 700 },
+        { ...recommended, kind: 'fastest', alsoKinds: [], durationS: 620 },
+        { ...free, durationS: freeS },
+      ]).map(({ kind, alsoKinds }) => [kind, ...alsoKinds].join('+'));
+    expect(offered(600)).toEqual(['recommended', 'avoidTolls+fastest']);
+    expect(offered(620)).toEqual(['recommended', 'fastest', 'avoidTolls']);
   });
 
   it('recommends the main road where side streets are only a little quicker', async () => {

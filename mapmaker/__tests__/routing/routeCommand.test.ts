@@ -47,6 +47,11 @@ describe('shunlu route', () => {
     expect(text).toMatch(/0\.0 km .*中山路/);
   });
 
+  it('takes a time with a zone and no seconds', async () => {
+    const trip = (time: string) => printed(start, `${at('D').lat},${at('D').lon}`, '--at', time);
+    expect(await trip('2026-03-18T14:30Z')).toEqual(await trip('2026-03-18T22:30'));
+  });
+
   it('names what is wrong', async () => {
     await expect(printed(start, '24.48,118.09')).rejects.toThrow('Outside map coverage');
     await expect(printed(start, '龍宮')).rejects.toThrow('龍宮: no such place');
