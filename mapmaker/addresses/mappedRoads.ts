@@ -11,6 +11,9 @@ import type { Register } from './register';
 /** Less than this of a road in a district is only its overlap with the simplified border. */
 const SCRAP_M = 150;
 const OFF_THE_GROUND = RoadFlag.tunnel | RoadFlag.bridge;
+/** What mappers write on a driveway or a lane of traffic: a floor, an exit, a sign's wording. */
+const MERE_LABEL =
+  /\dF$|^.樓|出口$|^(停車場)?出?入口$|得來速|drive.?thr|禁止|專用$|私人土地|(等待|排班|[接送]客|[上下]車)[區處]$/i;
 
 function namesOf({ name, refs, roadClass, flags }: Road): string[] {
   if (flags & RoadFlag.ramp) return [];
@@ -19,7 +22,9 @@ function namesOf({ name, refs, roadClass, flags }: Road): string[] {
     if (roadClass === RoadClass.motorway) return `國道${ref}${/\d$/.test(ref) ? '號' : ''}`;
     return roadClass <= RoadClass.primary ? `台${ref}線` : '';
   });
-  return [...(name?.zh.split(/[;/]/) ?? []), ...routes].filter(Boolean);
+  return [...(name?.zh.split(/[;/]/) ?? []), ...routes].filter(
+    (one) => one && !MERE_LABEL.test(one)
+  );
 }
 
 interface Stretch extends LatLon {

@@ -85,7 +85,7 @@ const BY_NAME: [PlaceCategory, number, RegExp][] = [
   ['airport', 50, /^(?!.*(模型|[海空陸]軍|直[升昇]|舊|遙控|輕航|農)).{2,}(機場|航空站|航廈)$/],
   ['metro', 40, /^捷運.+站$|.捷運站$/],
   ['busStation', 28, /.(轉運站|客運.*站|公車站)$/],
-  ['station', RAILWAY_IMPORTANCE, /^(高鐵|[台臺]鐵).{2,3}站$|.高鐵站$|.[^洗候纜停機汽單行租]車站$/],
+  ['station', RAILWAY_IMPORTANCE, /^(高鐵|[台臺]鐵).{2,3}站$|.高鐵站$|.[^洗候纜停機汽單行租]車站$|^..(火?車站)?[前後]站$/],
   ['restArea', 44, /^(?!海巡|飛航)..(服務區|休息站)/],
   ['port', 28, /.(漁港|碼頭|商港)$/],
   ['clinic', 10, /(動物|寵物|獸)醫院$|.(診所|衛生所)$/],
@@ -153,7 +153,9 @@ function isOfNoUse(tags: Tags, name: string): boolean {
     tags.disused === 'yes' ||
     tags.motorcar === 'no' ||
     /^(river|stream|canal|ditch|drain|wastewater)$/.test(tags.water ?? '') ||
-    /(?<!汽)(機車|自行車|腳踏車|單車)停車|gogoro.*(電池|換電)|gostation/i.test(name)
+    /(?<!汽)(機車|自行車|腳踏車|單車)停車|gogoro.*(電池|換電)|gostation|手機充電|已[停歇]業/i.test(
+      name
+    )
   );
 }
 

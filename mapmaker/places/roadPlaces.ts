@@ -1,6 +1,6 @@
 import type { RegionMap } from '@shunlu/engine/format/regionMap';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { isRoad } from '@shunlu/engine/search/addresses/describe';
+import { categoryOfStreet } from '@shunlu/engine/search/addresses/describe';
 import { streetsOf } from '@shunlu/engine/search/addresses/streets';
 import { districtsOf } from '@shunlu/engine/search/areas';
 import type { DistrictTable } from '../addresses/districtTable';
@@ -18,14 +18,15 @@ export function streetDrafts(map: RegionMap): Draft[] {
   const districts = districtsOf(map);
   return Array.from({ length: streets.count }, (_, street) => {
     const name = streets.name(street);
+    const category = categoryOfStreet(name);
     return {
       ...streets.point(street),
       name,
       otherNames: [],
-      category: isRoad(name) ? 'road' : 'town',
+      category,
       importance: streets.importance[street],
       district: districts.indexOf(streets.district(street)),
-      extentM: isRoad(name) ? 0 : extentOf('town'),
+      extentM: category === 'road' ? 0 : extentOf(category),
     };
   });
 }

@@ -13,6 +13,8 @@ const HIGH_SPEED: [name: string, lat: number, lon: number][] = [
 ];
 /** These share one building with the ordinary railway. */
 const SHARED = ['南港', '台北', '板橋'];
+/** Some stations are on the map only as their front or back building. */
+const FRONT_OR_BACK = /^(..)(?:火?車站)?[前後]站$/;
 const STATION_M = 500;
 const HIGH_SPEED_IMPORTANCE = 66;
 
@@ -20,7 +22,7 @@ const HIGH_SPEED_IMPORTANCE = 66;
 export function nameStation(draft: Draft): void {
   if (draft.category !== 'station' && draft.category !== 'metro') return;
   const stem = /^(?:捷運|高鐵|[台臺]鐵)?(.+?)(?:捷運站|高鐵站|火車站|車站|站)?$/.exec(
-    draft.name
+    draft.category === 'station' ? draft.name.replace(FRONT_OR_BACK, '$1') : draft.name
   )?.[1];
   if (!stem || !/\p{Script=Han}$/u.test(stem) || /纜車?$/.test(stem)) return;
 

@@ -1,6 +1,6 @@
 import { fullName } from '../areas';
 import { placeId } from '../ranking';
-import type { AddressPoint, Place, SearchResult } from '../types';
+import type { AddressPoint, Place, PlaceCategory, SearchResult } from '../types';
 import { LANE_MOUTH, writeHouseNumber } from './houseNumber';
 import { NO_NUMBER, type Door } from './streetRecord';
 import { toPoint, type Streets } from './streets';
@@ -22,6 +22,13 @@ export function isRoad(streetName: string): boolean {
   return /[路街道段巷弄橋線號]|高架/.test(streetName.slice(1));
 }
 
+/** Roundabouts, paths and farm roads such as 農投中38 have no 路 in their names, yet are no hamlets. */
+export function categoryOfStreet(name: string): PlaceCategory {
+  if (isRoad(name)) return 'road';
+  if (name.includes('停車場')) return 'parking';
+  return /(圓環|徑|堤防?|\d)$/.test(name) ? 'road' : 'town';
+}
+
 const PARTS =
   /^(.+?(?:[路街]|大道)(?:[^巷]{1,3}段)?(?=.+巷)|\D+?(?=\d+(?:之\d+)?[巷弄])|.+)(.+?巷)?(.+)?$/;
 
@@ -34,7 +41,7 @@ export function describeStreet(streets: Streets, street: number, lane = '', door
     id: placeId({ lat, lon }, name),
     name,
     address: area,
-    category: isRoad(name) ? 'road' : 'town',
+    category: categoryOfStreet(name),
     lat,
     lon,
     roadName: name,
