@@ -14,7 +14,7 @@ import type { RouteStep } from './types';
 const SHARP_DEG = 130;
 /** A nameless link or a small bridge is passed over for the name of a road within this distance. */
 const NAME_REACH_M = 120;
-const MAIN_LINE_NAME_REACH_M = 2000;
+export const MAIN_LINE_NAME_REACH_M = 2000;
 /** More places than this are not heard. */
 const MOST_PLACES = 2;
 

@@ -84,15 +84,21 @@ function lanesOfFork(
 
   const opposite = side === 'left' ? 'right' : 'left';
   const use = KEEP_ARROWS[side][0];
-  const other = form === 'fork' ? KEEP_ARROWS[opposite][0] : 'straight';
   const count = graph.road(from).laneCount;
   // A two-way road may have only one lane each way.
   if (!count && !isOneWay(graph, from)) return undefined;
   const ours = count && graph.road(arcs[first]).laneCount;
   const theirs = ours && graph.road(rival).laneCount;
   const own = theirs > 0 && ours + theirs === count ? ours : 0;
+  // A branch that alone keeps all the lanes is the road going straight on.
+  const keepsAll = (lanes: number, rest: number) => lanes === count && rest > 0 && rest < count;
+  const other = form === 'fork' && !keepsAll(theirs, ours) ? KEEP_ARROWS[opposite][0] : 'straight';
 
   const lanes = Array.from({ length: count || 2 }, (_, fromEdge): Lane => {
+    if (form === 'fork' && keepsAll(ours, theirs)) {
+      const parting: LaneArrow[] = side === 'left' ? ['straight', other] : [other, 'straight'];
+      return { arrows: fromEdge === count - 1 ? parting : ['straight'], use: 'straight' };
+    }
     if (fromEdge < own) return { arrows: [use], use };
     if (fromEdge > 0) return { arrows: [other] };
     return { arrows: side === 'left' ? [use, other] : [other, use], use };

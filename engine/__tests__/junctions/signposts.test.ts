@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { draw, freeway, ramp, road } from '../steps/drive';
+import { forkSigns } from '../../junctions/scene/signs';
+import { draw, freeway, oneWay, ramp, road } from '../steps/drive';
 
 describe('a freeway with no mapped signs, due south from 汐止 into Yilan County', async () => {
   const exit = (name: string) => ({ highway: 'motorway_junction', name });
@@ -39,4 +40,24 @@ describe('a freeway with no mapped signs, due south from 汐止 into Yilan Count
   it('signs an exit onto a nameless road with the town that it is in', () => {
     expect(says('ABCDYZ')[0]).toMatch(/下坪林交流道，往石碇$/);
   });
+});
+
+it('signs an expressway that starts on a long bridge as the banner names it', async () => {
+  const { map, arc, says } = await draw(
+    `
+      .         C
+      A---B
+      .         D-----E`,
+    {
+      gridM: 150,
+      ways: {
+        AB: oneWay('trunk', '市民大道高架道路'),
+        BC: oneWay('trunk', '堤頂大道'),
+        BD: oneWay('trunk', '正氣橋'),
+        DE: oneWay('trunk', '環東大道'),
+      },
+    }
+  );
+  expect(says('ABDE')[0]).toContain('環東大道');
+  expect(forkSigns(map, arc('AB'), [arc('BC'), arc('BD')])[1].title).toBe('環東大道');
 });

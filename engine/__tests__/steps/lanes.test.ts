@@ -93,3 +93,18 @@ describe('an exit with no painted arrows', () => {
     expect(step.moreLanes).toBe('left');
   });
 });
+
+describe('a one-lane underpass off a street that keeps its lanes', async () => {
+  const street = (lanes: string, more = {}) => oneWay('primary', '忠孝西路', { lanes, ...more });
+  const { turns } = await draw(
+    `
+      .         D---E
+      A---B---------C`,
+    { gridM: 30, ways: { ABC: street('3'), BDE: street('1', { tunnel: 'yes', layer: '-1' }) } }
+  );
+
+  it('shows the street’s lanes as going straight on, whichever is taken', () => {
+    expect(strip(turns('ABDE')[0])).toBe('[slightLeft];straight | straight | straight');
+    expect(strip(turns('ABC')[0])).toBe('slightLeft;[straight] | [straight] | [straight]');
+  });
+});

@@ -3,7 +3,7 @@ import { classOf, isMainLine } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../../graph/types';
 import { isRamp, straightOn } from '../../maneuvers/arcs';
-import { interchangeOf } from '../../maneuvers/describe';
+import { MAIN_LINE_NAME_REACH_M, interchangeOf } from '../../maneuvers/describe';
 import { PHRASES } from '../../text/phrases';
 import { labelOf, shortInterchange, withoutRemark, type RoadLabel } from '../../text/roadNames';
 import { roadsOff, roadsReached } from '../fork';
@@ -19,7 +19,8 @@ const NAME_REACH_M = 600;
 const MOST_PLACES = 2;
 
 function labelAhead(graph: RoadGraph, arc: number): RoadLabel {
-  const labels = straightOn(graph, arc, NAME_REACH_M).map((next) => labelOf(graph.road(next)));
+  const reachM = isMainLine(graph, arc) ? MAIN_LINE_NAME_REACH_M : NAME_REACH_M;
+  const labels = straightOn(graph, arc, reachM).map((next) => labelOf(graph.road(next)));
   const named = labels.filter(({ written }) => written);
   return named.find(({ written }) => !written.endsWith('橋')) ?? named[0] ?? labels[0];
 }
