@@ -16,7 +16,7 @@ const FRONTAGE_M = 60;
 export function streetDrafts(map: RegionMap): Draft[] {
   const streets = streetsOf(map);
   const districts = districtsOf(map);
-  return Array.from({ length: streets.count }, (_, street) => {
+  const drafts = Array.from({ length: streets.count }, (_, street): Draft => {
     const name = streets.name(street);
     const category = categoryOfStreet(name);
     return {
@@ -29,6 +29,8 @@ export function streetDrafts(map: RegionMap): Draft[] {
       extentM: category === 'road' ? 0 : extentOf(category),
     };
   });
+  // A shop may give its station or floor as its street, and the station has its own entry.
+  return drafts.filter(({ category }) => category !== 'building');
 }
 
 /** One draft for each named exit. Those of one interchange are merged later. */

@@ -10,6 +10,7 @@ const { atlas } = await buildWorld({
     east(north(DAAN, row * 50), 200),
   ]),
   places: [
+    [DAAN, { 'addr:street': '臺北車站2F', 'addr:housenumber': '3' }],
     [DAAN, { building: 'yes', name: '中壢火車站前站' }],
     [east(DAAN, 90), { building: 'yes', name: '中壢後站' }],
     [east(DAAN, 20), { amenity: 'charging_station', name: '捷運手機充電站' }],
@@ -20,7 +21,7 @@ const rows = (query: string) =>
   resultsFor(atlas, query).map(({ name, category }) => `${name} ${category}`);
 
 describe('an odd name on the map', () => {
-  it.each(['2F', '得來速', '手機充電', '遠東百貨'])('is no destination: %s', (query) => {
+  it.each(['ㄊㄅㄔㄓ', '得來速', '手機充電', '遠東百貨'])('is no destination: %s', (query) => {
     expect(rows(query)).toEqual([]);
   });
 

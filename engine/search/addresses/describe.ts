@@ -26,6 +26,7 @@ export function isRoad(streetName: string): boolean {
 export function categoryOfStreet(name: string): PlaceCategory {
   if (isRoad(name)) return 'road';
   if (name.includes('停車場')) return 'parking';
+  if (/(車站|\dF)$/.test(name)) return 'building';
   return /(圓環|徑|堤防?|\d)$/.test(name) ? 'road' : 'town';
 }
 
