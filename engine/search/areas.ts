@@ -51,7 +51,7 @@ const DISTRICT_ENDINGS = ['區', '市', '鎮', '鄉'];
 const ENGLISH_ENDING = / (City|County|District|Township)$/;
 const LONGEST_NAME = 24;
 
-/** Areas by their folded names. */
+/** Areas by their folded names. The mere start of a name is a key too, with no areas. */
 export type AreaNames = ReadonlyMap<string, readonly Area[]>;
 
 export const areaNamesOf = perMap((map): AreaNames => {
@@ -79,6 +79,11 @@ export const areaNamesOf = perMap((map): AreaNames => {
       for (const short of [stem, en.replace(ENGLISH_ENDING, ''), ...(EVERYDAY_NAMES[zh] ?? [])]) {
         add(short, code, level, false);
       }
+    }
+  }
+  for (const key of keys.values()) {
+    for (let end = key.length - 1; end > 0 && !names.has(key.slice(0, end)); end--) {
+      names.set(key.slice(0, end), []);
     }
   }
   return names;
@@ -119,8 +124,9 @@ export function leadingAreas(
   for (let end = 1; depth < 4 && end <= Math.min(words.length, LONGEST_NAME); end++) {
     if (words[end - 1] === ' ') continue;
     name += words[end - 1];
-    const named = splitsWord(words, end) ? undefined : names.get(name);
-    if (!named) continue;
+    const named = names.get(name);
+    if (!named) break;
+    if (named.length === 0 || splitsWord(words, end)) continue;
     const areas = named.flatMap((area) => narrowed(outer, area) ?? []);
     // The second name of 桃園縣桃園市 is the district.
     if (outer) areas.sort((a, b) => a.codes.size - b.codes.size).splice(1);

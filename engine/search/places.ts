@@ -5,7 +5,7 @@ import { UNITS_PER_DEGREE, type LatLon } from '../geo/point';
 import { districtAt, districtsOf, fullName, type Area } from './areas';
 import { placeId } from './ranking';
 import { paged } from './storage/pages';
-import { decodeText, textAt, type Range } from './storage/texts';
+import { decodeText, type Range } from './storage/texts';
 import { damagedIndex } from './storage/varints';
 import { PLACE_CATEGORIES, type Place, type PlaceCategory, type SearchResult } from './types';
 
@@ -64,6 +64,8 @@ export const placesOf = perMap((map) => {
   const district = columns.district.read();
   const flags = columns.flags.read();
   const [nameStarts, nameUnits] = [columns.nameStarts.read(), columns.nameUnits.read()];
+  const streets = columns.street.read();
+  const [streetStarts, streetUnits] = [columns.streetStarts.read(), columns.streetUnits.read()];
   const postingStarts = columns.postingStarts.read();
   const seats = [...columns.seats.read()];
   if (categoryStarts.some((start) => start > lat.length)) throw damagedIndex();
@@ -88,8 +90,8 @@ export const placesOf = perMap((map) => {
     const name = decodeText(nameUnits, start, nameUnits.indexOf(NAME_END.charCodeAt(0), start));
     const within = districtAt(districts, district[entry]);
     const area = flags[entry] & PlaceFlag.county ? within.county.zh : fullName(within);
-    const [streetAt] = columns.street.read(entry, entry + 1);
-    const street = streetAt ? textAt(columns.streetStarts, columns.streetUnits, streetAt) : '';
+    const streetAt = streets[entry];
+    const street = decodeText(streetUnits, streetStarts[streetAt], streetStarts[streetAt + 1]);
     const at = point(entry);
     const place: Place & Partial<SearchResult> = {
       id: placeId(at, name),

@@ -4,11 +4,12 @@ import type { PlaceCategory } from '../types';
 import { ASCII_END, bucketOf } from './grams';
 import { NO_MATCH, matchLoosely, matchPattern, type Marks } from './match';
 import { rarestBucket, type Pattern } from './patterns';
+import { bytesOf, entriesBetween, entriesIn } from './postings';
 
 /** One way of matching typed text against entries. */
 export interface Matcher {
-  /** Visits every entry that may match. */
-  candidates(places: Places, visit: (entry: number) => void): void;
+  /** Every entry that may match. The list lasts until the next one is asked for. */
+  candidates(places: Places): Int32Array;
   points(places: Places, entry: number, marks?: Marks): number;
   /** The `lengthBit`s of the names that it can match whole. */
   wholeLengths: number;
@@ -16,35 +17,23 @@ export interface Matcher {
   mostPoints: number;
 }
 
-function visitBuckets(places: Places, buckets: number[], visit: (entry: number) => void): void {
-  for (const bucket of new Set(buckets)) {
-    if (places.postingBytes(bucket) === 0) continue;
-    const steps = places.postings(bucket);
-    let entry = 0;
-    let shift = 0;
-    for (let at = 0; at < steps.length; at++) {
-      const byte = steps[at];
-      entry += (byte & 0x7f) << shift;
-      shift = byte < 0x80 ? 0 : shift + 7;
-      if (shift === 0) visit(entry);
-    }
-  }
-}
-
 /** Every word is in one of the entry's names, in any order. A word has one or more patterns. */
 export function allWords(words: Pattern[][]): Matcher {
-  const lengths = words.flat().map((pattern) => pattern.length);
-  const longest = Math.max(...lengths);
+  let [longest, wholeLengths] = [0, 0];
+  for (const patterns of words) {
+    for (const { length } of patterns) {
+      longest = Math.max(longest, length);
+      wholeLengths |= lengthBit(length);
+    }
+  }
   return {
-    wholeLengths: lengths.reduce((bits, length) => bits | lengthBit(length), 0),
+    wholeLengths,
     mostPoints: Match.start + (Match.coverage * longest) / (longest + 1),
-    candidates(places, visit) {
-      const size = (buckets: number[]) =>
-        buckets.reduce((sum, bucket) => sum + places.postingBytes(bucket), 0);
+    candidates(places) {
       const rarest = words
         .map((patterns) => patterns.map((pattern) => rarestBucket(places, pattern)))
-        .reduce((least, buckets) => (size(buckets) < size(least) ? buckets : least));
-      visitBuckets(places, rarest, visit);
+        .reduce((least, next) => (bytesOf(places, next) < bytesOf(places, least) ? next : least));
+      return entriesIn(places, rarest);
     },
     points(places, entry, marks) {
       let sum = 0;
@@ -73,14 +62,14 @@ export function mostCharacters(typed: string): Matcher {
   return {
     wholeLengths: 0,
     mostPoints: Match.start,
-    candidates(places, visit) {
+    candidates(places) {
       const buckets = units
         .filter((unit) => unit >= ASCII_END)
         .map((unit) => bucketOf(places.bucketCount, unit))
         .sort((a, b) => places.postingBytes(a) - places.postingBytes(b));
       // A name must hold all of three characters, and three of four.
       const needed = Math.max(1, Math.min(word.length - 2, RAREST_CHARACTERS));
-      visitBuckets(places, buckets.slice(0, needed), visit);
+      return entriesIn(places, buckets.slice(0, needed));
     },
     points: (places, entry, marks) => matchLoosely(places, entry, word, marks),
   };
@@ -91,11 +80,7 @@ export function ofKind(categories: readonly PlaceCategory[], word: Pattern): Mat
   return {
     wholeLengths: 0,
     mostPoints: Match.kind,
-    candidates(places, visit) {
-      for (const [first, end] of categories.map(places.ofCategory)) {
-        for (let entry = first; entry < end; entry++) visit(entry);
-      }
-    },
+    candidates: (places) => entriesBetween(categories.map(places.ofCategory)),
     points(places, entry, marks) {
       if (marks) matchPattern(places, entry, word, marks);
       return Match.kind;

@@ -1,15 +1,11 @@
-import {
-  METRES_PER_DEGREE_LAT,
-  UNITS_PER_DEGREE,
-  metresPerDegreeLon,
-  type LatLon,
-} from '../../geo/point';
+import type { LatLon } from '../../geo/point';
 import type { Area } from '../areas';
 import { PlaceFlag, type Places } from '../places';
 import { Match, distancePoints, importancePoints, type Hit } from '../ranking';
 import type { PlaceCategory } from '../types';
 import { NO_MATCH, joinMarks, type Marks } from './match';
 import type { Matcher } from './matchers';
+import { Sieve } from './sieve';
 
 /** Where a matcher looks, and what its matches are worth. */
 export interface Scope {
@@ -48,41 +44,37 @@ export class Shortlist {
 
   gather(matcher: Matcher, scope: Scope): void {
     const { origin, radiusM = Infinity, area, categories, trust, ceiling = Infinity } = scope;
-    const northM = origin ? METRES_PER_DEGREE_LAT / UNITS_PER_DEGREE : 0;
-    const eastM = origin ? metresPerDegreeLon(origin.lat) / UNITS_PER_DEGREE : 0;
-    const originLat = (origin?.lat ?? 0) * UNITS_PER_DEGREE;
-    const originLon = (origin?.lon ?? 0) * UNITS_PER_DEGREE;
+    if (!(ceiling > this.floor)) return;
     const { wholeLengths, mostPoints } = matcher;
     const isKind = mostPoints === Match.kind;
     // Whoever asks for a kind of place wants the nearest one, unless they name its town.
     const isByDistance = isKind && origin !== undefined && !area;
 
-    for (const places of ceiling > this.floor ? this.regions : []) {
-      const { lat, lon, district, nameLengths } = places;
-      const isInArea = area && places.districtFlags(area);
-      matcher.candidates(places, (entry) => {
-        if (isInArea && !isInArea[district[entry]]) return;
-        const mayBeWhole = nameLengths[entry] & wholeLengths;
-        if (!mayBeWhole && mostPoints === NO_MATCH) return;
-        const north = (lat[entry] - originLat) * northM;
-        const east = (lon[entry] - originLon) * eastM;
-        const metres = Math.sqrt(north * north + east * east);
-        if (metres > radiusM) return;
+    for (const places of this.regions) {
+      const candidates = matcher.candidates(places);
+      if (candidates.length === 0) continue;
+      const sieve = new Sieve(places, candidates, { origin, radiusM, area, wholeLengths });
+      for (let entry = sieve.next(); entry >= 0; entry = sieve.next()) {
         const importance = isByDistance ? 0 : places.importance[entry];
-        const distance = distancePoints(importance, metres);
-        const most = mayBeWhole
-          ? Match.whole + importancePoints(importance, true)
-          : mostPoints + importancePoints(importance, isKind);
-        if (!(most * trust + distance > this.floor)) return;
-        if (categories && !categories.includes(places.category(entry))) return;
+        const distance = distancePoints(importance, sieve.metres);
+        const most =
+          places.nameLengths[entry] & wholeLengths
+            ? Match.whole + importancePoints(importance, true)
+            : mostPoints + importancePoints(importance, isKind);
+        if (!(most * trust + distance > this.floor)) {
+          sieve.tighten();
+          continue;
+        }
+        if (categories && !categories.includes(places.category(entry))) continue;
         let points = matcher.points(places, entry);
+        if (points === NO_MATCH) continue;
         const isPlain = places.flags[entry] & PlaceFlag.plainName;
         if (isPlain && points >= WHOLE_POINTS && points <= Match.whole) points += Match.plainName;
         const isWhole = points >= WHOLE_POINTS;
         const earned = (points + importancePoints(importance, isWhole)) * trust + distance;
         const score = earned < ceiling ? earned : ceiling - 1 / (2 + earned - ceiling);
         if (score > this.floor) this.add({ places, entry, score, isWhole, matcher });
-      });
+      }
     }
   }
 
