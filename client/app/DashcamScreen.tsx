@@ -32,7 +32,7 @@ export function DashcamScreen() {
             <FlashList
               data={newestFirst}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={canRecord ? RecordingControls : CannotRecord}
               renderItem={({ item }) => <ClipRow clip={item} />}
             />

@@ -28,7 +28,7 @@ test('dashcam', async ({ app, page, say, shoot }) => {
   await pretend({ lowPower: true });
   await shoot('dashcam-hot');
   await app
-    .button(say(/^Today/, /^今天/))
+    .button(say(/^Today 12/, /^今天 12/))
     .first()
     .click();
   await shoot('dashcam-clip');

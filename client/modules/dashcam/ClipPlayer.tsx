@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Label } from '@/components/ui/Label';
@@ -17,7 +17,12 @@ export function ClipPlayer({ uri }: ClipPlayerProps) {
   const dispatch = useAppDispatch();
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => player.play(), [player]);
+  const ready = status === 'readyToPlay';
+  const begun = useRef(false);
+  useEffect(() => {
+    if (ready && !begun.current) player.play();
+    begun.current ||= ready;
+  }, [player, ready]);
 
   useEffect(() => {
     dispatch(statusChanged({ playerHasAudio: Platform.OS === 'ios' }));

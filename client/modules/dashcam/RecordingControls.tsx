@@ -44,9 +44,7 @@ export function RecordingControls() {
         </Label>
         <ProgressBar label={t('dashcam.storage')} share={used / cap} />
       </View>
-      {clips.length === 0 && !wanted && (
-        <Notice icon="car-windshield" text={t('dashcam.noClips')} />
-      )}
+      {clips.length === 0 && !wanted && <Notice icon="filmstrip" text={t('dashcam.noClips')} />}
     </View>
   );
 }
