@@ -127,11 +127,11 @@ export function detailsOf(atlas: Atlas, id: string): PlaceDetails {
   const places = placesOf(map);
   const name = fold(wanted.name);
   const metres = (entry: number) => distanceM(wanted, places.point(entry));
-  const namesakes: number[] = [];
-  allWords([patternsOf(name).slice(0, 1)]).candidates(places, (entry) => {
-    const isIt = metres(entry) < SAME_PLACE_M && places.names(entry).map(fold).includes(name);
-    if (isIt) namesakes.push(entry);
-  });
+  const namesakes = allWords([patternsOf(name).slice(0, 1)])
+    .candidates(places)
+    .filter(
+      (entry) => metres(entry) < SAME_PLACE_M && places.names(entry).map(fold).includes(name)
+    );
   const [entry] = namesakes.sort((a, b) => metres(a) - metres(b));
   if (entry === undefined) return {};
 
