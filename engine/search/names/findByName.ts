@@ -6,6 +6,7 @@ import { MAX_RESULTS } from '../ranking';
 import { foldWords, isHan, isLetter, withoutSpaces } from '../text/fold';
 import { NO_MATCH } from './match';
 import { allWords, mostCharacters, ofKind } from './matchers';
+import { levelNamesakes } from './namesakes';
 import { patternsOf, soundAlikePattern } from './patterns';
 import { Shortlist, type Ranked, type Scope } from './shortlist';
 import { kindNamed, withChineseWords } from './vocabulary';
@@ -131,6 +132,13 @@ function gatherBranches(list: Shortlist, areaNames: AreaNames, words: string, or
   }
 }
 
+/** 羅東火車站 shares most of its characters with 臺北火車站, but can only mean something near 羅東. */
+function vicinityOf(list: Shortlist, areaNames: AreaNames, word: string, near?: LatLon) {
+  const area = leadingAreas(areaNames, word).find(({ rest }) => kindNamed(rest))?.area;
+  const origin = area && viewpoint(list, area, near);
+  return origin ? { origin, radiusM: ELSEWHERE_M[area.level] } : {};
+}
+
 /** For a name that is in the map, but not as typed. */
 function gatherNearMisses(list: Shortlist, word: string, scope: Scope): void {
   const chinese = word.split('').filter((unit) => isHan(unit.charCodeAt(0))).length;
@@ -150,6 +158,7 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   const plain = typed.replace(NEEDLESS, '').replace(LINKING_WORDS, ' ').replace(/ +/g, ' ').trim();
   const phrasings = [...new Set([typed, plain, withChineseWords(plain)])].filter(Boolean);
   for (const words of phrasings) gatherSubject(list, words, scope);
+  if (near) levelNamesakes(list, near);
   gatherInAreas(list, areaNames, phrasings, near);
 
   if (!isLastResort || list.ranked[0]?.isWhole || plain.length > LONGEST_GUESSED) return list;
@@ -157,7 +166,8 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
   if (list.ranked.length === 0) gatherBranches(list, areaNames, plain, near);
   const word = withoutSpaces(plain);
   if (list.ranked.length === 0 || (word.length > 2 && list.ranked[0].score < POOR_SCORE)) {
-    gatherNearMisses(list, word, { ...scope, ceiling: list.ranked.at(-1)?.score });
+    const vicinity = vicinityOf(list, areaNames, word, near);
+    gatherNearMisses(list, word, { ...scope, ...vicinity, ceiling: list.ranked.at(-1)?.score });
   }
   return list;
 }

@@ -40,7 +40,12 @@ export function matchPattern(places: Places, entry: number, pattern: Pattern, ma
       continue;
     }
     before++;
-    if (opening !== openingUnit && openingSyllables === undefined) continue;
+    if (opening !== openingUnit) {
+      if (openingSyllables === undefined) continue;
+      // Most characters have one reading, which settles it here.
+      const reading = readings[nameUnits[start]];
+      if (reading <= SYLLABLE_MASK && !openingSyllables[reading]) continue;
+    }
 
     let at = start;
     let filled = 0;

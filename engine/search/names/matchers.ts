@@ -3,7 +3,7 @@ import { Match } from '../ranking';
 import type { PlaceCategory } from '../types';
 import { ASCII_END, bucketOf } from './grams';
 import { NO_MATCH, matchLoosely, matchPattern, type Marks } from './match';
-import { rarestBucket, type Pattern } from './patterns';
+import { isFewLetters, rarestBucket, type Pattern } from './patterns';
 import { bytesOf, entriesBetween, entriesIn } from './postings';
 
 /** One way of matching typed text against entries. */
@@ -15,6 +15,8 @@ export interface Matcher {
   wholeLengths: number;
   /** The most that it gives for anything but a whole name. */
   mostPoints: number;
+  /** The text is so short that it spells many whole names by sound. */
+  isVague: boolean;
 }
 
 /** Every word is in one of the entry's names, in any order. A word has one or more patterns. */
@@ -29,6 +31,7 @@ export function allWords(words: Pattern[][]): Matcher {
   return {
     wholeLengths,
     mostPoints: Match.start + (Match.coverage * longest) / (longest + 1),
+    isVague: words.length === 1 && isFewLetters(words[0][0]),
     candidates(places) {
       const rarest = words
         .map((patterns) => patterns.map((pattern) => rarestBucket(places, pattern)))
@@ -62,6 +65,7 @@ export function mostCharacters(typed: string): Matcher {
   return {
     wholeLengths: 0,
     mostPoints: Match.start,
+    isVague: false,
     candidates(places) {
       const buckets = units
         .filter((unit) => unit >= ASCII_END)
@@ -80,6 +84,7 @@ export function ofKind(categories: readonly PlaceCategory[], word: Pattern): Mat
   return {
     wholeLengths: 0,
     mostPoints: Match.kind,
+    isVague: false,
     candidates: (places) => entriesBetween(categories.map(places.ofCategory)),
     points(places, entry, marks) {
       if (marks) matchPattern(places, entry, word, marks);

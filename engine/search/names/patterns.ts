@@ -36,6 +36,11 @@ function isSpelling(unit: number): boolean {
   return isLetter(unit) || (unit >= 0x3105 && unit <= 0x3129);
 }
 
+/** Two or three letters or Zhuyin symbols, which are the initials of many whole names. */
+export function isFewLetters(pattern: Pattern): boolean {
+  return pattern.length > 1 && pattern.length <= 3 && pattern.every(({ unit }) => isSpelling(unit));
+}
+
 /** The ways to cut pinyin or Zhuyin into the fewest syllables. The last may be half typed. */
 function bySyllable(word: string): Pattern[] {
   const from: Pattern[][] = [];

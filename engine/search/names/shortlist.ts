@@ -28,6 +28,8 @@ export interface Ranked {
 }
 
 const WHOLE_POINTS = Match.whole + Match.bySound;
+/** `qj` spells names all over Taiwan, and is likelier the 全家 nearby than 前金區 far away. */
+const VAGUE_DISTANCE_WEIGHT = 1.5;
 
 /** The best entries so far, over all regions and all ways of reading the text. */
 export class Shortlist {
@@ -45,7 +47,7 @@ export class Shortlist {
   gather(matcher: Matcher, scope: Scope): void {
     const { origin, radiusM = Infinity, area, categories, trust, ceiling = Infinity } = scope;
     if (!(ceiling > this.floor)) return;
-    const { wholeLengths, mostPoints } = matcher;
+    const { wholeLengths, mostPoints, isVague } = matcher;
     const isKind = mostPoints === Match.kind;
     // Whoever asks for a kind of place wants the nearest one, unless they name its town.
     const isByDistance = isKind && origin !== undefined && !area;
@@ -71,11 +73,19 @@ export class Shortlist {
         const isPlain = places.flags[entry] & PlaceFlag.plainName;
         if (isPlain && points >= WHOLE_POINTS && points <= Match.whole) points += Match.plainName;
         const isWhole = points >= WHOLE_POINTS;
-        const earned = (points + importancePoints(importance, isWhole)) * trust + distance;
+        const weight = isVague && isWhole && points < Match.whole ? VAGUE_DISTANCE_WEIGHT : 1;
+        const earned = (points + importancePoints(importance, isWhole)) * trust + distance * weight;
         const score = earned < ceiling ? earned : ceiling - 1 / (2 + earned - ceiling);
         if (score > this.floor) this.add({ places, entry, score, isWhole, matcher });
       }
     }
+  }
+
+  /** Takes points from an entry, which leaves the list if one that was turned away may be better. */
+  demote(listed: Ranked, points: number): void {
+    this.ranked.splice(this.ranked.indexOf(listed), 1);
+    listed.score -= points;
+    if (listed.score >= this.floor) this.add(listed);
   }
 
   hits(): Hit[] {
