@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { lastAtMost } from '../geo/line';
 import { NodeFlag, type RoadPosition } from '../graph/types';
+import { runToEnd, type Job } from '../work/job';
 import { coreSearch } from './coreSearch';
 import { UNREACHABLE } from './costs';
 import { DOWN, LONG_COST, UP, damagedHierarchy } from './hierarchy';
@@ -10,18 +11,38 @@ import type { Weights } from './weights';
 /** Several times the height of any real hierarchy. */
 const MAX_HEIGHT = 1500;
 
-/** The least cost from a node to the destination if turns were free and unrestricted. */
-export type Estimate = (node: number) => number;
+/** Steps of a search that make a few milliseconds of work without a JIT. */
+export const STEPS_PER_SLICE = 256;
+
+/** No more than the cost from the end of an arc to the destination. */
+export type Estimate = (arc: number) => number;
+
+/** An arc that leads to the destination, and the cost from its start to there. */
+interface Entrance {
+  arc: number;
+  cost: number;
+}
+
+/** The least cost if turns were free and unrestricted. */
+export function estimateTo(
+  network: Network,
+  weights: Weights,
+  targets: readonly RoadPosition[]
+): Estimate {
+  const entrances = targets.map((target) => ({ arc: target.arc, cost: weights.upTo(target) }));
+  return runToEnd(estimateVia(network, weights, entrances));
+}
 
 /**
  * Strasser and Zeitz's CH-Potentials. The best way from a node climbs the hierarchy, may cross the
  * core, and descends. All descents are found first; a node's climb is worked out when it is asked.
  */
-export function estimateTo(
+export function* estimateVia(
   { graph, hierarchy }: Network,
   weights: Weights,
-  targets: readonly RoadPosition[]
-): Estimate {
+  entrances: readonly Entrance[]
+): Job<Estimate> {
+  const { arcHead } = graph;
   const { firstUp, up, longEntry } = hierarchy;
   const upCost = hierarchy.upCost[weights.metric];
   const longCost = (entry: number) =>
@@ -35,19 +56,19 @@ export function estimateTo(
     descents.set(node, cost);
     queue.push(node, cost);
   };
-  for (const target of targets) {
-    const back = target.arc ^ 1;
-    const node = graph.arcHead[back];
-    const cost = weights.upTo(target);
+  for (const { arc, cost } of entrances) {
+    const back = arc ^ 1;
+    const node = arcHead[back];
     if (!(graph.nodeFlags[node] & NodeFlag.blocked)) {
       descendFrom(node, cost);
     } else if (graph.isDrivable(back)) {
       // An arc that starts at a bollard is entered only by turning round there.
       descents.set(node, 0);
-      descendFrom(graph.arcHead[target.arc], weights.whole(back) + cost);
+      descendFrom(arcHead[arc], weights.whole(back) + cost);
     }
   }
-  while (queue.length > 0) {
+  for (let count = 1; queue.length > 0; count++) {
+    if (count % STEPS_PER_SLICE === 0) yield;
     const cost = queue.peekValue()!;
     const node = queue.pop()!;
     if (cost > descents.get(node)!) continue;
@@ -76,5 +97,5 @@ export function estimateTo(
     known.set(node, least);
     return least;
   }
-  return (node) => known.get(node) ?? climb(node, 0);
+  return (arc) => known.get(arcHead[arc]) ?? climb(arcHead[arc], 0);
 }

@@ -22,8 +22,6 @@ const SMALL_ISLANDS = { reachM: 1200, furtherM: 600 };
 /** An end may always be moved this far to leave a cut-off road, and up to half the trip's length. */
 const SHORT_WALK_M = 100;
 const MAX_POCKETS = 64;
-/** A search this long has probably met a rule that shuts the destination off. */
-const SUSPICIOUS_SLICES = 80;
 
 /** A reroute has the same destination, so it keeps all that the last search learned about it. */
 const lastEstimates = new WeakMap<Weights, { key: string; estimate: Estimate }>();
@@ -37,14 +35,8 @@ function estimateFor(network: Network, weights: Weights, targets: readonly RoadP
 }
 
 function* connect(network: Network, weights: Weights, trip: Trip): Job<Way | Pocket | undefined> {
-  const search = findWay(network, weights, estimateFor(network, weights, trip.targets), trip);
-  for (let slice = 1; ; slice++) {
-    const step = search.next();
-    if (step.done) return step.value ?? (yield* findPocket(network, trip, false));
-    const pocket = slice === SUSPICIOUS_SLICES && (yield* findPocket(network, trip, true));
-    if (pocket) return pocket;
-    yield;
-  }
+  const estimate = estimateFor(network, weights, trip.targets);
+  return (yield* findWay(network, weights, estimate, trip)) ?? (yield* findPocket(network, trip));
 }
 
 /** A trip from or to the very point of a junction has no need of the road on its far side. */

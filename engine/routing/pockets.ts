@@ -1,10 +1,10 @@
 import { lengthOfM } from '../graph/arcs';
 import type { RoadPosition } from '../graph/types';
 import type { Job } from '../work/job';
-import { BARRIER_COST } from './costs';
+import { STEPS_PER_SLICE } from './estimate';
 import type { Network } from './network';
 import { FORBIDDEN } from './rules';
-import { ARCS_PER_SLICE, type Trip } from './search';
+import type { Trip } from './search';
 import { Turn } from './turns';
 
 /** More than all the roads of any small island. */
@@ -23,28 +23,23 @@ function spreadFrom(side: Pocket['side'], positions: readonly RoadPosition[]) {
 
 /**
  * Spreads from both ends of a trip at the same rate, and gives the first that runs out of road.
- * With `publicOnly` it enters no private road. The time of arrival is unknown, so at that end every
- * timed rule counts as binding.
+ * The time of arrival is unknown, so at that end every timed rule counts as binding.
  */
 export function* findPocket(
-  { graph, hierarchy, rules, turnAt }: Network,
-  { starts, targets, atMs }: Trip,
-  publicOnly: boolean
+  { graph, rules, turnAt }: Network,
+  { starts, targets, atMs }: Trip
 ): Job<Pocket | undefined> {
   const mayFollow = (from: number, to: number, clockMs?: () => number) =>
     graph.isDrivable(from) &&
     graph.isDrivable(to) &&
     turnAt(from, to) !== Turn.impossible &&
     rules.follow(from, to, clockMs) !== FORBIDDEN;
-  const armsAtEndOf = (arc: number) =>
-    Array.from(graph.arcsFrom(graph.arcHead[arc])).filter(
-      (arm) => !publicOnly || hierarchy.costs.quick.entry(arm) < BARRIER_COST
-    );
+  const armsAtEndOf = (arc: number) => graph.arcsFrom(graph.arcHead[arc]);
 
   const ahead = spreadFrom('start', starts);
   const behind = spreadFrom('end', targets);
   for (let count = 1; count <= LARGEST_POCKET_ARCS * 2; count++) {
-    if (count % ARCS_PER_SLICE === 0) yield;
+    if (count % STEPS_PER_SLICE === 0) yield;
     const spread = ahead.coveredM < behind.coveredM ? ahead : behind;
     const { side, arcs } = spread;
     const arc = spread.waiting.next().value;

@@ -1,8 +1,9 @@
 import FlatQueue from 'flatqueue';
 import type { RoadPosition } from '../graph/types';
 import type { Job } from '../work/job';
+import { estimateByApproach } from './approach';
 import { TOLL_COST, UNREACHABLE, type Metric } from './costs';
-import type { Estimate } from './estimate';
+import { STEPS_PER_SLICE, type Estimate } from './estimate';
 import type { Network } from './network';
 import { FORBIDDEN } from './rules';
 import type { Timer } from './timing';
@@ -17,8 +18,10 @@ import type { Weights } from './weights';
  */
 const ESTIMATE_RAISE_SHIFT: Record<Metric, number> = { quick: 8, easy: 7 };
 
-/** A few milliseconds of work without a JIT. */
-export const ARCS_PER_SLICE = 256;
+/** Few searches take more steps. At this many, and at each doubling, the estimate is made anew. */
+const STALLED_STEPS = 4096;
+/** The work given to a new estimate, against that of the search so far. */
+const APPROACH_SHARE = 0.25;
 
 export interface Trip {
   starts: readonly RoadPosition[];
@@ -45,11 +48,13 @@ export function directWay({ starts, targets }: Trip, weights: Weights): Way | un
 
 /** A* over arcs, so that turn costs and restrictions are exact. It shares no state between calls. */
 export function* findWay(
-  { graph, rules, turnAt }: Network,
+  network: Network,
   weights: Weights,
   estimate: Estimate,
-  trip: Trip
+  trip: Trip,
+  stalledSteps = STALLED_STEPS
 ): Job<Way | undefined> {
+  const { graph, rules, turnAt } = network;
   const { firstArc, nodeArcs, arcHead, edgeType, typeFlags } = graph;
   const { turn: turnCost, whole } = weights;
   const raiseShift = ESTIMATE_RAISE_SHIFT[weights.metric];
@@ -62,12 +67,13 @@ export function* findWay(
   const labelCost: number[] = [];
   const labelParent: number[] = [];
   const bestLabel = new Map<number, number>();
-  const queue = new FlatQueue<number>();
+  let queue = new FlatQueue<number>();
+  const raised = (left: number) => left + ((left & (TOLL_COST - 1)) >> raiseShift);
 
   function reach(arc: number, state: number, cost: number, parent: number) {
     const rival = bestLabel.get(state);
     if (rival !== undefined && labelCost[rival] <= cost) return;
-    const left = estimate(arcHead[arc]);
+    const left = estimate(arc);
     if (left >= UNREACHABLE) return;
     if (rival !== undefined) labelState[rival] = FORBIDDEN;
     const label = labelArc.push(arc) - 1;
@@ -75,7 +81,20 @@ export function* findWay(
     labelCost.push(cost);
     labelParent.push(parent);
     bestLabel.set(state, label);
-    queue.push(label, cost + left + ((left & (TOLL_COST - 1)) >> raiseShift));
+    queue.push(label, cost + raised(left));
+  }
+
+  const spent = new Set<number>();
+  function* estimateAnew(arcCount: number): Job<void> {
+    estimate = yield* estimateByApproach(network, weights, targets, spent, arcCount);
+    const waiting = queue;
+    queue = new FlatQueue<number>();
+    for (let count = 0; waiting.length > 0; count++) {
+      if (count % STEPS_PER_SLICE === 0) yield;
+      const label = waiting.pop()!;
+      const left = labelState[label] === FORBIDDEN ? UNREACHABLE : estimate(labelArc[label]);
+      if (left < UNREACHABLE) queue.push(label, labelCost[label] + raised(left));
+    }
   }
 
   const startOffsetM = (arc: number) => starts.find((start) => start.arc === arc)!.offsetM;
@@ -100,10 +119,11 @@ export function* findWay(
   let leastCost = UNREACHABLE;
   let arrival: { label: number; target: RoadPosition } | undefined;
   for (let count = 1; queue.length > 0 && queue.peekValue()! < leastCost; count++) {
-    if (count % ARCS_PER_SLICE === 0) yield;
+    if (count % STEPS_PER_SLICE === 0) yield;
     const label = (current = queue.pop()!);
     const state = labelState[label];
     if (state === FORBIDDEN) continue;
+    spent.add(state);
     const from = labelArc[label];
     const node = arcHead[from];
     for (let i = firstArc[node], end = firstArc[node + 1]; i < end; i++) {
@@ -120,6 +140,10 @@ export function* findWay(
         arrival = { label, target };
       }
       reach(arc, next, turned + whole(arc), label);
+    }
+    if (count >= stalledSteps) {
+      yield* estimateAnew(count * APPROACH_SHARE);
+      stalledSteps *= 2;
     }
   }
   if (!arrival) return undefined;

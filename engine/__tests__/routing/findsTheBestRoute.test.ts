@@ -91,10 +91,13 @@ describe('the search', () => {
         };
         const least = plainDijkstra(network, weights, trip.starts, NOON)(trip.targets);
         const estimate = estimateTo(network, weights, trip.targets);
-        const cost = runToEnd(findWay(network, weights, estimate, trip))?.cost ?? Infinity;
-        expect(cost).toBeGreaterThanOrEqual(least);
+        const costs = [1, 6, 20, Infinity].map(
+          (stalledSteps) =>
+            runToEnd(findWay(network, weights, estimate, trip, stalledSteps))?.cost ?? Infinity
+        );
+        expect(Math.min(...costs)).toBeGreaterThanOrEqual(least);
         if (least === Infinity) continue;
-        expect(cost - least).toBeLessThanOrEqual((least % TOLL_COST) / 100);
+        expect(Math.max(...costs) - least).toBeLessThanOrEqual((least % TOLL_COST) / 100);
         routed++;
       }
       expect(routed).toBeGreaterThan(20);
