@@ -6,9 +6,12 @@ import { RoadFlag, type RoadGraph } from '../graph/types';
 export const COST_PER_SECOND = 10;
 
 // What a route must keep off counts in the high bits, where it outweighs any amount of time.
-/** For each tolled arc, when tolls are avoided: 29 hours. */
-export const TOLL_COST = 1 << 20;
-/** For going into or out of roads that are not for through traffic. Never paid to save a toll. */
+/** For each tolled arc, when tolls are avoided: 116 hours. The longest track counts as 70. */
+export const TOLL_COST = 1 << 22;
+/**
+ * For going into or out of roads that are not for through traffic. In and out is 32 tolled arcs,
+ * as many as the longest run of freeway between interchanges.
+ */
 export const BARRIER_COST = 1 << 26;
 export const UNREACHABLE = 1 << 30;
 

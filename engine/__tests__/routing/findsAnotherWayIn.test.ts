@@ -9,6 +9,10 @@ import { runToEnd } from '../../work/job';
 import { NOON, RAMP, STREET, all, requestOn } from './support';
 
 const ONE_WAY = { ...STREET, oneway: 'yes' };
+const TOWN = {
+  ...all('ABCDEFG HIJKLMN OPQRSTU VWXYZab cdefghi jklmnop', STREET),
+  ...all('AHOVcj BIPWdk CJQXel DKRYfm ELSZgn FMTaho GNUbip', STREET),
+};
 const BAN = { type: 'restriction', restriction: 'no_straight_on' };
 const BANNED_TURN = { relations: [{ tags: BAN, members: { from: 'qr', via: 'r', to: 'rsu' } }] };
 /** In keeping with the size of the town. */
@@ -16,10 +20,6 @@ const STALLED_STEPS = 8;
 
 /** A town with two ways to `s`: a free one by `q`, and a tolled one by `t`. */
 function townWith({ ways, relations }: Partial<Drawing>) {
-  const streets = [
-    'ABCDEFG HIJKLMN OPQRSTU VWXYZab cdefghi jklmnop',
-    'AHOVcj BIPWdk CJQXel DKRYfm ELSZgn FMTaho GNUbip',
-  ];
   return drawMap(
     `
              u s
@@ -32,7 +32,7 @@ function townWith({ ways, relations }: Partial<Drawing>) {
     {
       gridM: 100,
       ways: {
-        ...all(streets.join(' '), STREET),
+        ...TOWN,
         ...all('Gq qr rsu', ONE_WAY),
         Ntr: { ...ONE_WAY, toll: 'yes' },
         ...ways,
@@ -95,4 +95,31 @@ describe('a destination whose obvious way in is barred', () => {
     expect(way).toBeUndefined();
     expect(turnsTried).toBeLessThan(avoidTolls(drawn, Infinity).turnsTried / 5);
   });
+});
+
+describe('a destination far up a forest track', () => {
+  it.each([30, 60])(
+    'is reached without a search of the whole town, by two of %i km',
+    async (km) => {
+      const gap = '-'.repeat(km * 10);
+      const drawn = await drawMap(
+        `
+      ABCDEFG${gap}q${gap}s
+      HIJKLMN${gap}r
+      OPQRSTU
+      VWXYZab
+      cdefghi
+      jklmnop`,
+        {
+          gridM: 100,
+          origin: { lat: 23.7, lon: 120.25 },
+          ways: { ...TOWN, ...all('Gqs qr', { highway: 'track' }) },
+          parts: ['roads', 'hierarchy'],
+        }
+      );
+      const { way, turnsTried } = avoidTolls(drawn, Infinity);
+      expect(way).toBeDefined();
+      expect(turnsTried).toBeLessThan(100);
+    }
+  );
 });
