@@ -32,7 +32,10 @@ const recordSchema = savedPlaceSchema.extend({
   updatedAt: anyIsoDate,
 });
 
-const envelopeSchema = z.object({ formatVersion: z.number(), places: z.unknown().optional() });
+const envelopeSchema = z.object({
+  formatVersion: z.number().or(z.string().max(20)),
+  places: z.unknown().optional(),
+});
 
 export function writeBackup(places: readonly SavedPlace[], nowMs: number): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt: new Date(nowMs), places });
@@ -71,7 +74,8 @@ export async function readBackup(file: PickedFile): Promise<SavedPlace[] | Backu
     return { fault: 'notBackup' };
   }
   const { formatVersion, places } = envelope;
-  if (formatVersion !== FORMAT_VERSION) return { fault: 'version', version: String(formatVersion) };
+  if (formatVersion !== FORMAT_VERSION)
+    return { fault: 'version', version: JSON.stringify(formatVersion) };
   if (!Array.isArray(places)) return { fault: 'notBackup' };
   return places.length > MAX_PLACES ? { fault: 'tooMany' } : checkRecords(places);
 }
