@@ -12,7 +12,7 @@ import { SignalHint, ThenHint } from './Hints';
 import { TripBar } from './TripBar';
 import { TurnPanel } from './TurnPanel';
 
-const VIEW_ICONS = { '2d': 'video-2d', '3d': 'video-3d', split: 'view-split-horizontal' } as const;
+const VIEW_ICONS = { '2d': 'video-2d', '3d': 'video-3d', split: 'view-agenda-outline' } as const;
 
 function ViewButton() {
   const { t } = useTranslation();

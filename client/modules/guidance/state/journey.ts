@@ -11,7 +11,7 @@ export interface Plan {
 
 export type PlanFailure = RouteFailure | { error: 'engine-failed' };
 
-/** The spec's NavSession, whose state is the view's and whose route is the journey's. */
+/** One guided trip. Its state is the view's, and its route is the journey's. */
 export interface Session {
   id: string;
   startedAt: number;
