@@ -53,8 +53,8 @@ test('new speed cameras cost only their own bytes', async () => {
 });
 
 test('a killed download goes on from where it was', async () => {
-  // Two files are made, and the cameras and three of the graph's five chunks are written.
-  disk.changesLeft = 6;
+  // A folder and two files are made. The cameras and three of the graph's five chunks are written.
+  disk.changesLeft = 7;
   await phone.install();
   phone.restart();
   expect(await phone.wholeMap(v1)).toBeUndefined();
