@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { transformSync } from 'esbuild';
 import { describe, expect, it } from 'vitest';
 import { DEV_OPERATOR_TOKEN } from '../../host/operatorToken';
 
@@ -37,9 +38,13 @@ describe.skipIf(!SHUNLU_EXPORT).each(['android', 'ios'])('the %s bundle', (platf
   });
 
   it('uses no Node API, and nothing that Hermes lacks', () => {
-    const offenders = open().ours.filter(
-      ({ text }) => HERMES_LACKS.test(text) || NODE_ONLY.test(text)
-    );
+    const offenders = open().ours.filter(({ name, text }) => {
+      const { code } = transformSync(text, {
+        loader: path.extname(name).slice(1),
+        minifyWhitespace: true,
+      });
+      return HERMES_LACKS.test(code) || NODE_ONLY.test(code);
+    });
     expect(offenders.map(({ name }) => name)).toEqual([]);
   });
 });
