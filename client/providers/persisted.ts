@@ -24,16 +24,13 @@ export function onStorageTrouble(listener: typeof report): void {
   report = listener;
 }
 
-/** An action that writes waiting changes now, for when timers don't run or a kill may follow. */
-export const flushStored = () => ({ type: FLUSH, result: () => {} });
-
 /**
  * Keeps the fields that `schema` names across restarts. What can't be read, or comes from a newer
  * release, is copied aside before the slice starts afresh, so that it is never overwritten.
  */
 export function persisted<S>(key: string, schema: ZodObject, reducer: Reducer<S>): Reducer<S> {
   const stored = schema.extend({ _persist: versionSchema });
-  return persistReducer<S>(
+  const keeping = persistReducer<S>(
     {
       key,
       keyPrefix: '',
@@ -55,4 +52,11 @@ export function persisted<S>(key: string, schema: ZodObject, reducer: Reducer<S>
     },
     reducer
   ) as unknown as Reducer<S>;
+
+  // redux-persist would write on a timer, which a kill beats and Android stops in the background.
+  return (state, action) => {
+    const next = keeping(state, action);
+    if (next !== state) keeping(next, { type: FLUSH, result: () => {} });
+    return next;
+  };
 }

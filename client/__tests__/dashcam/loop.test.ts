@@ -1,4 +1,5 @@
-import { lockIncident, stopRecording, toggleLock } from '@/modules/dashcam/actions';
+import { lockIncident, stopRecording } from '@/modules/dashcam/actions';
+import { lockToggled } from '@/modules/dashcam/slice';
 import { createMMKV } from 'react-native-mmkv';
 import { fakeTime, openRig, pass } from './rig';
 
@@ -45,7 +46,7 @@ test('with every clip locked it stops and says so, and goes on once one is unloc
   expect(rig.toast()).toMatch('locked clips fill');
   expect(rig.clips.size).toBe(4);
 
-  rig.dispatch(toggleLock(rig.dashcam().clips[0].id));
+  rig.dispatch(lockToggled(rig.dashcam().clips[0].id));
   await rig.start();
   await pass(2);
   expect(rig.dashcam()).toMatchObject({ camera: 'recording', stoppedBy: undefined });

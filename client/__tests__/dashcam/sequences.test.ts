@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createMMKV } from 'react-native-mmkv';
-import { changeCap, lockIncident, stopRecording, toggleLock } from '@/modules/dashcam/actions';
+import { changeCap, lockIncident, stopRecording } from '@/modules/dashcam/actions';
+import { lockToggled } from '@/modules/dashcam/slice';
 import { deleteClips } from '@/modules/dashcam/filing';
 import { totalBytes } from '@/modules/dashcam/storage';
 import { settingsChanged } from '@/modules/settings/slice';
@@ -20,7 +21,7 @@ const MOVES = {
   recordMore: record,
   stop: (rig) => rig.dispatch(stopRecording()),
   incident: (rig) => rig.dispatch(lockIncident()),
-  lock: withClip(({ id }) => toggleLock(id)),
+  lock: withClip(({ id }) => lockToggled(id)),
   delete: withClip((clip) => deleteClips([clip])),
   cap: (rig, n) => rig.dispatch(changeCap(pick([500, 1000], n))),
   loop: (rig, n) => rig.dispatch(settingsChanged({ loopMinutes: pick([1, 3, 5], n) })),

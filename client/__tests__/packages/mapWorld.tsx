@@ -7,7 +7,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { checkForUpdate, installMaps } from '@/modules/packages/actions';
 import { selectAtlas } from '@/modules/packages/atlas';
 import { startPackages } from '@/modules/packages/start';
-import { flushStored } from '@/providers/persisted';
 import { mapFolder } from '@/services/maps/mapFolder';
 import { sha256 } from '@/services/maps/sha256';
 import { filler, fillerPackage, type FillerPackage } from '../../../dev/packages/filler';

@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv';
 import { settingsChanged } from '@/modules/settings/slice';
-import { flushStored, onStorageTrouble } from '@/providers/persisted';
+import { onStorageTrouble } from '@/providers/persisted';
 import { openStore } from '../support/harness';
 
 const storage = createMMKV();
@@ -11,7 +11,6 @@ beforeEach(() => troubles.mockClear());
 it('keeps a setting across a restart', async () => {
   const { store } = await openStore();
   store.dispatch(settingsChanged({ overLimitToleranceKmh: 5 }));
-  store.dispatch(flushStored());
   expect((await openStore()).store.getState().settings.overLimitToleranceKmh).toBe(5);
   expect(troubles).not.toHaveBeenCalled();
 });
@@ -29,7 +28,6 @@ it.each([
 ])('sets aside a stored list that is %s', async (_, text) => {
   storage.set('places', text);
   const { store } = await openStore();
-  store.dispatch(flushStored());
   const aside = storage.getAllKeys().filter((key) => key.startsWith('places.unreadable'));
   expect(aside.map((key) => storage.getString(key))).toEqual([text]);
   expect(troubles).toHaveBeenCalledWith('setAside');
@@ -42,7 +40,6 @@ it('reports a save that fails', async () => {
     throw new Error('no space');
   });
   store.dispatch(settingsChanged({ voiceOn: false }));
-  store.dispatch(flushStored());
   full.mockRestore();
   await new Promise((settled) => setTimeout(settled));
   expect(troubles).toHaveBeenCalledWith('saveFailed');

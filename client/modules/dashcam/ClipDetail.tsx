@@ -10,10 +10,10 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themed } from '@/hooks/useTheme';
 import { showToast } from '@/modules/toasts/slice';
-import { toggleLock } from './actions';
 import type { DashcamClip } from './clip';
 import { ClipPlayer } from './ClipPlayer';
 import { DeleteClipButton } from './DeleteClipButton';
+import { lockToggled } from './slice';
 import { useClipWords } from './useClipWords';
 
 interface ClipDetailProps {
@@ -53,7 +53,7 @@ export function ClipDetail({ clip, onBack }: ClipDetailProps) {
             look="tinted"
             icon={clip.locked ? 'lock-open-variant' : 'lock'}
             label={lockAction}
-            onPress={() => dispatch(toggleLock(clip.id))}
+            onPress={() => dispatch(lockToggled(clip.id))}
           />
         </ScrollView>
       </View>

@@ -4,9 +4,9 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SPACE } from '@/constants/theme';
 import { useScreens } from '@/hooks/useScreens';
 import { useAppDispatch } from '@/hooks/useStore';
-import { toggleLock } from './actions';
 import type { DashcamClip } from './clip';
 import { DeleteClipButton } from './DeleteClipButton';
+import { lockToggled } from './slice';
 import { useClipWords } from './useClipWords';
 
 interface ClipRowProps {
@@ -27,7 +27,7 @@ export function ClipRow({ clip }: ClipRowProps) {
         icon={clip.locked ? 'lock' : 'lock-open-variant-outline'}
         tone={clip.locked ? 'accentText' : 'muted'}
         label={`${lockAction} ${title}`}
-        onPress={() => dispatch(toggleLock(clip.id))}
+        onPress={() => dispatch(lockToggled(clip.id))}
       />
       <DeleteClipButton clip={clip} style={styles.last} />
     </ListRow>

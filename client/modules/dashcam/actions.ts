@@ -1,10 +1,9 @@
 import { i18n } from '@/locales';
 import { settingsChanged } from '@/modules/settings/slice';
 import { showToast } from '@/modules/toasts/slice';
-import { flushStored } from '@/providers/persisted';
 import type { AppThunk } from '@/providers/store';
 import { deleteClips } from './filing';
-import { incidentMarked, lockToggled, statusChanged, type StopReason } from './slice';
+import { incidentMarked, statusChanged, type StopReason } from './slice';
 import { RESERVE_BYTES, hasRoom, overflow } from './storage';
 
 export const stopRecording =
@@ -30,16 +29,8 @@ export const startRecording =
     return dispatch(statusChanged({ wanted: true, stoppedBy: undefined }));
   };
 
-export const toggleLock =
-  (id: string): AppThunk =>
-  (dispatch) => {
-    dispatch(lockToggled(id));
-    dispatch(flushStored());
-  };
-
 export const lockIncident = (): AppThunk => (dispatch) => {
   dispatch(incidentMarked());
-  dispatch(flushStored());
   dispatch(showToast(i18n.t('dashcam.incidentLocked')));
 };
 

@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-import { flushStored } from '@/providers/persisted';
 import type { AppThunk } from '@/providers/store';
 import type { StoredFile } from '@/services/recording/types';
 import type { DashcamClip } from './clip';
@@ -55,7 +54,6 @@ export const fileTake =
     const file = await clipFiles.keep(take, id);
     if (file.sizeBytes < LEAST_CLIP_BYTES) return dispatch(deleteClips([clipOf(file, 0)]));
     dispatch(clipFiled(clipOf(file, seconds ?? (await clipFiles.playableSeconds(file.name)))));
-    dispatch(flushStored());
   };
 
 /** Brings the list and the folders back into agreement. The camera must not be recording. */

@@ -2,7 +2,6 @@ import uuid from 'react-native-uuid';
 import { i18n } from '@/locales';
 import { selectSessionId } from '@/modules/guidance/slice';
 import { showToast } from '@/modules/toasts/slice';
-import { flushStored } from '@/providers/persisted';
 import type { AppStore, RootState } from '@/providers/store';
 import { watch } from '@/providers/watch';
 import type { Services } from '@/services';
@@ -83,7 +82,6 @@ export class RecordingLoop {
     const id = uuid.v4();
     const startedAt = new Date(this.services.clock.now()).toISOString();
     dispatch(clipStarted({ id, startedAt, locked: false, sessionId: selectSessionId(getState()) }));
-    dispatch(flushStored());
     this.later(trimToCap());
 
     const take = await this.supervise(recording);

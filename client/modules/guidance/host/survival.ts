@@ -1,5 +1,4 @@
 import { i18n } from '@/locales';
-import { flushStored } from '@/providers/persisted';
 import type { AppStore } from '@/providers/store';
 import { watch } from '@/providers/watch';
 import type { Services } from '@/services';
@@ -24,7 +23,6 @@ export function keepTripAlive(store: AppStore, { clock, tripHost }: Services): v
     const unfinished =
       guiding && destination ? { destination, kind, startedAt: clock.now() } : null;
     store.dispatch(remembered({ unfinished }));
-    store.dispatch(flushStored());
   });
 
   watch(store, selectChosenRoute, (route) => {
