@@ -35,12 +35,14 @@ export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) 
       onPress={() => onPress()}
       style={[styles.card, chosen && styles.chosen]}>
       <View style={styles.line}>
-        <Label type="strong" style={styles.kind}>
-          {t(`guidance.preview.kinds.${route.kind}`)}
+        <View style={styles.kind}>
+          <Label type="strong">{t(`guidance.preview.kinds.${route.kind}`)}</Label>
           {route.alsoKinds.includes('fastest') && (
-            <Label type="caption" tone="muted">{`  ${t('guidance.preview.alsoFastest')}`}</Label>
+            <Label type="caption" tone="muted">
+              {t('guidance.preview.alsoFastest')}
+            </Label>
           )}
-        </Label>
+        </View>
         <Label type="heading">{format.duration(route.durationS)}</Label>
       </View>
       <View style={styles.line}>
@@ -100,7 +102,15 @@ const useStyles = themed((colors) =>
       justifyContent: 'space-between',
       columnGap: SPACE.s,
     },
-    kind: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+    kind: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: SPACE.s,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 170,
+    },
     flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     flagText: { fontWeight: '700' },
   })
