@@ -23,9 +23,15 @@ export function StatusRow({ record, awayM }: StatusRowProps) {
     t('search.updatedAt', { time: format.clockTime(Date.parse(updatedAt)) }),
   ];
   return (
-    <ListRow icon="cctv" title={sectionName ?? roadName} detail={facts.filter(Boolean).join(' · ')}>
+    <ListRow
+      icon="cctv"
+      title={sectionName?.replaceAll('交流道', '') ?? roadName}
+      detail={facts.filter(Boolean).join(' · ')}>
       <View accessible style={styles.reading}>
-        <Label type="strong">{Math.round(avgSpeedKmh)} km/h</Label>
+        <Label type="strong">{Math.round(avgSpeedKmh)}</Label>
+        <Label type="tiny" tone="muted">
+          km/h
+        </Label>
         <Label type="label" tone={TONES[level]}>
           {t(`search.levels.${level}`)}
         </Label>
@@ -34,4 +40,6 @@ export function StatusRow({ record, awayM }: StatusRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ reading: { alignItems: 'flex-end', paddingLeft: SPACE.m } });
+const styles = StyleSheet.create({
+  reading: { alignItems: 'center', paddingLeft: SPACE.m, paddingVertical: SPACE.xs },
+});

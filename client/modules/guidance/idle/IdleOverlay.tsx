@@ -17,6 +17,7 @@ import { Dashboard, type OverlayProps } from '../gauges/Dashboard';
 import { SignalHint } from '../guiding/Hints';
 import { Overview } from '../Overview';
 import { MissingMapNotice } from './MissingMapNotice';
+import { selectRemembered } from '../slice';
 import { ResumeOffer } from './ResumeOffer';
 import { RoadPill } from './RoadPill';
 
@@ -68,6 +69,7 @@ export function IdleOverlay(props: OverlayProps) {
   const { width, height } = useSafeAreaFrame();
   const landscape = useLandscape();
   const split = useAppSelector((state) => state.settings.mapView === 'split');
+  const offering = useAppSelector((state) => !!selectRemembered(state).unfinished);
 
   const paddingTop = insets.top + SPACE.s;
   const overview = split && (
@@ -109,7 +111,8 @@ export function IdleOverlay(props: OverlayProps) {
       </View>
       <Dashboard {...props} hints={hints} insetRight={insetRight} />
       <View style={[styles.foot, { marginLeft: insets.left, marginRight: insetRight }]}>
-        <RoadPill />
+        {/* On its side, a phone has no room for both the offer and this. */}
+        {!(landscape && offering) && <RoadPill />}
       </View>
     </View>
   );
