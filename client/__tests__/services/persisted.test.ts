@@ -27,7 +27,7 @@ it.each([
   ],
 ])('sets aside a stored list that is %s', async (_, text) => {
   storage.set('places', text);
-  const { store } = await openStore();
+  await openStore();
   const aside = storage.getAllKeys().filter((key) => key.startsWith('places.unreadable'));
   expect(aside.map((key) => storage.getString(key))).toEqual([text]);
   expect(troubles).toHaveBeenCalledWith('setAside');
