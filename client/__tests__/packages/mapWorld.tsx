@@ -113,7 +113,6 @@ export async function launch(overrides = {}) {
     task: () => app.store.getState().packages.tasks.taiwan,
     reaches: (wanted?: string) => until(() => expect(version()).toBe(wanted)),
     relaunch() {
-      app.store.dispatch(flushStored());
       disk.mount(disk.root);
       return launch(overrides);
     },
