@@ -95,5 +95,3 @@ export function createSoundQueue(sound: SoundService, clock: Clock, listening: (
     },
   };
 }
-
-export type SoundQueue = ReturnType<typeof createSoundQueue>;

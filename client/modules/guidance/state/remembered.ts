@@ -17,8 +17,6 @@ const storedSchema = z.object({
   voiceExplained: z.boolean().default(false),
 });
 
-export type UnfinishedTrip = z.infer<typeof unfinishedSchema>;
-
 const slice = createSlice({
   name: 'remembered',
   initialState: storedSchema.parse({}),
