@@ -10,4 +10,9 @@ writeFileSync(
   JSON.stringify({ worker: textOf('maplibre-gl-worker.mjs'), css: textOf('maplibre-gl.css') })
 );
 
-module.exports = getDefaultConfig(__dirname);
+// Expo compiles the map view's absolute path and the server's address into modules, but keys the
+// cache, which every checkout on a machine shares, by neither.
+module.exports = {
+  ...getDefaultConfig(__dirname),
+  cacheVersion: `${__dirname} ${process.env.EXPO_PUBLIC_SERVER_URL}`,
+};
