@@ -36,6 +36,7 @@ export function routeAlong(map: RegionMap, arcs: number[]): Route {
     bounds: boundsOf(points),
     path,
     congestion: [],
+    hasLiveTraffic: false,
     alsoKinds: [],
     tollsUnavoidable: false,
   };

@@ -99,6 +99,7 @@ export function liveParts(conditions: Conditions, stretch: Stretch) {
     path,
     durationS: Math.round(path.arcEndS.at(-1)!),
     congestion: congestionOn(conditions, path),
+    hasLiveTraffic: path.arcs.some((arc) => conditions.reported.has(arc)),
   };
 }
 
@@ -112,7 +113,7 @@ export function* assembleRoute(
   const { map, graph } = conditions.network;
   const destination = { lat: request.to.lat, lon: request.to.lon };
   yield;
-  const { path, durationS, congestion } = liveParts(conditions, stretch);
+  const { path, durationS, ...traffic } = liveParts(conditions, stretch);
   const distanceM = Math.round(path.arcEndM.at(-1)!);
   const shape = shapeOf(graph, path);
   yield;
@@ -134,7 +135,7 @@ export function* assembleRoute(
     destination,
     bounds: boundsOfUnits(shape),
     path,
-    congestion,
+    ...traffic,
     alsoKinds: [],
     tollsUnavoidable: kind === 'avoidTolls' && takesTolledRoad(graph, path),
   };

@@ -8,15 +8,22 @@ import { weightsFor, type Weights } from './weights';
 export interface Conditions {
   network: Network;
   slowdowns: Slowdowns;
+  /** The arcs whose traffic is known, slow or not. */
+  reported: ReadonlySet<number>;
   timer: Timer;
   weights(kind: RouteKind): Weights;
 }
 
-export function conditionsOf(network: Network, slowdowns: Slowdowns): Conditions {
+export function conditionsOf(
+  network: Network,
+  slowdowns: Slowdowns,
+  reported: ReadonlySet<number> = new Set(slowdowns.keys())
+): Conditions {
   const made: Partial<Record<RouteKind, Weights>> = {};
   return {
     network,
     slowdowns,
+    reported,
     timer: timerFor(network, slowdowns),
     weights: (kind) => (made[kind] ??= weightsFor(network, kind, slowdowns)),
   };

@@ -22,7 +22,7 @@ function* conditionsAt({ feed, latest }: Traffic, map: RegionMap, atMs: number):
   if (known && atMs >= known.fromMs && atMs <= known.toMs) return known.conditions;
   const network = yield* openNetwork(map);
   const spell = yield* slowdownsAt(feed.get(map) ?? [], atMs);
-  const conditions = conditionsOf(network, spell.slowdowns);
+  const conditions = conditionsOf(network, spell.slowdowns, spell.reported);
   latest.set(map, { ...spell, conditions });
   return conditions;
 }

@@ -52,6 +52,8 @@ export interface Route {
   bounds: Bounds;
   path: RoutePath;
   congestion: Congestion[];
+  /** Fresh live records cover some of it. If not, having no congestion does not mean clear roads. */
+  hasLiveTraffic: boolean;
   /** Other kinds that came out the same, and are shown as this one. */
   alsoKinds: RouteKind[];
   /** Avoid tolls found no way without a tolled road. */

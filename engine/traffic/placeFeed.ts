@@ -3,9 +3,9 @@ import { openGraph } from '../graph/roadGraph';
 import type { Job } from '../work/job';
 import type { CameraStatus } from './cameraStatus';
 import { carriagewayOf } from './carriageway';
-import type { PlacedRecord } from './slowdowns';
+import type { PlacedRecord, Slowdown } from './slowdowns';
 
-/** The slow and jammed records of a feed, on each map that has any. */
+/** The records of a feed, on each map that has any. */
 export type PlacedFeed = ReadonlyMap<RegionMap, readonly PlacedRecord[]>;
 
 /** A camera may see standing traffic, but a whole stretch of a jam still creeps along. */
@@ -13,6 +13,11 @@ const CREEP_KMH = 10;
 const TOP_KMH = { jam: 30, slow: 60 };
 
 const RECORDS_PER_SLICE = 200;
+
+function slowdownOf({ level, avgSpeedKmh }: CameraStatus): Slowdown | undefined {
+  if (level === 'free') return undefined;
+  return { level, speedKmh: Math.min(Math.max(avgSpeedKmh, CREEP_KMH), TOP_KMH[level]) };
+}
 
 /** Cameras stay where they are, so most records take their roads from the feed before. */
 export function* placeFeed(
@@ -27,8 +32,7 @@ export function* placeFeed(
   const placed = new Map<RegionMap, PlacedRecord[]>();
   for (const [index, status] of feed.entries()) {
     if (index % RECORDS_PER_SLICE === 0) yield;
-    const { level, lat, lon, roadName, headingDeg, from, to } = status;
-    if (level === 'free') continue;
+    const { lat, lon, roadName, headingDeg, from, to } = status;
     const map = mapAt(atlas, status);
     if (typeof map === 'string') continue;
 
@@ -39,8 +43,7 @@ export function* placeFeed(
     }
     if (!placed.has(map)) placed.set(map, []);
     placed.get(map)!.push({
-      level,
-      speedKmh: Math.min(Math.max(status.avgSpeedKmh, CREEP_KMH), TOP_KMH[level]),
+      slowdown: slowdownOf(status),
       placeKey,
       arcs: known.get(placeKey)!,
       updatedMs: Date.parse(status.updatedAt),

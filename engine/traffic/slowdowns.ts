@@ -9,7 +9,9 @@ export interface Slowdown {
 /** By arc. */
 export type Slowdowns = ReadonlyMap<number, Slowdown>;
 
-export interface PlacedRecord extends Slowdown {
+export interface PlacedRecord {
+  /** None where traffic flows freely. */
+  slowdown?: Slowdown;
   /** The same for records that speak of the same place in the same words. */
   placeKey: string;
   arcs: readonly number[];
@@ -19,6 +21,8 @@ export interface PlacedRecord extends Slowdown {
 /** The slowdowns at a moment, and the time about it in which no record comes or goes. */
 export interface TrafficSpell {
   slowdowns: Slowdowns;
+  /** The arcs that a fresh record speaks for, even if only to say that they are clear. */
+  reported: ReadonlySet<number>;
   fromMs: number;
   toMs: number;
 }
@@ -32,6 +36,7 @@ function isWorse(a: Slowdown, b: Slowdown): boolean {
 /** Where several fresh records speak for one stretch, the worst holds. */
 export function* slowdownsAt(records: readonly PlacedRecord[], atMs: number): Job<TrafficSpell> {
   const slowdowns = new Map<number, Slowdown>();
+  const reported = new Set<number>();
   let fromMs = -Infinity;
   let toMs = Infinity;
   for (const [index, record] of records.entries()) {
@@ -41,10 +46,12 @@ export function* slowdownsAt(records: readonly PlacedRecord[], atMs: number): Jo
       else toMs = Math.min(toMs, changeMs - 1);
     }
     if (Math.abs(atMs - record.updatedMs) > MAX_AGE_MS) continue;
-    for (const arc of record.arcs) {
+    const { arcs, slowdown } = record;
+    for (const arc of arcs) {
+      reported.add(arc);
       const other = slowdowns.get(arc);
-      if (!other || isWorse(record, other)) slowdowns.set(arc, record);
+      if (slowdown && (!other || isWorse(slowdown, other))) slowdowns.set(arc, slowdown);
     }
   }
-  return { slowdowns, fromMs, toMs };
+  return { slowdowns, reported, fromMs, toMs };
 }

@@ -120,6 +120,16 @@ describe('routes in traffic', () => {
     expect(cost('slow') / cost()).toBeCloseTo(1.5);
   });
 
+  it('has live traffic only where a fresh record, even a free one, covers a road of it', () => {
+    const isLive = (...traffic: CameraStatus[]) => plan(drawn, 'AJ', { traffic }).hasLiveTraffic;
+    expect(isLive(status(at('1'), 'free'))).toBe(true);
+    expect(isLive(status(at('1'), 'slow'))).toBe(true);
+    expect(isLive()).toBe(false);
+    expect(isLive(status(at('3'), 'free'))).toBe(false);
+    expect(isLive(status(at('1'), 'free', minutesAgo(11)))).toBe(false);
+    expect(through(status(at('2'), 'free')).hasLiveTraffic).toBe(true);
+  });
+
   it('goes round a jam, and stays in slow traffic', () => {
     expect(way(drawn, 'AJ', { traffic: [status(at('1'), 'jam')] })).toBe('ABKLFGHIJ');
     expect(way(drawn, 'AJ', { traffic: [status(at('1'), 'slow')] })).toBe(BY_FREEWAY);
