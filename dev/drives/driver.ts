@@ -1,8 +1,7 @@
 import { lastAtMost, pointAlong } from '@shunlu/engine/geo/line';
 import { bearingDeg, turnDeg, type LatLon } from '@shunlu/engine/geo/point';
-import { classOf } from '@shunlu/engine/graph/arcs';
-import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { hasFlag, mappedLimitKmh } from '@shunlu/engine/matching/roadKinds';
+import { classOf, isTunnel, mappedLimitKmh } from '@shunlu/engine/graph/arcs';
+import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import type { Chance } from './chance';
 
 /** Arcs that follow one another. By default it runs from the first one's start to the last one's end. */
@@ -56,7 +55,7 @@ export function measurePath(graph: RoadGraph, { arcs, startOffsetM = 0, endOffse
       lon,
       speedMs,
       headingDeg,
-      inTunnel: hasFlag(graph, arc, RoadFlag.tunnel),
+      inTunnel: isTunnel(graph, arc),
     };
   };
   return { startsM, lengthM, placeAt, truthAt };
@@ -81,7 +80,7 @@ function redLights(graph: RoadGraph, arcs: readonly number[], startsM: number[],
     const crossed = graph.arcsAfter(arc).filter((next) => next !== arcs[index + 1]);
     const hasLights =
       classOf(graph, arc) > RoadClass.trunk &&
-      !hasFlag(graph, arc, RoadFlag.tunnel) &&
+      !isTunnel(graph, arc) &&
       crossed.some((other) => classOf(graph, other) <= RoadClass.tertiary);
     const stops = hasLights && chance.happens(RED_LIGHT_CHANCE);
     return stops

@@ -1,6 +1,6 @@
-import { RoadFlag, type RoadGraph } from '../graph/types';
+import { isTunnel } from '../graph/arcs';
+import type { RoadGraph } from '../graph/types';
 import { roadAhead, type Course, type RoadPlace, type Stretch } from '../matching/roadAhead';
-import { hasFlag } from '../matching/roadKinds';
 import type { Cameras } from './cameras';
 import { onRoadAhead } from './sighting';
 
@@ -16,7 +16,7 @@ export function deepCameraLimit(
   course: Course,
   place: RoadPlace
 ): number | undefined {
-  const isOpenAir = ({ arc }: Stretch) => !hasFlag(graph, arc, RoadFlag.tunnel);
+  const isOpenAir = ({ arc }: Stretch) => !isTunnel(graph, arc);
   if (roadAhead(graph, course, place, DEEP_M).some(isOpenAir)) return undefined;
 
   const ahead = roadAhead(graph, course, place, LONGEST_TUNNEL_M);

@@ -1,18 +1,17 @@
 import { camerasOf } from '../alerts/cameras';
 import { isSpeeding } from '../alerts/speeding';
 import type { RegionMap } from '../format/regionMap';
-import { isMainLine } from '../graph/arcs';
+import { hasFlag, isMainLine, isRamp, mappedLimitKmh } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import { RoadFlag, type RoadGraph } from '../graph/types';
 import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import type { Position } from '../matching/position';
-import { hasFlag, mappedLimitKmh } from '../matching/roadKinds';
 import { writtenRoad } from '../text/written';
 import type { Car } from './types';
 
 /** Beside an exit the car may yet be on the main line, and the ramp's limit would be a false alarm. */
 function arcForLimit(graph: RoadGraph, { chosen, candidates }: Match, arc: number): number {
-  if (!chosen || !hasFlag(graph, arc, RoadFlag.ramp)) return arc;
+  if (!chosen || !isRamp(graph, arc)) return arc;
   const rival = candidates.find(
     (other) => isMainLine(graph, other.arc) && other.cost - chosen.cost < PLAIN_LEAD
   );

@@ -1,11 +1,10 @@
 import { distanceM, turnDeg, type LatLon } from '../geo/point';
-import { classOf, levelOf } from '../graph/arcs';
+import { classOf, hasFlag, levelOf } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import { accuracyOf } from '../matching/motion';
 import type { Pose, Position } from '../matching/position';
 import { isOnCourse } from '../matching/roadAhead';
-import { hasFlag } from '../matching/roadKinds';
 import { GOOD_ACCURACY_M } from '../matching/trust';
 import type { Route } from '../routing/types';
 import { OFF_ROUTE_M, nearestOnRoute } from './onRoute';

@@ -1,6 +1,6 @@
-import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
+import { bendDeg, classOf, hasFlag, isMainLine, isRamp, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { hasFlag, isConnector, isRamp, turnBetween } from '../maneuvers/arcs';
+import { isConnector } from '../maneuvers/arcs';
 import { compareBranches } from '../maneuvers/choice';
 import { writtenRoad } from '../text/written';
 import { armsOf } from './intersection';
@@ -19,7 +19,7 @@ export function branchesOf(graph: RoadGraph, arc: number): number[] {
       (next) =>
         classOf(graph, next) <= RoadClass.residential &&
         (isFast || !hasFlag(graph, next, RoadFlag.premises)) &&
-        Math.abs(turnBetween(graph, arc, next)) <= BRANCH_DEG
+        bendDeg(graph, arc, next) <= BRANCH_DEG
     )
     .sort((a, b) => compareBranches(graph, a, b));
 }

@@ -1,7 +1,14 @@
 import { distanceM, turnDeg } from '../geo/point';
-import { classOf, endHeadingDeg, lengthOfM, startHeadingDeg } from '../graph/arcs';
+import {
+  bendDeg,
+  classOf,
+  endHeadingDeg,
+  isOneWay,
+  isRamp,
+  lengthOfM,
+  startHeadingDeg,
+} from '../graph/arcs';
 import { RoadClass, type RoadGraph } from '../graph/types';
-import { isOneWay, isRamp, turnBetween } from '../maneuvers/arcs';
 import { UTURN_DEG } from '../maneuvers/collapse';
 import { SLIP_ROAD_M } from '../maneuvers/moves';
 
@@ -25,7 +32,7 @@ export function crossesMedian(graph: RoadGraph, arc: number): boolean {
   const lengthM = lengthOfM(graph, arc);
   if (lengthM <= SAME_SPOT_M || lengthM > INTERSECTION_M) return lengthM <= SAME_SPOT_M;
   return graph.arcsFrom(graph.arcHead[arc]).some((next) => {
-    const angle = Math.abs(turnBetween(graph, arc, next));
+    const angle = bendDeg(graph, arc, next);
     return (
       angle > 40 &&
       angle < 140 &&

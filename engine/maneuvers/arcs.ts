@@ -1,25 +1,9 @@
-import { classOf, flagsOf, lengthOfM } from '../graph/arcs';
+import { bendDeg, classOf, hasFlag, isRamp, lengthOfM, turnBetween } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-
-const DEGREES_PER_UNIT = 360 / 256;
-
-/** Whether the arc has any of these `RoadFlag`s. */
-export function hasFlag(graph: RoadGraph, arc: number, flags: number): boolean {
-  return (flagsOf(graph, arc) & flags) !== 0;
-}
-
-export const isRamp = (graph: RoadGraph, arc: number) => hasFlag(graph, arc, RoadFlag.ramp);
-export const isOneWay = (graph: RoadGraph, arc: number) =>
-  graph.isDrivable(arc) !== graph.isDrivable(arc ^ 1);
 
 /** A street, and not a driveway, a car park's aisle or a track. */
 export function isPublic(graph: RoadGraph, arc: number): boolean {
   return classOf(graph, arc) < RoadClass.service && !hasFlag(graph, arc, RoadFlag.premises);
-}
-
-/** From the end of one arc to the start of another: -180 (left) up to 180 (right). */
-export function turnBetween({ arcHeading }: RoadGraph, from: number, to: number): number {
-  return (((arcHeading[to] - arcHeading[from ^ 1]) & 255) - 128) * DEGREES_PER_UNIT;
 }
 
 /** All the turning from the end of `arcs[first - 1]` to the start of `arcs[last]`. */
@@ -71,7 +55,7 @@ export function straightOn(graph: RoadGraph, arc: number, reachM: number): numbe
     let next = -1;
     let least = 60;
     for (const option of graph.arcsAfter(arc)) {
-      const turn = Math.abs(turnBetween(graph, arc, option));
+      const turn = bendDeg(graph, arc, option);
       if (turn < least) [next, least] = [option, turn];
     }
     if (next < 0 || arcs.includes(next)) break;

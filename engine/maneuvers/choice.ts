@@ -1,8 +1,16 @@
 import { pointAlong } from '../geo/line';
 import { bearingDeg, turnDeg } from '../geo/point';
-import { classOf, isMainLine, lengthOfM, startHeadingDeg } from '../graph/arcs';
+import {
+  bendDeg,
+  classOf,
+  isMainLine,
+  isRamp,
+  lengthOfM,
+  startHeadingDeg,
+  turnBetween,
+} from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { isRamp, isSameRoad, pastJunction, turnBetween } from './arcs';
+import { isSameRoad, pastJunction } from './arcs';
 import type { Side } from './types';
 
 // Whether a driver needs telling at one node. Each way on has a reluctance, in degrees: its angle,
@@ -50,7 +58,7 @@ export function standingOf(graph: RoadGraph, arc: number): number {
 function reluctance(graph: RoadGraph, from: number, to: number): number {
   const demotion = standingOf(graph, to) - standingOf(graph, from);
   // A bigger road draws a driver far less than a smaller one puts them off.
-  return Math.abs(turnBetween(graph, from, to)) + (demotion > 0 ? demotion : demotion / 4);
+  return bendDeg(graph, from, to) + (demotion > 0 ? demotion : demotion / 4);
 }
 
 export function sideOfTurn(turn: number): Side {
@@ -124,7 +132,7 @@ export function choiceAt(
   const to = arcs[index];
   const node = graph.arcHead[from];
   if (graph.firstArc[node + 1] - graph.firstArc[node] < 3) return undefined;
-  const angleTo = (arc: number) => Math.abs(turnBetween(graph, from, arc));
+  const angleTo = (arc: number) => bendDeg(graph, from, arc);
 
   // At speed a fork is always said. Only an exit that the route passes by is not.
   const isFast = (arc: number) => classOf(graph, arc) <= RoadClass.trunk;

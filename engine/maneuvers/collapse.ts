@@ -1,6 +1,7 @@
+import { isOneWay, turnBetween } from '../graph/arcs';
 import type { RoadGraph } from '../graph/types';
 import type { RoutePath } from '../routing/types';
-import { JUNCTION_M, isOneWay, isSameRoad, pastJunction, turnBetween, turnOver } from './arcs';
+import { JUNCTION_M, isSameRoad, pastJunction, turnOver } from './arcs';
 import { TURN_DEG, sideOfTurn } from './choice';
 import type { Move } from './moves';
 

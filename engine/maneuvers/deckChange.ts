@@ -1,7 +1,7 @@
-import { classOf, isMainLine } from '../graph/arcs';
+import { classOf, hasFlag, isMainLine, isOneWay, isRamp } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
 import { ELEVATED_NAME } from '../text/roadNames';
-import { hasFlag, isOneWay, isRamp, isSameRoad, pastJunction, straightOn } from './arcs';
+import { isSameRoad, pastJunction, straightOn } from './arcs';
 import { runsAlongside, structureAfter, structureOn } from './decks';
 import { pastRamps, type Move } from './moves';
 import type { RouteStep } from './types';

@@ -1,8 +1,8 @@
 import { pointAlong } from '../geo/line';
 import { distanceM } from '../geo/point';
-import { classOf, lengthOfM } from '../graph/arcs';
+import { classOf, hasFlag, isOneWay, isTunnel, lengthOfM, turnBetween } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { hasFlag, isOneWay, straightOn, turnBetween } from './arcs';
+import { straightOn } from './arcs';
 
 /** A ramp or an approach leaves the ground within this distance of its fork. */
 export const CLIMB_M = 350;
@@ -30,8 +30,7 @@ export function structureOn(
   for (let i = first, goneM = 0; i < end && goneM < CLIMB_M; goneM += lengthOfM(graph, arcs[i++])) {
     spanM = hasFlag(graph, arcs[i], OFF_GROUND) ? spanM + lengthOfM(graph, arcs[i]) : 0;
     if (hasFlag(graph, arcs[i], RoadFlag.viaduct)) return 'up';
-    if (spanM >= LEAST_SPAN_M)
-      found ??= hasFlag(graph, arcs[i], RoadFlag.tunnel) ? 'under' : 'bridge';
+    if (spanM >= LEAST_SPAN_M) found ??= isTunnel(graph, arcs[i]) ? 'under' : 'bridge';
   }
   return found;
 }

@@ -1,10 +1,10 @@
 import type { RegionMap } from '../format/regionMap';
-import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
+import { classOf, isMainLine, isOneWay, isRamp, lengthOfM } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import { RoadClass, type Interchange, type RoadGraph } from '../graph/types';
 import { junctionsOf } from '../junctions/section';
 import { labelOf, type RoadLabel } from '../text/roadNames';
-import { isOneWay, isRamp, isSameName, pastJunction, turnOver } from './arcs';
+import { isSameName, pastJunction, turnOver } from './arcs';
 import { TURN_DEG } from './choice';
 import { UTURN_DEG } from './collapse';
 import { carriagewayOf, deckOf } from './deckChange';

@@ -1,6 +1,5 @@
-import { classOf, lengthOfM } from '../graph/arcs';
+import { bendDeg, classOf, isOneWay, lengthOfM } from '../graph/arcs';
 import { RoadClass, type LaneArrow, type Road, type RoadGraph } from '../graph/types';
-import { isOneWay, turnBetween } from './arcs';
 import type { Move } from './moves';
 import type { Lane, RouteStep, Side } from './types';
 
@@ -35,7 +34,7 @@ function taggedLanes(
   let tagged = graph.road(from).lanes;
   if (!tagged && first > 1 && lengthOfM(graph, from) < INSIDE_JUNCTION_M) {
     const before = arcs[first - 2];
-    if (Math.abs(turnBetween(graph, before, from)) < 20) tagged = graph.road(before).lanes;
+    if (bendDeg(graph, before, from) < 20) tagged = graph.road(before).lanes;
   }
   if (!tagged) return undefined;
   const isMinor = classOf(graph, arcs[last]) > RoadClass.tertiary;
@@ -64,9 +63,7 @@ function runsOn(graph: RoadGraph, from: number, tagged: Road['lanes']): boolean 
   return graph
     .arcsAfter(from)
     .some(
-      (arc) =>
-        Math.abs(turnBetween(graph, from, arc)) < 20 &&
-        JSON.stringify(graph.road(arc).lanes) === text
+      (arc) => bendDeg(graph, from, arc) < 20 && JSON.stringify(graph.road(arc).lanes) === text
     );
 }
 

@@ -1,15 +1,6 @@
-import { classOf, isMainLine, lengthOfM } from '../graph/arcs';
+import { bendDeg, classOf, hasFlag, isMainLine, isOneWay, isRamp, lengthOfM } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import {
-  hasFlag,
-  isConnector,
-  isOneWay,
-  isPublic,
-  isRamp,
-  straightOn,
-  turnBetween,
-  turnOver,
-} from './arcs';
+import { isConnector, isPublic, straightOn, turnOver } from './arcs';
 import {
   TURN_DEG,
   choiceAmong,
@@ -103,7 +94,7 @@ function moveOf(choice: Choice, i: number, form: Move['form'] = choice.form): Mo
 
 /** The ways that a ramp is told from: the road ahead, and no lesser one that happens to meet here. */
 function rampRivals(graph: RoadGraph, from: number, to: number): number[] {
-  const weight = (arc: number) => standingOf(graph, arc) + Math.abs(turnBetween(graph, from, arc));
+  const weight = (arc: number) => standingOf(graph, arc) + bendDeg(graph, from, arc);
   const ways = graph.arcsAfter(from).filter((arc) => arc !== to && isPublic(graph, arc));
   ways.sort((a, b) => weight(a) - weight(b));
   return ways.filter(

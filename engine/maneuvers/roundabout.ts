@@ -1,7 +1,7 @@
 import { turnDeg } from '../geo/point';
-import { classOf, lengthOfM, startHeadingDeg } from '../graph/arcs';
+import { classOf, hasFlag, isOneWay, lengthOfM, startHeadingDeg } from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { hasFlag, isOneWay, isPublic, turnOver } from './arcs';
+import { isPublic, turnOver } from './arcs';
 import { TURN_DEG, compareBranches, sideOfTurn } from './choice';
 import type { Move } from './moves';
 

@@ -1,13 +1,13 @@
 import type { RegionMap } from '../format/regionMap';
 import { pointAlong } from '../geo/line';
 import { bearingDeg, distanceM, turnDeg, type LatLon } from '../geo/point';
+import { bendDeg } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import type { RoadGraph } from '../graph/types';
 import { junctionId, passageOf } from '../junctions/approach';
 import type { RoutePath } from '../routing/types';
 import type { Language } from '../text/language';
 import { writtenInstruction } from '../text/written';
-import { turnBetween } from './arcs';
 import { TURN_DEG, compareBranches, sideOfTurn, standingOf } from './choice';
 import { collapse } from './collapse';
 import { describe, labelAlong } from './describe';
@@ -118,7 +118,7 @@ function lastSideRoadM(graph: RoadGraph, { arcs, arcEndM }: RoutePath, move: Mov
       const arc = graph.nodeArcs[at];
       if (arc === arcs[i] || arc === (arcs[i - 1] ^ 1) || !graph.isDrivable(arc)) continue;
       if (standingOf(graph, arc) > most) continue;
-      if (peels && Math.abs(turnBetween(graph, arcs[i - 1], arc)) > TURN_DEG) continue;
+      if (peels && bendDeg(graph, arcs[i - 1], arc) > TURN_DEG) continue;
       if (sideOfTurn(compareBranches(graph, arc, arcs[i])) === side) return arcEndM[i - 1];
     }
   }

@@ -1,6 +1,7 @@
 import { pointAlong } from '../geo/line';
 import { distanceM, turnDeg } from '../geo/point';
-import { RoadFlag, type RoadGraph } from '../graph/types';
+import { isTunnel } from '../graph/arcs';
+import type { RoadGraph } from '../graph/types';
 import {
   correctBelief,
   fitLine,
@@ -14,7 +15,6 @@ import {
 import { LEAVE_ROUTE_COST, TURN_ROUND_COST, firstGuessCost, turningCost } from './habits';
 import type { Motion } from './motion';
 import { courseIndexOf, isOnCourse, type Course, type RoadPlace } from './roadAhead';
-import { hasFlag } from './roadKinds';
 
 /** One account of where the car is. */
 export interface Candidate extends RoadPlace {
@@ -204,7 +204,7 @@ export function newcomers(scene: Scene, fromIndex: number): Candidate[] {
   const found: Candidate[] = [];
   for (const hit of graph.edgesNear(motion.fix, strayLimitM(motion) * JOINING_SHARE)) {
     // A standing car that has a fix is on the hill above a tunnel, not in it.
-    if (motion.standing && hasFlag(graph, hit.edge * 2, RoadFlag.tunnel)) continue;
+    if (motion.standing && isTunnel(graph, hit.edge * 2)) continue;
     for (const arc of [hit.edge * 2, hit.edge * 2 + 1]) {
       if (!graph.isDrivable(arc)) continue;
       const line = graph.line(arc);

@@ -1,6 +1,14 @@
-import { classOf, isMainLine, levelOf } from '../graph/arcs';
+import {
+  bendDeg,
+  classOf,
+  hasFlag,
+  isMainLine,
+  isRamp,
+  isTunnel,
+  levelOf,
+  mappedLimitKmh,
+} from '../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
-import { bendDeg, hasFlag, mappedLimitKmh } from './roadKinds';
 
 // What drivers tend to do, as costs: each 1 makes a thing about a third as likely.
 
@@ -22,10 +30,10 @@ function isMinor(graph: RoadGraph, arc: number): boolean {
 export function turningCost(graph: RoadGraph, from: number, to: number): number {
   const bend = bendDeg(graph, from, to);
   let cost = bend > 150 ? 4 : Math.min(1.5, Math.max(0, bend - 15) / 30);
-  if (hasFlag(graph, to, RoadFlag.ramp) && !hasFlag(graph, from, RoadFlag.ramp)) {
+  if (isRamp(graph, to) && !isRamp(graph, from)) {
     cost += isMainLine(graph, from) ? 1 : 0.3;
   } else if (isMinor(graph, to) && !isMinor(graph, from)) cost += 2;
-  else if (classOf(graph, to) > classOf(graph, from) && !hasFlag(graph, from, RoadFlag.ramp)) {
+  else if (classOf(graph, to) > classOf(graph, from) && !isRamp(graph, from)) {
     cost += 0.7;
   }
   return cost;
@@ -35,7 +43,7 @@ export function turningCost(graph: RoadGraph, from: number, to: number): number 
 export function firstGuessCost(graph: RoadGraph, arc: number): number {
   return (
     (isMinor(graph, arc) ? 0.3 : 0) +
-    (hasFlag(graph, arc, RoadFlag.ramp) ? 1 : 0) +
+    (isRamp(graph, arc) ? 1 : 0) +
     (levelOf(graph, arc) === 0 ? 0 : 0.3)
   );
 }
@@ -48,10 +56,10 @@ function paceCost(graph: RoadGraph, arc: number, speedMs: number): number {
     return tooFast / 4 + Math.min(1.8, Math.max(0, 55 - speedKmh) / 12);
   }
   // A car is still at the main line's speed well into a ramp.
-  return hasFlag(graph, arc, RoadFlag.ramp) ? tooFast / 4 : tooFast;
+  return isRamp(graph, arc) ? tooFast / 4 : tooFast;
 }
 
 /** How odd it is for a car on this road to have this speed, or to get a fix at all. */
 export function oddnessCost(graph: RoadGraph, arc: number, speedMs: number): number {
-  return paceCost(graph, arc, speedMs) + (hasFlag(graph, arc, RoadFlag.tunnel) ? 1.5 : 0);
+  return paceCost(graph, arc, speedMs) + (isTunnel(graph, arc) ? 1.5 : 0);
 }

@@ -1,14 +1,14 @@
 import { mapAt, perMap, type Atlas, type RegionMap } from '../format/regionMap';
 import { pointAlong } from '../geo/line';
 import { distanceM, type LatLon } from '../geo/point';
+import { isTunnel } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
-import { RoadFlag, type RoadGraph } from '../graph/types';
+import type { RoadGraph } from '../graph/types';
 import type { Fix } from '../guidance/types';
 import { strayLimitM } from './candidates';
 import { NO_MATCH, changeCourse, matchFix, rematch, type Match } from './matcher';
 import { accuracyOf, nextMotion, type Motion } from './motion';
 import { reckon, roadAhead, type Course, type RoadPlace } from './roadAhead';
-import { hasFlag } from './roadKinds';
 import {
   GOOD_ACCURACY_M,
   USABLE_ACCURACY_M,
@@ -89,7 +89,7 @@ function poseAt(graph: RoadGraph, at: RoadPlace, t: number, hasMoved: boolean): 
     lon,
     headingDeg: hasMoved ? headingDeg : undefined,
     place: { arc, offsetM, courseIndex },
-    inTunnel: hasFlag(graph, arc, RoadFlag.tunnel),
+    inTunnel: isTunnel(graph, arc),
   };
 }
 

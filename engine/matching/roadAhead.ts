@@ -1,7 +1,6 @@
-import { lengthOfM } from '../graph/arcs';
-import { RoadFlag, type RoadGraph, type RoadPosition } from '../graph/types';
+import { bendDeg, isTunnel, lengthOfM } from '../graph/arcs';
+import type { RoadGraph, RoadPosition } from '../graph/types';
 import { turningCost } from './habits';
-import { bendDeg, hasFlag } from './roadKinds';
 
 /** The arcs of the route being followed; none in free driving. */
 export type Course = readonly number[];
@@ -103,7 +102,7 @@ export function reckon(
   let exitM: number | undefined;
   for (const { arc, startM, endM } of ahead) {
     if (startM > (exitM === undefined ? openAirM : exitM + TUNNEL_GAP_M)) break;
-    if (hasFlag(graph, arc, RoadFlag.tunnel)) exitM = endM;
+    if (isTunnel(graph, arc)) exitM = endM;
   }
   const reachedM = Math.min(drivenM, exitM ?? openAirM, ahead[ahead.length - 1].endM);
   const { arc, courseIndex, startM } = ahead.find(({ endM }) => endM >= reachedM)!;

@@ -1,6 +1,5 @@
-import { isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
-import { RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { bendDeg, hasFlag } from '@shunlu/engine/matching/roadKinds';
+import { bendDeg, isMainLine, isRamp, lengthOfM } from '@shunlu/engine/graph/arcs';
+import type { RoadGraph } from '@shunlu/engine/graph/types';
 
 /** With the traffic, or against it. */
 export type Way = 'on' | 'back';
@@ -14,7 +13,7 @@ export function arcsMeeting(graph: RoadGraph, arc: number): number[] {
 
 export function isSameRoad(graph: RoadGraph, a: number, b: number): boolean {
   const [one, other] = [graph.road(a), graph.road(b)];
-  if (hasFlag(graph, a, RoadFlag.ramp) !== hasFlag(graph, b, RoadFlag.ramp)) return false;
+  if (isRamp(graph, a) !== isRamp(graph, b)) return false;
   if (isMainLine(graph, a) || isMainLine(graph, b)) return one.roadClass === other.roadClass;
   if (one.refs.some((ref) => other.refs.includes(ref))) return true;
   return (

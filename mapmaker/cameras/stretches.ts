@@ -1,7 +1,6 @@
 import type { AverageZone, Watch } from '@shunlu/engine/alerts/cameras';
-import { classOf, isMainLine } from '@shunlu/engine/graph/arcs';
+import { classOf, hasFlag, isMainLine, mappedLimitKmh } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
-import { hasFlag, mappedLimitKmh } from '@shunlu/engine/matching/roadKinds';
 import { arcsMeeting, followRoad, isSameRoad } from './follow';
 
 /** A country road may meet no big junction for hours, and its limit changes at every village. */

@@ -1,8 +1,7 @@
 import type { Watch } from '@shunlu/engine/alerts/cameras';
 import { bearingDeg, turnDeg } from '@shunlu/engine/geo/point';
-import { classOf, isMainLine } from '@shunlu/engine/graph/arcs';
+import { classOf, hasFlag, isMainLine } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type Road, type RoadGraph } from '@shunlu/engine/graph/types';
-import { hasFlag } from '@shunlu/engine/matching/roadKinds';
 import { followRoad, isSameRoad, type Way } from './follow';
 import { readPlace, type PlaceHints } from './place';
 import type { CameraRecord } from './record';

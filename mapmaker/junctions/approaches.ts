@@ -1,9 +1,8 @@
-import { classOf, isMainLine } from '@shunlu/engine/graph/arcs';
+import { bendDeg, classOf, hasFlag, isMainLine, isOneWay, isRamp } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
 import { branchesOf, roadsOff, roadsReached } from '@shunlu/engine/junctions/fork';
 import { armsOf, crossesMedian } from '@shunlu/engine/junctions/intersection';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { hasFlag, isOneWay, isRamp, turnBetween } from '@shunlu/engine/maneuvers/arcs';
 import { TURN_DEG } from '@shunlu/engine/maneuvers/choice';
 import { structureAfter } from '@shunlu/engine/maneuvers/decks';
 import { interchangeOf } from '@shunlu/engine/maneuvers/describe';
@@ -39,7 +38,7 @@ function isBigIntersection(graph: RoadGraph, arc: number): boolean {
   // An arc across the median, or round the corner, is inside the intersection and no way into it.
   if (crossesMedian(graph, arc ^ 1)) return false;
   const ways = graph.arcsAfter(arc);
-  const merges = ways.length === 1 && Math.abs(turnBetween(graph, arc, ways[0])) < TURN_DEG;
+  const merges = ways.length === 1 && bendDeg(graph, arc, ways[0]) < TURN_DEG;
   if (isRamp(graph, arc) && merges && !isRamp(graph, ways[0])) return false;
   const arms = armsOf(graph, arc).filter(({ angleDeg }) => angleDeg !== -180);
   const crossing = Math.min(

@@ -1,8 +1,8 @@
-import { classOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
+import { bendDeg, classOf, isMainLine, isRamp, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { PLACES_PER_COURSE } from '@shunlu/engine/junctions/section';
 import type { Course } from '@shunlu/engine/junctions/types';
-import { isPublic, isRamp, isSameRoad, turnBetween } from '@shunlu/engine/maneuvers/arcs';
+import { isPublic, isSameRoad } from '@shunlu/engine/maneuvers/arcs';
 import type { Compass, Shield } from '@shunlu/engine/maneuvers/types';
 import type { Name } from '@shunlu/engine/text/language';
 import { labelOf, shortInterchange } from '@shunlu/engine/text/roadNames';
@@ -53,7 +53,7 @@ export function courseFinder(graph: RoadGraph, districts: Districts): (arc: numb
 
   function nextOnRoad(arc: number) {
     if (!nextArcs.has(arc)) {
-      const angle = (way: number) => Math.abs(turnBetween(graph, arc, way));
+      const angle = (way: number) => bendDeg(graph, arc, way);
       const ways = graph
         .arcsAfter(arc)
         .filter((way) => !isRamp(graph, way) && isMainLine(graph, way) === isMainLine(graph, arc))

@@ -1,5 +1,5 @@
 import { regionAt } from '@shunlu/engine/geo/coverage';
-import { isMainLine } from '@shunlu/engine/graph/arcs';
+import { isMainLine, isRamp } from '@shunlu/engine/graph/arcs';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import { allJunctions } from '@shunlu/engine/junctions/catalogue';
@@ -7,7 +7,7 @@ import { IMAGES_SECTION, packImages } from '@shunlu/engine/junctions/images';
 import { armsOf } from '@shunlu/engine/junctions/intersection';
 import { JUNCTIONS_SECTION, packJunctions } from '@shunlu/engine/junctions/section';
 import type { Approach } from '@shunlu/engine/junctions/types';
-import { isConnector, isRamp } from '@shunlu/engine/maneuvers/arcs';
+import { isConnector } from '@shunlu/engine/maneuvers/arcs';
 import type { PartFactory } from '../build/part';
 import { loadDistricts } from '../sources/districts';
 import { pictureKindOf } from './approaches';

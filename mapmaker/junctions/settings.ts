@@ -4,10 +4,9 @@ import {
   metresPerDegreeLon,
   type LatLon,
 } from '@shunlu/engine/geo/point';
-import { lengthOfM } from '@shunlu/engine/graph/arcs';
+import { isRamp, lengthOfM } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import type { Setting } from '@shunlu/engine/junctions/types';
-import { isRamp } from '@shunlu/engine/maneuvers/arcs';
 import type { OsmFeature } from '../osm/feature';
 
 // Buildings are mapped in few places. Elsewhere the roads tell what kind of place a point is in:

@@ -1,8 +1,8 @@
 import { measureLine, pointAlong } from '../../geo/line';
 import { bearingDeg, movedBy, turnDeg } from '../../geo/point';
-import { isMainLine, levelOf } from '../../graph/arcs';
+import { hasFlag, isMainLine, isOneWay, isRamp, levelOf } from '../../graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
-import { hasFlag, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import { straightOn } from '../../maneuvers/arcs';
 import type { Viewpoint } from '../approach';
 import { CURVE_STEP_M } from './types';
 

@@ -1,10 +1,10 @@
 import { PackageError } from '../../format/bytes';
 import type { RegionMap } from '../../format/regionMap';
 
-import { classOf, lengthOfM, levelOf } from '../../graph/arcs';
+import { classOf, hasFlag, isOneWay, isRamp, isTunnel, lengthOfM, levelOf } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
-import { hasFlag, isOneWay, isRamp, straightOn } from '../../maneuvers/arcs';
+import { straightOn } from '../../maneuvers/arcs';
 import { standingOf } from '../../maneuvers/choice';
 import { CLIMB_M, runsAlongside, structureAfter } from '../../maneuvers/decks';
 import { approachViewpoint, gantryViewpoint, type Viewpoint } from '../approach';
@@ -49,7 +49,7 @@ function carriagewayOf(graph: RoadGraph, arc: number) {
     (hasFlag(graph, arc, RoadFlag.bridge) && lengthOfM(graph, arc) >= LONG_BRIDGE_M);
   return {
     highway: classOf(graph, arc) <= RoadClass.trunk || isElevated,
-    deck: hasFlag(graph, arc, RoadFlag.tunnel) ? 'tunnel' : isElevated ? 'elevated' : 'ground',
+    deck: isTunnel(graph, arc) ? 'tunnel' : isElevated ? 'elevated' : 'ground',
     oncoming: !isOneWay(graph, arc) ? 'beside' : isRamp(graph, arc) ? 'none' : 'divided',
   } as const;
 }
@@ -80,7 +80,7 @@ function riseOf(
 function tunnelAlong(graph: RoadGraph, branch: number): number | undefined {
   let atM = 0;
   for (const arc of straightOn(graph, branch, CLIMB_M)) {
-    if (hasFlag(graph, arc, RoadFlag.tunnel)) return atM;
+    if (isTunnel(graph, arc)) return atM;
     atM += lengthOfM(graph, arc);
   }
   return undefined;

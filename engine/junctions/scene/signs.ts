@@ -1,8 +1,8 @@
 import type { RegionMap } from '../../format/regionMap';
-import { classOf, isMainLine } from '../../graph/arcs';
+import { classOf, isMainLine, isRamp } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../../graph/types';
-import { isRamp, straightOn } from '../../maneuvers/arcs';
+import { straightOn } from '../../maneuvers/arcs';
 import { MAIN_LINE_NAME_REACH_M, interchangeOf } from '../../maneuvers/describe';
 import { PHRASES } from '../../text/phrases';
 import { labelOf, shortInterchange, withoutRemark, type RoadLabel } from '../../text/roadNames';
