@@ -1,7 +1,14 @@
+import { z } from 'zod';
 import { PackageError, aligned, windowOf, type ByteSource } from './bytes';
+import { packJson, readJson } from './json';
 
-// A section is a list of columns: one u32 length for each, then each one's values on an 8-byte
-// boundary, little-endian. A layout names them once, in order, for both writer and reader.
+// A section of columns starts with a u32 length and that much JSON: the name, type and size of each
+// column. Their values follow, each on an 8-byte boundary, little-endian. A reader finds its columns
+// by name, so a later map can bring more of them to an app that is already out.
+
+const tableSchema = z.array(z.tuple([z.string(), z.string(), z.int().nonnegative()]));
+type Table = z.infer<typeof tableSchema>;
+const TABLE_START = 4;
 
 interface Arrays {
   u8: Uint8Array;
@@ -41,25 +48,28 @@ export interface Column<T> {
 
 export type Columns<L extends Layout> = { [K in keyof L]: Column<Arrays[L[K]]> };
 
-function placeColumns(layout: Layout, lengths: ArrayLike<number>) {
-  let size = lengths.length * 4;
-  const places = Object.entries(layout).map(([name, kind], index) => {
-    const type: ArrayType<Arrays[keyof Arrays]> = ARRAY_TYPES[kind];
+function placeColumns(table: Table, tableBytes: number) {
+  let size = TABLE_START + tableBytes;
+  const places = table.map(([name, type, bytes]) => {
     const offset = aligned(size);
-    size = offset + lengths[index] * type.BYTES_PER_ELEMENT;
-    return { name, type, offset, length: lengths[index] };
+    size = offset + bytes;
+    return { name, type, offset, bytes };
   });
   return { places, size };
 }
 
 export function packColumns<L extends Layout>(layout: L, values: ColumnValues<L>): Uint8Array {
-  const lengths = Object.keys(layout).map((name) => values[name].length);
-  const { places, size } = placeColumns(layout, lengths);
+  const table: Table = Object.entries(layout).map(([name, type]) => {
+    return [name, type, values[name].length * ARRAY_TYPES[type].BYTES_PER_ELEMENT];
+  });
+  const json = packJson(table);
+  const { places, size } = placeColumns(table, json.length);
   const buffer = new ArrayBuffer(size);
-  new Uint32Array(buffer, 0, lengths.length).set(lengths);
-  for (const { name, type, offset, length } of places) {
+  new Uint32Array(buffer, 0, 1).set([json.length]);
+  new Uint8Array(buffer).set(json, TABLE_START);
+  for (const { name, offset } of places) {
     const given = values[name];
-    const stored = new type(buffer, offset, length);
+    const stored = new ARRAY_TYPES[layout[name]](buffer, offset, given.length);
     stored.set(given);
     // A typed array wraps a value that is too large, which would be a silently wrong map.
     const wrapped = layout[name] === 'f32' ? -1 : stored.findIndex((kept, i) => kept !== given[i]);
@@ -81,11 +91,24 @@ function columnAt<T>(source: ByteSource, type: ArrayType<T>, offset: number, len
   };
 }
 
-export function openColumns<L extends Layout>(layout: L, source: ByteSource): Columns<L> {
-  const lengths = columnAt(source, ARRAY_TYPES.u32, 0, Object.keys(layout).length).read();
-  const { places, size } = placeColumns(layout, lengths);
+/** Every column that a section holds, whether or not this release knows it. */
+export function listColumns(source: ByteSource) {
+  const [tableBytes] = columnAt(source, ARRAY_TYPES.u32, 0, 1).read();
+  const table = readJson(tableSchema, windowOf(source, TABLE_START, tableBytes));
+  const { places, size } = placeColumns(table, tableBytes);
   if (size !== source.size) throw new PackageError('damaged', 'a map section has the wrong size');
-  return Object.fromEntries(
-    places.map(({ name, type, offset, length }) => [name, columnAt(source, type, offset, length)])
-  ) as Columns<L>;
+  return places;
+}
+
+export function openColumns<L extends Layout>(layout: L, source: ByteSource): Columns<L> {
+  const places = listColumns(source);
+  const columns = Object.entries(layout).map(([name, type]) => {
+    const array: ArrayType<Arrays[keyof Arrays]> = ARRAY_TYPES[type];
+    const place = places.find((other) => other.name === name && other.type === type);
+    if (!place || place.bytes % array.BYTES_PER_ELEMENT !== 0) {
+      throw new PackageError('damaged', `a map section has no ${name} column`);
+    }
+    return [name, columnAt(source, array, place.offset, place.bytes / array.BYTES_PER_ELEMENT)];
+  });
+  return Object.fromEntries(columns) as Columns<L>;
 }
