@@ -47,12 +47,15 @@ function areaWithin(draft: Draft, ring: number[]): number {
 export function flagRoundabouts(draft: Draft): void {
   // A roundabout needs no `oneway` tag, so one that lost its own tag is a two-way ring, still drawn
   // in the direction of travel.
-  const isShortAndAsDrawn = (arc: number) =>
-    !(arc & 1) && lengthOfM(draft, arc) < MAX_TWO_WAY_ARC_M;
+  const mayHaveLostItsTag = (arc: number) =>
+    !(arc & 1) &&
+    draft.profile(arc).roadClass <= RoadClass.residential &&
+    !draft.profile(arc).isTaggedTwoWay &&
+    lengthOfM(draft, arc) < MAX_TWO_WAY_ARC_M;
   const mayCircle = (arc: number) =>
     draft.isDrivable(arc) &&
     (draft.isDrivable(arc ^ 1)
-      ? draft.profile(arc).roadClass <= RoadClass.residential && isShortAndAsDrawn(arc)
+      ? mayHaveLostItsTag(arc)
       : draft.profile(arc).roadClass <= RoadClass.alley);
   for (let arc = 0; arc < draft.edgeCount * 2; arc++) {
     const found = mayCircle(arc) && ringFrom(draft, arc, mayCircle);

@@ -47,8 +47,8 @@ it('tells a viaduct and its ramp from a bridge that only crosses', async () => {
   expect(['AB', 'CD', 'PQ', 'QT'].map((ends) => road(ends).level)).toEqual([2, 0, 1, -1]);
 });
 
-it.each([ONE_WAY, STREET])('knows a ring of %j from a block of one-way streets', async (ring) => {
-  const { has } = await drawRoads(
+const drawRing = (ring: object) =>
+  drawRoads(
     `
        ab     K--L
     W-h  c-E--J--M-Y
@@ -69,6 +69,14 @@ it.each([ONE_WAY, STREET])('knows a ring of %j from a block of one-way streets',
       },
     }
   );
+
+it('leaves a ring that is tagged as two-way alone', async () => {
+  const { has } = await drawRing({ ...STREET, oneway: 'no' });
+  expect([has('hf', RoadFlag.backward), has('hf', RoadFlag.roundabout)]).toEqual([true, false]);
+});
+
+it.each([ONE_WAY, STREET])('knows a ring of %j from a block of one-way streets', async (ring) => {
+  const { has } = await drawRing(ring);
   expect(has('hf', RoadFlag.backward)).toBe(false);
   expect(['hf', 'fc', 'ch', 'JM'].filter((ends) => has(ends, RoadFlag.roundabout))).toEqual([
     'hf',

@@ -41,6 +41,7 @@ it.each([
   { opening_date: '2026-01-05' },
   { opening_date: '2026' },
   { construction: 'minor' },
+  { highway: 'primary', construction: 'primary' },
   { maxheight: 'default' },
   { 'access:conditional': 'no @ (weight>7.5)' },
   { 'access:conditional': 'no @ (2024 Dec 1-2025 Mar 31)' },

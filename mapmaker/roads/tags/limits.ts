@@ -28,6 +28,9 @@ const FREEWAY_LIMITS = new Map<string, Stretch[]>([
     [
       [({ lat }) => lat > 24.341, 100], // to km 157
       [({ lat }) => lat > 22.677, 110], // to km 362
+      // The next cameras, with 60, are at km 373, past the city. The Bureau's detectors show
+      // traffic at 95 to 99 km/h as far as 五甲, so the usual limit holds up to there.
+      [({ lat }) => lat > 22.597, 100], // to km 372
       [elsewhere, 60],
     ],
   ],

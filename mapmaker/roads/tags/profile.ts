@@ -20,6 +20,7 @@ export interface Profile {
   closed: (Schedule | undefined)[];
   /** A freeway or a fast road's ramp that has no `oneway` tag. */
   isFlowUnsaid: boolean;
+  isTaggedTwoWay: boolean;
 }
 
 const CLASS_OF_HIGHWAY = new Map<string | undefined, RoadClass>([
@@ -42,7 +43,8 @@ type TagTest = Record<string, RegExp>;
 /** Any one of these makes a way no road to drive on. */
 const NOT_IN_USE: TagTest = {
   area: /^yes$/,
-  construction: /^(?!no$|minor$|widening$)/,
+  // With a class for its value, the tag was left behind when `highway=construction` was changed.
+  construction: /^yes$/,
   disused: /^yes$/,
   abandoned: /^yes$/,
   impassable: /^yes$/,
@@ -157,6 +159,7 @@ export function profileOf(tags: Tags, dataDate: string): Profile | undefined {
     postedKmh,
     isFlowUnsaid:
       !tags.oneway && !tags.junction && /^(motorway|trunk_link)/.test(tags.highway ?? ''),
+    isTaggedTwoWay: tags.oneway === 'no',
     signs: DIRECTIONS.map((direction, side) => (isOpen[side] ? signsOf(tags, direction) : {})),
     closed: access.map(({ open }) =>
       open === NEVER || open === ALWAYS ? undefined : toSchedule(outside(open))
