@@ -8,8 +8,9 @@ const MAX_UNZIPPED_BYTES = 1_000_000_000;
 
 const WEB_PAGE = /<(!doctype )?html/i;
 
-/** How each kind of file starts, read as Latin-1. A table has no mark of its own. */
+/** How each kind of file starts, read as Latin-1. A table is anything but JSON or XML. */
 const MARKS: Partial<Record<string, RegExp>> = {
+  '.csv': /^(?!\W*[<{])/,
   '.pbf': /^[^]{4,8}OSMHeader/,
   '.png': /^.PNG/,
   '.tif': /^(II|MM)/,

@@ -26,12 +26,12 @@ export interface Outcome extends Result {
 
 const megabytes = (bytes: number) => `${(Math.ceil(bytes / 1e5) / 10).toFixed(1)} MB`;
 
-async function fetchFile(source: Source, errand: Errand, onRetry: (reason: string) => void) {
-  const { outDir, retryGapMs, progress } = errand;
+async function fetchFile(source: Source, errand: Errand) {
+  const { outDir, progress } = errand;
   const file = path.join(outDir, source.path);
   const held = readLedger(outDir)[source.path];
   const from = <T>(url: string, work: (url: string) => Promise<T>) =>
-    withRetries(() => work(url), { retryGapMs, onRetry }).catch((cause) => {
+    withRetries(url, () => work(url), errand).catch((cause) => {
       throw new Error(`${url}: ${reasonOf(cause)}`, { cause });
     });
   const onBytes = (done: number, total?: number) =>
@@ -57,10 +57,11 @@ export async function fetchSources({
 }: FetchOptions): Promise<Outcome[]> {
   await mkdir(outDir, { recursive: true });
   const outcomes: Outcome[] = [];
+  const silentHosts = new Set<string>();
 
   async function attend(
     { path: name, required, retryGapMs = RETRY_GAP_MS }: Omit<Source, 'kind' | 'url'>,
-    work: (errand: Errand, onRetry: (reason: string) => void) => Promise<Result>
+    work: (errand: Errand) => Promise<Result>
   ): Promise<void> {
     const place = `[${outcomes.length + 1}/${sources.length + (photos ? 1 : 0)}] ${name}`;
     let toldAt = Date.now();
@@ -70,15 +71,16 @@ export async function fetchSources({
       log?.(`${place}: ${message}`);
     }
     log?.(place);
-    const result = await work({ outDir, retryGapMs, progress }, (reason) =>
-      log?.(`${place}: ${reason}; trying again`)
-    ).catch((error): Result => ({ state: 'failed', detail: reasonOf(error) }));
+    const onRetry = (reason: string) => log?.(`${place}: ${reason}; trying again`);
+    const result = await work({ outDir, retryGapMs, silentHosts, progress, onRetry }).catch(
+      (error): Result => ({ state: 'failed', detail: reasonOf(error) })
+    );
     outcomes.push({ path: name, required, ...result });
   }
 
   for (const source of sources) {
-    await attend(source, (errand, onRetry) =>
-      source.kind === 'tiles' ? fetchTiles(source, errand) : fetchFile(source, errand, onRetry)
+    await attend(source, (errand) =>
+      source.kind === 'tiles' ? fetchTiles(source, errand) : fetchFile(source, errand)
     );
   }
   if (photos) await attend({ path: 'photos' }, fetchPhotos);

@@ -5,6 +5,8 @@ import { version } from '../package.json';
 /** A publisher that sends nothing for this long has dropped the connection. */
 export const STALL_MS = 60_000;
 const RETRIES = 3;
+const LONGEST_GAP_MS = 10_000;
+const UNREACHABLE = /^E(NOTFOUND|AI_AGAIN|CONNREFUSED|CONNABORTED|TIMEDOUT|(NET|HOST)UNREACH)$/;
 
 export const http = axios.create({
   timeout: STALL_MS,
@@ -32,18 +34,32 @@ function mayPass(error: Error): boolean {
 }
 
 export interface Patience {
-  /** The pause before the second try. Each later one is twice the last. */
+  /** The pause before the second try. Later ones grow. */
   retryGapMs: number;
+  /** Hosts that answered no try in this run. Their other files, perhaps hundreds, fail at once. */
+  silentHosts: Set<string>;
   onRetry?(reason: string): void;
 }
 
-export function withRetries<T>(work: () => Promise<T>, { retryGapMs, onRetry }: Patience) {
-  return pRetry(work, {
-    retries: RETRIES,
-    minTimeout: retryGapMs,
-    shouldRetry({ error }) {
-      if (mayPass(error)) onRetry?.(reasonOf(error));
-      return mayPass(error);
-    },
-  });
+export async function withRetries<T>(
+  url: string,
+  work: () => Promise<T>,
+  { retryGapMs, silentHosts, onRetry }: Patience
+): Promise<T> {
+  const { host } = new URL(url);
+  if (silentHosts.has(host)) throw new Error(`${host} can't be reached`);
+  try {
+    return await pRetry(work, {
+      retries: RETRIES,
+      minTimeout: retryGapMs,
+      maxTimeout: Math.max(retryGapMs, LONGEST_GAP_MS),
+      shouldRetry({ error }) {
+        if (mayPass(error)) onRetry?.(reasonOf(error));
+        return mayPass(error);
+      },
+    });
+  } catch (error) {
+    if (isAxiosError(error) && UNREACHABLE.test(error.code ?? '')) silentHosts.add(host);
+    throw error;
+  }
 }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { reasonOf, withRetries } from './http';
+import { reasonOf, withRetries, type Patience } from './http';
 
 /** As many as a browser would ask of one host. */
 const AT_ONCE = 6;
@@ -10,9 +10,8 @@ export interface Result {
   detail?: string;
 }
 
-export interface Errand {
+export interface Errand extends Patience {
   outDir: string;
-  retryGapMs: number;
   /** May be called very often. */
   progress(message: string): void;
 }
@@ -21,7 +20,7 @@ export interface Errand {
 export async function fetchMany<T extends { url: string }>(
   items: T[],
   fetch: (item: T) => Promise<boolean>,
-  { retryGapMs, progress }: Errand
+  errand: Errand
 ): Promise<Result> {
   const limit = pLimit(AT_ONCE);
   const failures: string[] = [];
@@ -29,11 +28,11 @@ export async function fetchMany<T extends { url: string }>(
   let done = 0;
   async function fetchOne(item: T) {
     try {
-      if (await withRetries(() => fetch(item), { retryGapMs })) fetched++;
+      if (await withRetries(item.url, () => fetch(item), errand)) fetched++;
     } catch (error) {
       failures.push(`${item.url}: ${reasonOf(error)}`);
     }
-    progress(`${++done} of ${items.length} files`);
+    errand.progress(`${++done} of ${items.length} files`);
   }
   await Promise.all(items.map((item) => limit(fetchOne, item)));
 

@@ -112,6 +112,7 @@ test.each(['honoured', 'ignored', 'unconditional'] as const)(
 test.each([
   ['<!DOCTYPE html><title>系統維護中</title>', /web page/],
   ['', /empty/],
+  ['{"success":false}', /not a .csv file/],
   ['PK\x03\x04 and then nonsense', /archive is damaged/],
   [zipSync({ 'readme.txt': strToU8('moved') }), /holds no .csv/],
 ])('an answer that is not the data keeps the earlier copy: %#', async (answer, cause) => {
@@ -132,6 +133,14 @@ test('an optional failure stops nothing, and a required one fails the command at
     error: `osm/taiwan.osm.pbf: ${site.url}/gone: HTTP 404`,
   });
   expect(site.requests.filter(({ url }) => url === '/gone')).toHaveLength(2);
+});
+
+test('a host that is down is tried for one source, not for each', async () => {
+  await site.close();
+  const { out, err } = await fetchAll([{}, { path: 'cameras/other.csv' }]);
+  site = await startPublisher();
+  expect(out[1]).toMatch(/^failed +cameras.other.csv .* can't be reached$/);
+  expect(err.filter((line) => line.endsWith('trying again'))).toHaveLength(3);
 });
 
 test("a dataset gives its latest table, out of a zip whose entry names don't matter", async () => {
