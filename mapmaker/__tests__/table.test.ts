@@ -9,7 +9,7 @@ const dir = mkdtempSync(path.join(tmpdir(), 'shunlu-table-'));
 afterAll(() => rmSync(dir, { recursive: true }));
 
 const SHAPE = {
-  headings: { road: ['街路段', 'street'], number: ['號'], lane: ['巷'] },
+  headings: { road: ['街路段', 'street'], number: ['號', 'number'], lane: ['巷'] },
   optional: ['lane'],
 };
 const CLEAN = '街路段,號\n' + '中山北路二段,二十七號\n'.repeat(5);
@@ -38,6 +38,11 @@ it.each([
   ['another letter case', CLEAN.replace('街路段', 'STREET')],
 ])('reads the same rows from a file with %s', async (_, content) => {
   expect((await read(content)).rows).toEqual(ROWS);
+});
+
+it('reads Big5 under an English header, however little of it there is', async () => {
+  const { rows } = await read(iconv.encode('street,number\n中山北路,27\n', 'big5'));
+  expect(rows).toEqual([{ road: '中山北路', number: '27', lane: '' }]);
 });
 
 it('numbers rows by their line in the file', async () => {

@@ -1,11 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { SNIFFED_BYTES, encodingOf } from './encoding';
 
-/** The header lies within this much of a file's start, below any title rows. */
-const HEAD_BYTES = 64 * 1024;
+/** The header lies within this many rows of a file's start, below any titles. */
 const HEADER_ROWS = 50;
 const SEPARATORS = [',', '\t', ';', '|'];
 
@@ -54,9 +53,8 @@ export async function readTable<F extends string>(
   shape: TableShape<F>,
   onRow: (row: Record<F, string>, line: number) => void
 ): Promise<void> {
-  const head = await buffer(createReadStream(file, { end: HEAD_BYTES }));
-  const encoding = String(chardet.detect(head));
-  if (!iconv.encodingExists(encoding)) throw new Error(`${file}: not a text file`);
+  const head = await buffer(createReadStream(file, { end: SNIFFED_BYTES }));
+  const encoding = encodingOf(head);
   const { dialect, rowIndex, fields, columns } = findHeader(
     file,
     iconv.decode(head, encoding),

@@ -1,12 +1,9 @@
-import chardet from 'chardet';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { z, type ZodType } from 'zod';
+import { textOf } from './encoding';
 
 /** A document is held whole, at many times its size. The largest public one is a few megabytes. */
 const MAX_XML_MB = 64;
-
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Big5'];
-const SNIFFED_BYTES = 32 * 1024;
 
 const parser = new XMLParser({
   removeNSPrefix: true,
@@ -21,10 +18,8 @@ const parser = new XMLParser({
 function decode(content: string | Uint8Array, name: string): string {
   if (content.length > MAX_XML_MB * 2 ** 20) throw new Error(`${name}: over ${MAX_XML_MB} MB`);
   if (typeof content === 'string') return content;
-  const guesses = chardet.analyse(content.subarray(0, SNIFFED_BYTES));
-  const encoding = guesses.find((guess) => ENCODINGS.includes(guess.name))?.name;
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(content);
+    return textOf(content);
   } catch (cause) {
     throw new Error(`${name}: not XML in UTF-8, UTF-16 or Big5`, { cause });
   }
