@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { CameraStatus } from '@shunlu/engine/traffic/cameraStatus';
+import { isFresh, type CameraStatus } from '@shunlu/engine/traffic/cameraStatus';
 import type { Command } from 'commander';
 import { ServerError, operatorAccess } from '../publish/operatorClient';
 import { FREEWAY_BUREAU, PUBLISHERS, liveFeed, savedFeeds, type Feed } from '../traffic/feeds';
@@ -20,7 +20,9 @@ function feedsIn(dir: string): Feed[] {
 
 function summaryOf(records: CameraStatus[]): string {
   const count = (wanted: string) => records.filter(({ level }) => level === wanted).length;
-  return `Sections sent: ${records.length}, with ${count('jam')} jammed, ${count('slow')} slow`;
+  const stale = records.filter((record) => !isFresh(record, Date.now())).length;
+  const ignored = stale > 0 ? `. Phones will ignore ${stale} as out of date` : '';
+  return `Sections sent: ${records.length}, with ${count('jam')} jammed, ${count('slow')} slow${ignored}`;
 }
 
 /** Outlasts any outage of a feed or of the server. Only a refused token ends it. */

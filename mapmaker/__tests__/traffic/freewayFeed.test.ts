@@ -103,7 +103,7 @@ describe('with a server', () => {
 
   test("a record has its section's direction, extent and time", async () => {
     expect((await sendOnce(scratchDir(FILES))).out).toEqual([
-      'Sections sent: 1, with 1 jammed, 0 slow',
+      'Sections sent: 1, with 1 jammed, 0 slow. Phones will ignore 1 as out of date',
     ]);
     expect(await status()).toEqual([
       {
@@ -165,7 +165,7 @@ describe('with a server', () => {
 
     test('the 166 sections with no data are left out of the 618', async () => {
       expect((await sendOnce(sourcesDir)).out).toEqual([
-        'Sections sent: 452, with 0 jammed, 13 slow',
+        'Sections sent: 452, with 0 jammed, 13 slow. Phones will ignore 452 as out of date',
       ]);
     });
 
