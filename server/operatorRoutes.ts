@@ -1,11 +1,11 @@
 import { hash, timingSafeEqual } from 'node:crypto';
+import { sha256Schema } from '@shunlu/engine/format/header';
 import { REGIONS } from '@shunlu/engine/geo/coverage';
 import {
   MAX_STATUS_RECORDS,
   cameraStatusSchema,
   type CameraStatus,
 } from '@shunlu/engine/traffic/cameraStatus';
-import { sha256Schema } from '@shunlu/engine/updates/manifest';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { z } from 'zod';

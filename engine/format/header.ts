@@ -16,7 +16,7 @@ export const PREFIX_BYTES = 16;
 const MAX_HEADER_BYTES = 1 << 20;
 
 const count = z.int().nonnegative();
-const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** A version names folders and addresses, so it holds nothing that a path would read. */
 export const mapVersionSchema = z.string().regex(/^[0-9A-Za-z][0-9A-Za-z._-]{0,63}$/);
@@ -27,8 +27,8 @@ const sectionSchema = z
     /** From the start of the package's body. */
     offset: count,
     size: count,
-    sha256,
-    chunks: z.array(sha256),
+    sha256: sha256Schema,
+    chunks: z.array(sha256Schema),
   })
   .refine(({ size, chunks }) => chunks.length === Math.ceil(size / CHUNK_BYTES));
 

@@ -24,8 +24,7 @@ export function changedBytes(next: PackageHeader, installed?: PackageHeader): nu
   return [...sizes.values()].reduce((sum, size) => sum + size, 0);
 }
 
-/** The date of a map's roads, or where their source tells none, that of its latest other source. */
-export function dataDateOf({ sources }: PackageHeader): string | undefined {
-  const dates = sources.flatMap(({ date }) => date ?? []).sort();
-  return sources.find(({ kind }) => kind === 'osm')?.date ?? dates.at(-1);
+/** The date of a map's roads, if their source tells it. A newer camera list doesn't make a map newer. */
+export function dataDateOf({ sources }: Pick<PackageHeader, 'sources'>): string | undefined {
+  return sources.find(({ kind }) => kind === 'osm')?.date;
 }

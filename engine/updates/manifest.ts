@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { sha256Schema } from '../format/header';
 import { REGIONS } from '../geo/coverage';
-
-export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 const listingSchema = z.object({
   region: z.enum(REGIONS),
@@ -14,10 +13,17 @@ const listingSchema = z.object({
   headerSha256: sha256Schema,
 });
 
+/** A region that a later release adds must not cost this one the others. */
+const laterRegionSchema = z.object({
+  region: z.string().refine((name) => !REGIONS.some((known) => known === name)),
+});
+
 export const manifestSchema = z.object({
   /** Empty until something is published. */
   version: z.string(),
-  regions: z.array(listingSchema),
+  regions: z
+    .array(listingSchema.or(laterRegionSchema.transform(() => [])))
+    .transform((all) => all.flat()),
 });
 
 export type Listing = z.infer<typeof listingSchema>;

@@ -4,6 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { mapVersionSchema, type SourceCredit } from '@shunlu/engine/format/header';
 import type { Atlas } from '@shunlu/engine/format/regionMap';
 import { REGIONS } from '@shunlu/engine/geo/coverage';
+import { newRoadsOf } from '@shunlu/engine/graph/newRoads';
+import { dataDateOf } from '@shunlu/engine/updates/edition';
 import { noExtractError, openExtracts, readEditedOsm, type Extracts } from '../osm/sources';
 import { dateIn } from './dates';
 import { findLosses } from './guard';
@@ -17,7 +19,7 @@ import { openVerifiedMaps } from './verify';
 export interface BuildOptions {
   sourcesDir: string;
   outDir: string;
-  /** By default the newest source's date, then a few digits that change when the map does. */
+  /** By default the roads' date, then a few digits that change when the map does. */
   mapVersion?: string;
   /** The folder of the build before, to find new roads by and to guard against losses. */
   previous?: string;
@@ -97,11 +99,8 @@ function refuseStaleParts(packages: readonly RegionPackage[], remade: readonly P
 function defaultVersion(packages: readonly RegionPackage[]): string {
   const sources = packages.flatMap((made) => made.sources());
   const checksums = packages.map((made) => PART_NAMES.map((name) => made.checksumOf(name)));
-  const newest = sources
-    .flatMap(({ date }) => date ?? [])
-    .sort()
-    .slice(-1);
-  return [...newest, hash('sha256', JSON.stringify([checksums, sources])).slice(0, 6)].join('-');
+  const digits = hash('sha256', JSON.stringify([checksums, sources])).slice(0, 6);
+  return [dataDateOf({ sources }), digits].filter(Boolean).join('-');
 }
 
 function checkOptions({ sourcesDir, outDir, mapVersion }: BuildOptions): void {
@@ -114,6 +113,16 @@ function checkOptions({ sourcesDir, outDir, mapVersion }: BuildOptions): void {
   checkOutDir(outDir);
 }
 
+/** The year's new roads are on record nowhere but in the packages. Damaged ones may be replaced. */
+async function refuseToForgetNewRoads(outDir: string): Promise<void> {
+  const { length } = (await openVerifiedMaps(outDir).catch(() => [])).flatMap(newRoadsOf);
+  if (length > 0) {
+    throw new Error(
+      `${outDir}: its list of newly opened roads would be lost; pass --previous ${outDir}, or --force`
+    );
+  }
+}
+
 /** Makes one package for each region that has roads. Until it succeeds, `outDir` is unchanged. */
 export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   checkOptions(options);
@@ -123,6 +132,7 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   if (names.includes('roads') && extracts.files.length === 0) throw noExtractError(sourcesDir);
   const kept = only && hasPackages(outDir) ? await openVerifiedMaps(outDir) : [];
   const previous = options.previous ? await openVerifiedMaps(options.previous) : kept;
+  if (previous.length === 0 && !options.force) await refuseToForgetNewRoads(outDir);
 
   const rejections = new Rejections(sourcesDir);
   const dataDate = extracts.credit.date ?? dateIn(options.mapVersion ?? '') ?? extracts.savedOn;

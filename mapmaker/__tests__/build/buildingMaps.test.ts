@@ -61,6 +61,11 @@ it('makes one package for each region with roads, the same bytes every time', as
   expect(contents(second.outDir)).toEqual(contents(first.outDir));
 });
 
+it('dates a version by its roads, not by a newer camera list', async () => {
+  const { mapVersion } = await build({ 'cameras/NPA_TD1.2026-07.csv': cameras(1) });
+  expect(mapVersion).toMatch(/^2026-01-05-/);
+});
+
 it('remakes the cameras alone into the packages of a whole build', async () => {
   const before = await build({ 'cameras/NPA_TD1.csv': cameras(1) });
   const whole = await build({ 'cameras/NPA_TD1.csv': cameras(2) });

@@ -1,6 +1,8 @@
 import { newRoadsOf } from '@shunlu/engine/graph/newRoads';
 import { decodePolyline } from '@shunlu/engine/routing/polyline';
 import { expect, it } from 'vitest';
+import { buildMaps } from '../../build/buildMaps';
+import { openMaps } from '../../packages/open';
 import { STREET, drawRoads } from './support';
 
 const TOWN = `
@@ -82,4 +84,14 @@ it('keeps entries for twelve months, newest first, while their roads stay open',
     expect(newRoadsOf(map).map(({ name }) => name)).toEqual(names);
     previous = dir;
   }
+});
+
+it('does not forget the list when a folder is built into again without --previous', async () => {
+  const { dir: previous } = await drawRoads(TOWN, { ways: OLD });
+  const ways = { ...OLD, CG: named('新路') };
+  const { dir: outDir, sourcesDir } = await drawRoads(TOWN, { ways, previous });
+  const again = { sourcesDir, outDir };
+  await expect(buildMaps(again)).rejects.toThrow(/newly opened roads would be lost/);
+  await buildMaps({ ...again, previous: outDir, only: ['roads'] });
+  expect(openMaps(outDir).flatMap(newRoadsOf)).toMatchObject([{ name: '新路' }]);
 });

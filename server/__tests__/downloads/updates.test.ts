@@ -52,6 +52,17 @@ test('new speed cameras cost only their own bytes', async () => {
   expect(await phone.wholeMap(v2)).toBe('v2');
 });
 
+test('a manifest with more fields and regions than this release knows still lists its own', () => {
+  const regions = [
+    { region: 'dongsha', parts: [] },
+    { ...v1.listing, mirror: '/elsewhere' },
+  ];
+  expect(manifestSchema.parse({ version: 'v1', regions, notes: '' })).toEqual({
+    version: 'v1',
+    regions: [v1.listing],
+  });
+});
+
 test('a killed download goes on from where it was', async () => {
   // A folder and two files are made. The cameras and three of the graph's five chunks are written.
   disk.changesLeft = 7;
