@@ -2,11 +2,16 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
 
+/** Ours, and the small libraries that every command loads: one file is read far sooner than 150. */
+const BUNDLED = /^(@(shunlu|turf)?|@mapbox\/polyline|fflate|flatqueue|lru-cache|uuid|zod)(\/|$)/;
+
 const leaveLibrariesOut: Plugin = {
   name: 'leave-libraries-out',
   setup: (bundler) =>
-    bundler.onResolve({ filter: /^[@a-z]/ }, ({ path: name, kind }) =>
-      kind === 'entry-point' || /^@(shunlu)?\//.test(name) ? undefined : { external: true }
+    bundler.onResolve({ filter: /^[@a-z]/ }, ({ path: name, kind, importer }) =>
+      kind === 'entry-point' || BUNDLED.test(name) || importer.includes('node_modules')
+        ? undefined
+        : { external: true }
     ),
 };
 

@@ -1,4 +1,4 @@
-import { createHash, hash } from 'node:crypto';
+import { createHash, hash, subtle } from 'node:crypto';
 import { open, type FileHandle } from 'node:fs/promises';
 import { PackageError, memorySource } from '@shunlu/engine/format/bytes';
 import {
@@ -9,8 +9,8 @@ import {
 } from '@shunlu/engine/format/header';
 import { readEdition, type Edition } from '@shunlu/engine/updates/edition';
 
-async function bytesAt(handle: FileHandle, position: number, length: number): Promise<Buffer> {
-  const { buffer, bytesRead } = await handle.read(Buffer.alloc(length), 0, length, position);
+async function bytesAt(handle: FileHandle, position: number, length: number) {
+  const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(length), 0, length, position);
   return buffer.subarray(0, bytesRead);
 }
 
@@ -37,8 +37,10 @@ async function isIntact(handle: FileHandle, start: number, section: SectionEntry
       start + offset,
       Math.min(CHUNK_BYTES, section.size - offset)
     );
-    if (hash('sha256', bytes) !== expected) return false;
+    // Another thread sums the chunk while this one sums the section.
+    const checksum = subtle.digest('SHA-256', bytes);
     whole.update(bytes);
+    if (Buffer.from(await checksum).toString('hex') !== expected) return false;
   }
   return whole.digest('hex') === section.sha256;
 }
