@@ -1,9 +1,9 @@
 import path from 'node:path';
 import cors from '@fastify/cors';
-import serveStatic from '@fastify/static';
 import { statusFeedSchema } from '@shunlu/engine/traffic/cameraStatus';
 import Fastify, { LogController } from 'fastify';
 import { openDocument } from './document';
+import { filesFrom } from './files';
 import { operatorRoutes } from './operatorRoutes';
 import { PACKAGES_PATH, openShelf } from './shelf';
 
@@ -70,16 +70,10 @@ export async function startServer({
     methods: ['GET', 'HEAD'],
     exposedHeaders: ['Content-Range', 'ETag'],
   });
-  await app.register(serveStatic, {
-    root: shelf.packagesDir,
-    prefix: PACKAGES_PATH,
-    index: false,
-    immutable: true,
-    maxAge: '365d',
-  });
   await app.register(operatorRoutes, { shelf, status, token, maxPackageBytes: maxPackageMB * 1e6 });
 
   app.get('/manifest', shelf.manifest.send);
+  app.get(`${PACKAGES_PATH}*`, filesFrom(shelf.packagesDir, { immutable: true, maxAge: '365d' }));
   app.get('/cameras/status', status.send);
   app.get('/health', (_request, reply) =>
     reply.header('cache-control', 'no-store').send({

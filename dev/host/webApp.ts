@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import fastifyStatic from '@fastify/static';
+import { filesFrom } from '@shunlu/server/files';
 import Fastify from 'fastify';
 import { cached } from './cached';
 import { runExpo } from './commands';
@@ -23,6 +23,6 @@ export async function serveWebApp(port: number, serverUrl: string) {
 
   const host = Fastify({ forceCloseConnections: true });
   host.get('/', (_, reply) => reply.type('text/html').send(page));
-  await host.register(fastifyStatic, { root, index: false });
+  host.get('/*', filesFrom(root));
   return { url: await host.listen({ host: '127.0.0.1', port }), close: () => host.close() };
 }
