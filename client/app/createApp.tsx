@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType, PropsWithChildren } from 'react';
+import { useEffect, type ComponentType, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import { i18n } from '@/locales';
 import { startDashcam } from '@/modules/dashcam/start';
 import { startGuidance } from '@/modules/guidance/start';
+import { phoneChanged } from '@/modules/guidance/state/phone';
 import { startPackages } from '@/modules/packages/start';
 import { showToast } from '@/modules/toasts/slice';
 import { NightProvider } from '@/providers/NightProvider';
@@ -18,7 +19,7 @@ import type { Services } from '@/services';
 import { Root } from './Root';
 
 async function start(store: AppStore, services: Services): Promise<void> {
-  onStorageTrouble((trouble) => store.dispatch(showToast(i18n.t(`common.${trouble}`))));
+  onStorageTrouble((trouble) => store.dispatch(showToast(i18n.t(`settings.storage.${trouble}`))));
   await new Promise<void>((restored) => persistStore(store, null, restored));
   await startPackages(store, services);
   void startGuidance(store, services);
@@ -39,6 +40,8 @@ export function createApp(
   const started = start(store, services);
 
   function App() {
+    // An Android app that is swiped away may live on, without its location service or its voice.
+    useEffect(() => () => void store.dispatch(phoneChanged({ backgroundRunning: false })), []);
     return (
       <GestureHandlerRootView style={styles.fill}>
         <SafeArea>

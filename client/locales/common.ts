@@ -28,8 +28,6 @@ export const en = {
   hoursMinutes: '{{hours}} h {{minutes}} min',
   screenFailed: 'This screen ran into a problem',
   screenFailedHint: 'Guidance and recording carry on, and nothing you saved is lost.',
-  saveFailed: 'Your last change could not be saved. Free some space on this phone.',
-  setAside: 'Some saved data could not be read. It has been kept aside, unchanged.',
 };
 
 export const zh: typeof en = {
@@ -56,6 +54,4 @@ export const zh: typeof en = {
   hoursMinutes: '{{hours}} 時 {{minutes}} 分',
   screenFailed: '這個畫面發生問題',
   screenFailedHint: '導航與錄影不受影響，已儲存的資料也都還在。',
-  saveFailed: '無法儲存剛才的變更，請清出一些手機空間。',
-  setAside: '部分已儲存的資料無法讀取，已原封不動另外保留。',
 };

@@ -36,6 +36,7 @@ export const en = {
   faults: {
     unreadable: 'The file could not be read.',
     tooLarge: 'The file is over 10 MB.',
+    encoding: 'The file is not UTF-8 text. If it is an edited backup, save it as UTF-8.',
     notBackup: 'The file is not a Shunlu backup, or it is cut off.',
     version: 'Backup format version {{version}} is unknown to this app.',
     tooMany: 'The file has over 10,000 places.',
@@ -82,6 +83,7 @@ export const zh: typeof en = {
   faults: {
     unreadable: '無法讀取檔案。',
     tooLarge: '檔案超過 10 MB。',
+    encoding: '這不是 UTF-8 文字檔。若是編輯過的備份，請以 UTF-8 重新存檔。',
     notBackup: '這不是順路的備份檔，或是檔案不完整。',
     version: '無法辨識備份格式版本 {{version}}。',
     tooMany: '檔案中的地點超過 10,000 個。',

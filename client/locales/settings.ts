@@ -5,6 +5,11 @@ export const en = {
   tolerance: 'Over-limit tolerance',
   dayNight: 'Day/night mode',
   modes: { auto: 'Auto', day: 'Day', night: 'Night' },
+  storage: {
+    saveFailed: 'Your last change could not be saved. Free some space on this phone.',
+    setAside: 'Some saved data could not be read. It has been kept aside, unchanged.',
+    newer: 'Your data is from a newer Shunlu. Changes are not saved until you update the app.',
+  },
   about: 'About Shunlu',
   aboutHint: 'Data credits, dates and counts',
   version: 'Version {{version}}',
@@ -43,6 +48,11 @@ export const zh: typeof en = {
   tolerance: '超速容許值',
   dayNight: '日夜模式',
   modes: { auto: '自動', day: '日', night: '夜' },
+  storage: {
+    saveFailed: '無法儲存剛才的變更，請清出一些手機空間。',
+    setAside: '部分已儲存的資料無法讀取，已原封不動另外保留。',
+    newer: '您的資料來自較新版的順路。更新 App 之前，變更不會儲存。',
+  },
   about: '關於順路',
   aboutHint: '資料來源、日期與數量',
   version: '版本 {{version}}',

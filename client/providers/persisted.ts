@@ -1,22 +1,17 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { createMMKV } from 'react-native-mmkv';
-import { FLUSH, getStoredState, persistReducer, type PersistedState } from 'redux-persist';
-import { z, type ZodObject } from 'zod';
+import {
+  FLUSH,
+  createMigrate,
+  getStoredState,
+  persistReducer,
+  type MigrationManifest,
+  type PersistedState,
+} from 'redux-persist';
+import type { ZodObject } from 'zod';
+import { salvage } from './salvage';
 
-export type StorageTrouble = 'saveFailed' | 'setAside';
-
-/** Raise it with a `migrate` step whenever a stored shape changes. */
-const VERSION = 1;
-
-const versionSchema = z.object({ version: z.literal(VERSION), rehydrated: z.boolean() });
-
-const mmkv = createMMKV();
-
-const storage = {
-  getItem: async (key: string) => mmkv.getString(key),
-  setItem: async (key: string, value: string) => mmkv.set(key, value),
-  removeItem: async (key: string) => mmkv.remove(key),
-};
+export type StorageTrouble = 'saveFailed' | 'setAside' | 'newer';
 
 let report: (trouble: StorageTrouble) => void = () => {};
 
@@ -25,30 +20,63 @@ export function onStorageTrouble(listener: typeof report): void {
 }
 
 /**
- * Keeps the fields that `schema` names across restarts. What can't be read, or comes from a newer
- * release, is copied aside before the slice starts afresh, so that it is never overwritten.
+ * Keeps the fields that `schema` names across restarts. A new field needs nothing more. Any other
+ * change of shape needs a step in `migrations`, under the slice's next version: 2, then 3.
  */
-export function persisted<S>(key: string, schema: ZodObject, reducer: Reducer<S>): Reducer<S> {
-  const stored = schema.extend({ _persist: versionSchema });
+export function persisted<S>(
+  key: string,
+  schema: ZodObject,
+  reducer: Reducer<S>,
+  migrations: MigrationManifest = {}
+): Reducer<S> {
+  const version = Math.max(1, ...Object.keys(migrations).map(Number));
+  // A file for each slice. By default MMKV throws a whole file away when part of it is damaged.
+  const mmkv = createMMKV({ id: key, recoveryStrategy: 'recover-on-error' });
+  /** Why what is stored must not be written over, if it must not. */
+  let readOnly: StorageTrouble | undefined;
+
+  function setAside(): undefined {
+    try {
+      mmkv.set(`${key}.unreadable.${Date.now()}`, mmkv.getString(key) ?? '');
+      report('setAside');
+    } catch {
+      readOnly = 'saveFailed';
+    }
+  }
+
+  async function migrate(stored: PersistedState): Promise<PersistedState> {
+    if (!stored) return undefined;
+    if (stored._persist?.version > version) {
+      readOnly = 'newer';
+      return salvage(schema, stored).kept as PersistedState;
+    }
+    const migrated = await createMigrate(migrations)(stored, version).catch(setAside);
+    const { kept, whole } = salvage(schema, migrated ?? {});
+    if (!whole) setAside();
+    return kept as PersistedState;
+  }
+
   const keeping = persistReducer<S>(
     {
       key,
       keyPrefix: '',
-      storage,
-      version: VERSION,
+      version,
       whitelist: Object.keys(schema.shape),
+      storage: {
+        getItem: async () => mmkv.getString(key),
+        // A write happens inside a reducer, where the report could not yet be dispatched.
+        setItem: async (_, text: string) =>
+          readOnly ? Promise.resolve(readOnly).then(report) : mmkv.set(key, text),
+        removeItem: async () => mmkv.remove(key),
+      },
+      getStoredState(config) {
+        readOnly = undefined;
+        return getStoredState(config).catch(setAside) as Promise<PersistedState>;
+      },
+      migrate,
       // With a timeout, a slow start would be taken for an empty store and then saved over the real one.
       timeout: 0,
       writeFailHandler: () => report('saveFailed'),
-      async getStoredState(config): Promise<PersistedState> {
-        try {
-          return stored.optional().parse(await getStoredState(config)) as PersistedState;
-        } catch {
-          mmkv.set(`${key}.unreadable.${Date.now()}`, mmkv.getString(key) ?? '');
-          report('setAside');
-          return undefined;
-        }
-      },
     },
     reducer
   ) as unknown as Reducer<S>;

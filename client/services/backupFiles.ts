@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 export interface PickedFile {
   size: number;
-  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
 }
 
 export interface BackupFiles {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { readBackup, writeBackup } from '@/modules/places/backup';
+import { pickedFile } from '../support/pickedFile';
 
 const HOME = {
   id: '6f1c2b1e-58f0-4a43-9d0c-6f4f1a1f7a10',
@@ -13,7 +14,7 @@ const HOME = {
   updatedAt: '2027-01-07T04:00:00.000Z',
 };
 
-const read = (text, size = text.length) => readBackup({ size, text: async () => text });
+const read = (content) => readBackup(pickedFile(content));
 const fileOf = (places, rest = {}) =>
   JSON.stringify({ formatVersion: 1, places, ...rest }, null, 2);
 
@@ -56,6 +57,12 @@ it.each([
   ['version', fileOf([HOME], { formatVersion: 9 })],
   ['notBackup', fileOf([HOME]).slice(0, -9)],
   ['notBackup', '[]'],
+  ['encoding', Buffer.from('\ufeff' + fileOf([HOME]), 'utf16le')],
+  // 家 in Big5.
+  [
+    'encoding',
+    Buffer.from(fileOf([{ ...HOME, name: '\xae\x61', note: '', address: '' }]), 'latin1'),
+  ],
   ['twice', fileOf([HOME, HOME])],
   ['tooMany', fileOf(Array(10_001).fill({}))],
 ])('refuses a file for the fault %s', async (fault, text) => {
@@ -63,9 +70,9 @@ it.each([
 });
 
 it('refuses a file over 10 MB without reading it', async () => {
-  const text = jest.fn();
-  expect(await readBackup({ size: 11e6, text })).toEqual({ fault: 'tooLarge' });
-  expect(text).not.toHaveBeenCalled();
+  const arrayBuffer = jest.fn();
+  expect(await readBackup({ size: 11e6, arrayBuffer })).toEqual({ fault: 'tooLarge' });
+  expect(arrayBuffer).not.toHaveBeenCalled();
 });
 
 it('gives a named fault, or places that import again, whatever a field holds', async () => {

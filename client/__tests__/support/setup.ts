@@ -9,7 +9,7 @@ jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 // MMKV's own test double, shared so that a second store finds what the first one saved.
 jest.mock('react-native-mmkv', () => {
   const storage = jest.requireActual('react-native-mmkv').createMMKV();
-  return { createMMKV: () => storage };
+  return { createMMKV: jest.fn(() => storage) };
 });
 
 jest.mock(

@@ -7,7 +7,15 @@ const FORMAT_VERSION = 1;
 const MAX_BYTES = 10 * 1024 * 1024;
 
 export interface BackupFault {
-  fault: 'unreadable' | 'tooLarge' | 'notBackup' | 'version' | 'tooMany' | 'record' | 'twice';
+  fault:
+    | 'unreadable'
+    | 'tooLarge'
+    | 'encoding'
+    | 'notBackup'
+    | 'version'
+    | 'tooMany'
+    | 'record'
+    | 'twice';
   version?: string;
   /** The record's number, and its name if it has one. */
   place?: string;
@@ -65,13 +73,14 @@ function checkRecords(records: unknown[]): SavedPlace[] | BackupFault {
 /** Checks the whole file, and gives either all of its places or the first thing wrong with it. */
 export async function readBackup(file: PickedFile): Promise<SavedPlace[] | BackupFault> {
   if (file.size > MAX_BYTES) return { fault: 'tooLarge' };
-  const text = await file.text();
-  let envelope;
+  const bytes = await file.arrayBuffer();
+  let text, envelope;
   try {
-    // Trimming also takes off a byte-order mark.
-    envelope = envelopeSchema.parse(JSON.parse(text.trim()));
+    // Strictly, or a file saved again as Big5 would import with every Chinese name garbled.
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    envelope = envelopeSchema.parse(JSON.parse(text));
   } catch {
-    return { fault: 'notBackup' };
+    return { fault: text === undefined ? 'encoding' : 'notBackup' };
   }
   const { formatVersion, places } = envelope;
   if (formatVersion !== FORMAT_VERSION)
