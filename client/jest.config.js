@@ -1,4 +1,4 @@
-// Libraries that publish only modern modules or raw source, which Babel must compile.
+// Libraries that publish only modern modules or raw source, which must be compiled.
 const COMPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -17,6 +17,10 @@ const COMPILED = [
   'is-network-error',
 ];
 
+// Babel compiles the app, its tests, React Native's Flow and the swipe's worklets. esbuild does the rest.
+const FOR_BABEL =
+  '/client/|/node_modules/(react-native|@react-native|jest-expo)/|ReanimatedSwipeable';
+
 const on = (platform, tests) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -29,6 +33,16 @@ const on = (platform, tests) => ({
     // As Metro does, since only its source compiles into worklets.
     'gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transform: {
+    [`^(?!.*(${FOR_BABEL})).*\\.[jt]sx?$`]: [
+      '<rootDir>/__tests__/support/esbuildTransform.js',
+      { platform },
+    ],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!${COMPILED.join('|')})`],
 });
