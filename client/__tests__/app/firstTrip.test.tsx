@@ -1,4 +1,4 @@
-import { launch, network, openPlace, press } from './wholeApp';
+import { launch, launchInstalled, network, openPlace, press } from './wholeApp';
 import { act, screen } from '@testing-library/react-native';
 import { demoPackage } from '../guidance/support/demoMap';
 import { phone } from '../guidance/support/fakePhone';
@@ -33,4 +33,17 @@ test('a new driver installs the map, goes offline, pockets the phone and arrives
   );
   expect(screen.getByText('You have arrived')).toBeVisible();
   expect(phone.task).toBeUndefined();
+});
+
+test('an app that is swiped away on the road stops its task, and says so', async () => {
+  phone.permission = 'always';
+  const { sky } = await launchInstalled();
+  await act(() => sky.run(3));
+  await openPlace('湯泉溫泉公園');
+  for (const button of ['Navigate', 'Start', 'Turn on']) await press(button);
+  await act(async () => phone.setAppState('background'));
+  screen.unmount();
+  await sky.run(1);
+  expect([phone.task, phone.tickListeners.size]).toEqual([undefined, 0]);
+  expect([...phone.notices.values()]).toEqual(['Guidance paused']);
 });

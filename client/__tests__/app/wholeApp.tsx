@@ -7,7 +7,6 @@ import { memorySource } from '@shunlu/engine/format/bytes';
 import { readHeader } from '@shunlu/engine/format/header';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { Platform } from 'react-native';
 import { createApp } from '@/app/createApp';
 import { settingsChanged } from '@/modules/settings/slice';
 import { deviceServices } from '@/services';
@@ -51,7 +50,7 @@ beforeEach(() => {
   jest.useFakeTimers({
     doNotFake: ['Date', 'queueMicrotask', 'nextTick', 'setImmediate'],
   });
-  phone.reset(Platform.OS);
+  phone.reset(process.env.EXPO_OS);
   network.up = true;
   disk.mount(mkdtempSync(path.join(tmpdir(), 'shunlu-phone-')));
 });

@@ -2,6 +2,7 @@ import { appendFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Component } from 'react';
 import { Platform } from 'react-native';
+import { mayAsk, permissionOf } from '../guidance/support/fakePhone';
 import { Paths } from '../support/diskFileSystem';
 import { CLOSED_MARK } from '../support/fakeVideo';
 
@@ -21,13 +22,10 @@ export const freshCamera = () => ({
 
 export const camera = freshCamera();
 
-const permission = async () => ({
-  status: camera.permission,
-  granted: camera.permission === 'granted',
-});
+const permission = async () => permissionOf(camera.permission);
 
 async function request() {
-  if (camera.permission === 'undetermined') camera.permission = camera.answer;
+  if (mayAsk(camera.permission)) camera.permission = camera.answer;
   return permission();
 }
 
@@ -52,7 +50,7 @@ export class CameraView extends Component {
     this.boundAt = camera.screen;
     setTimeout(() => {
       this.ready = true;
-      this.props.onCameraReady();
+      this.props.onCameraReady?.();
     }, 300);
   }
 
@@ -63,6 +61,7 @@ export class CameraView extends Component {
 
   async recordAsync({ maxDuration }) {
     if (!this.ready || this.props.mode !== 'video') throw new Error('Camera is not ready yet');
+    if (this.props.mute) throw new Error('this clip would have no sound');
     if (this.finish) return new Promise(() => {});
     if (camera.openingMs) await new Promise((opened) => setTimeout(opened, camera.openingMs));
     camera.filmed.push(Platform.OS === 'android' ? this.boundAt : camera.screen);

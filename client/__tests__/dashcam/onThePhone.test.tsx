@@ -21,6 +21,12 @@ jest.mock('expo-screen-orientation', () => ({
 
 beforeEach(() => Object.assign(camera, freshCamera()));
 
+/** Nothing is measured without a screen. */
+const showPreview = (store) =>
+  act(async () =>
+    store.dispatch(statusChanged({ previewAt: { x: 0, y: 0, width: 320, height: 180 } }))
+  );
+
 async function start() {
   const app = await launchInstalled();
   for (const button of ['Dashcam', '1 min', 'Start']) await press(button);
@@ -78,12 +84,25 @@ test.each(['ios', 'android'])(
   }
 );
 
+test('on iOS the preview leaves the microphone off, and recording lets music play', async () => {
+  camera.permission = 'granted';
+  const { store } = await launchInstalled();
+  await press('Dashcam');
+  await showPreview(store);
+  await wait(1000);
+  expect([camera.view.props.mute, phone.mixing]).toEqual([true, undefined]);
+
+  for (const button of ['Start', 'I understand']) await press(button);
+  await wait(3000);
+  expect(store.getState().dashcam).toMatchObject({ camera: 'recording', interrupted: false });
+  expect([camera.filmed.length, phone.mixing]).toEqual([1, 'mixed']);
+});
+
 test('Stop holds even when it falls between two clips', async () => {
+  phone.reset('android');
   camera.openingMs = 400;
   const { store } = await start();
-  // The preview keeps the camera on, and nothing is measured without a screen.
-  const previewAt = { x: 0, y: 0, width: 320, height: 180 };
-  await act(async () => store.dispatch(statusChanged({ previewAt })));
+  await showPreview(store);
   await wait(59_000);
   while (store.getState().dashcam.clips.length === 0) await wait();
   await press('Stop');

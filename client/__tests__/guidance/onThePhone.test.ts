@@ -42,6 +42,16 @@ beforeAll(() =>
 );
 afterEach(() => jest.restoreAllMocks());
 
+// First, since the service remembers having asked.
+test('on Android, location that was allowed "Only this time" is asked for again', async () => {
+  phone.reset('android');
+  phone.permission = 'lapsed';
+  expect(await location.access()).toBe('undetermined');
+  // A first refusal also leaves Android willing to ask.
+  phone.answers.foreground = 'lapsed';
+  expect(await location.requestAccess()).toBe('denied');
+});
+
 describe.each(['ios', 'android'])('on %s', (os) => {
   beforeEach(() => phone.reset(os));
 
@@ -81,7 +91,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.spoken.at(-1).text).toMatch(/arrived/);
     expect(phone.spoken.every(({ ducked }) => ducked)).toBe(true);
     expect(phone.audioMode.playsInSilentMode).toBe(true);
-    expect(phone.othersDucked()).toBe(false);
+    expect([phone.othersDucked(), phone.players.size]).toEqual([false, 0]);
     expect([phone.task, phone.awake, phone.notices.size]).toEqual([undefined, false, 0]);
   });
 
@@ -123,6 +133,32 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.task).toBeUndefined();
   });
 
+  test('an app that the system restarts unseen says that guidance has stopped', async () => {
+    await setOff({ inBackground: true });
+    const { task } = phone;
+    phone.reset(os);
+    Object.assign(phone, { task, permission: 'always', noticesAllowed: true });
+    phone.setAppState('background');
+    const { sky } = await launch();
+    expect([phone.task, ...phone.notices.values()]).toEqual([undefined, 'Guidance paused']);
+
+    phone.setAppState('active');
+    await sky.run(1);
+    phone.setAppState('background');
+    await sky.run(1);
+    expect(phone.notices.size).toBe(0);
+  });
+
+  test('music comes back after a call that a prompt fell into', async () => {
+    phone.inCall = true;
+    const { dispatch, sky } = await setOff({ inBackground: false });
+    dispatch(tripEnded());
+    phone.endCall();
+    expect(phone.othersDucked()).toBe(true);
+    await sky.run(6);
+    expect(phone.othersDucked()).toBe(false);
+  });
+
   test('a reading that comes from both the watch and the task is one fix', async () => {
     phone.permission = 'always';
     const onFix = jest.fn();
@@ -154,7 +190,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     const speaker = os === 'ios' ? { language: 'zh-TW' } : { voice: 'cmn-tw-x-ctc-local' };
     expect(phone.spoken[0]).toMatchObject({ ...speaker, text: expect.stringContaining('港邊街') });
 
-    phone.voices = phone.voices.slice(0, 2);
+    phone.voices = phone.voices.slice(0, 3);
     expect(await sound.hasVoice('zh')).toBe(false);
   });
 
@@ -165,18 +201,31 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 });
 
-test('on iOS a prompt leaves the audio session alone while the dashcam records', async () => {
+test('on iOS a prompt ducks music without taking the audio session from the dashcam', async () => {
   phone.reset('ios');
-  await sound.duckOthers(true, true);
-  await sound.duckOthers(false, true);
-  expect([phone.audioModesSet, phone.sessionActive]).toEqual([0, true]);
+  phone.audioHeld = true;
+  await sound.duckOthers(true, 'camera');
+  expect(phone.mixing).toBe('ducked');
+  await sound.duckOthers(false, 'camera');
+  expect([phone.audioModesSet, phone.audioHeld, phone.mixing]).toEqual([0, true, 'mixed']);
+});
+
+test('a prompt can be stopped while the speech engine is still starting', async () => {
+  phone.reset('android');
+  phone.voices = [];
+  await sound.hasVoice('en');
+  phone.speechStarted = new Promise(() => {});
+  const stop = new AbortController();
+  const speaking = sound.speak('Turn left', 'en', 1, stop.signal);
+  stop.abort();
+  await expect(speaking).resolves.toBeUndefined();
 });
 
 test('on Android later prompts do not set the audio mode, which turns the loudspeaker on', async () => {
   phone.reset('android');
-  await sound.duckOthers(true, false);
+  await sound.duckOthers(true);
   phone.audioModesSet = 0;
-  await sound.duckOthers(true, false);
+  await sound.duckOthers(true);
   expect([phone.audioModesSet, phone.othersDucked()]).toEqual([0, true]);
 });
 

@@ -16,7 +16,7 @@ import { NOON, openStore } from '../support/harness';
 jest.mock('expo-file-system', () => jest.requireActual('../support/diskFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('../support/nodeCrypto'));
 jest.mock('@/modules/native/shunluDevice', () => ({
-  shunluDevice: { excludeFromBackup: jest.fn() },
+  shunluDevice: { excludeFromBackup: jest.fn(), nextTurn: () => new Promise(setImmediate) },
 }));
 
 export const road = (name: string, openedOn: string) => ({
@@ -123,7 +123,7 @@ export async function launchWith(...packages: FillerPackage[]) {
   world.published = packages;
   const app = await launch();
   await app.dispatch(checkForUpdate());
-  app.dispatch(installMaps());
+  app.dispatch(installMaps(...packages.map(({ listing }) => listing.region)));
   await until(() => expect(selectAtlas(app.store.getState())).toHaveLength(packages.length));
   Object.assign(world, { manifestRequests: 0, bytesSent: 0 });
   return app;

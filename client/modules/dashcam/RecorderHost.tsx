@@ -35,7 +35,7 @@ export function RecorderHost() {
       <View {...measured} style={[StyleSheet.absoluteFill, styles.untouchable]}>
         {cameraOn && (
           <View collapsable={false} style={[styles.camera, place ?? styles.speck]}>
-            <Viewfinder />
+            <Viewfinder recording={recording} />
             {place && recording && <RecordingBadge />}
           </View>
         )}

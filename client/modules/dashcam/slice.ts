@@ -3,6 +3,7 @@ import type { LayoutRectangle } from 'react-native';
 import { z } from 'zod';
 import { persisted } from '@/providers/persisted';
 import type { RootState } from '@/providers/store';
+import type { AudioUser } from '@/services/driving/types';
 import type { CameraAccess } from '@/services/recording/types';
 import { clipSchema, clipStartSchema, type ClipStart, type DashcamClip } from './clip';
 
@@ -101,6 +102,11 @@ export const dashcamReducer = persisted('dashcam', storedSchema, slice.reducer);
 
 /** The camera and microphone are in use for a clip. */
 export const selectRecording = (state: RootState) => state.dashcam.camera !== 'off';
+
+export function selectAudioUser(state: RootState): AudioUser | undefined {
+  if (state.dashcam.playerHasAudio) return 'clipPlayer';
+  return selectRecording(state) ? 'camera' : undefined;
+}
 
 /** For a clip, or for the preview alone. */
 export function selectCameraOn(state: RootState): boolean {

@@ -2,7 +2,7 @@ import { distanceM } from '@shunlu/engine/geo/point';
 import type { GuidanceEvent } from '@shunlu/engine/guidance/types';
 import { spokenNotice, type Notice } from '@shunlu/engine/text/spoken';
 import { appLanguage, i18n } from '@/locales';
-import { selectCameraOn } from '@/modules/dashcam/slice';
+import { selectAudioUser } from '@/modules/dashcam/slice';
 import { reportMapError } from '@/modules/packages/actions';
 import { showToast } from '@/modules/toasts/slice';
 import type { AppStore } from '@/providers/store';
@@ -31,7 +31,7 @@ export async function startGuidance(store: AppStore, services: Services): Promis
   const queue = createSoundQueue(sound, clock, () => ({
     language: appLanguage(),
     volume: getState().settings.volume,
-    recording: selectCameraOn(getState()),
+    sharedWith: selectAudioUser(getState()),
   }));
 
   const feed = createEngineLoop(store, {

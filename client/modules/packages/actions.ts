@@ -14,12 +14,10 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 /** An error that comes with every fix must not have a sound map read through again and again. */
 const INSPECTION_GAP_MS = 10 * 60_000;
 
-/** Downloads, resumes, updates or repairs one region, or else all that the server offers. */
+/** Downloads, resumes, updates or repairs each of these regions. */
 export const installMaps =
-  (only?: Region): AppThunk =>
-  (dispatch, getState) => {
-    const { offers } = getState().packages;
-    const regions = only ? [only] : REGIONS.filter((region) => offers[region]);
+  (...regions: Region[]): AppThunk =>
+  (dispatch) => {
     for (const region of regions) dispatch(downloadWanted({ region }));
   };
 

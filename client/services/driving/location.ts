@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { PALETTES } from '@/constants/theme';
+import { isRefused } from '../permission';
 import { fixOf } from './fix';
 import type { LocationAccess, LocationService } from './types';
 
@@ -19,6 +20,7 @@ const EVERY_SECOND = {
 
 let listener: ((fix: Fix) => void) | undefined;
 let lastTimestamp = 0;
+let asked = false;
 
 /** Readings this close together are the same one, from the watch and from the task. */
 const SAME_READING_MS = 400;
@@ -37,15 +39,22 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
 
 async function access(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  const { granted, status, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return status === 'undetermined' ? 'undetermined' : 'denied';
+  const permission = await Location.getForegroundPermissionsAsync();
+  const { granted, ios, android } = permission;
+  if (!granted) return isRefused(permission, asked) ? 'denied' : 'undetermined';
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'imprecise';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }
 
 export const location: LocationService = {
   access,
-  requestAccess: () => Location.requestForegroundPermissionsAsync().then(access),
+
+  async requestAccess() {
+    await Location.requestForegroundPermissionsAsync();
+    asked = true;
+    return access();
+  },
+
   requestAlways: () => Location.requestBackgroundPermissionsAsync().then(access),
 
   async openSettings() {

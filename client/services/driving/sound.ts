@@ -1,97 +1,83 @@
-import type { Language } from '@shunlu/engine/text/language';
 import {
   createAudioPlayer,
   setAudioModeAsync,
   setIsAudioActiveAsync,
-  type AudioPlayer,
+  type AudioMode,
 } from 'expo-audio';
-import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { shunluDevice } from '@/modules/native/shunluDevice';
+import { hasVoice, speak } from './speech';
 import { TONE_FILES } from './tones';
 import type { SoundService } from './types';
-import { voicesFor } from './voices';
 
-const FILES = { ...TONE_FILES, silence: require('../../assets/sounds/silence.wav') as number };
+const SILENCE: number = require('../../assets/sounds/silence.wav');
 
-const players = new Map<string, AudioPlayer>();
-const voices = new Map<Language, Speech.Voice>();
-let modeSet = false;
+const DUCKING: Partial<AudioMode> = {
+  interruptionMode: 'duckOthers',
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+};
 
-function playerOf(name: keyof typeof FILES): AudioPlayer {
+/**
+ * A player lasts for one sound. On Android each holds a media session, which would take the
+ * steering wheel's Play button from the driver's music.
+ */
+function openPlayer(file: number) {
   // Left to itself, a player ends iOS's audio session as it stops, under a prompt or a recording.
-  const player =
-    players.get(name) ?? createAudioPlayer(FILES[name], { keepAudioSessionActive: true });
-  players.set(name, player);
-  return player;
+  const player = createAudioPlayer(file, { keepAudioSessionActive: true });
+  function close() {
+    player.pause();
+    player.remove();
+    player.release();
+  }
+  return { player, close };
 }
 
-async function findVoice(language: Language): Promise<Speech.Voice | undefined> {
-  const all = await Speech.getAvailableVoicesAsync();
-  // Android's network voices fail offline, and would send the road's name away.
-  const local = all.filter(({ identifier }) => !identifier.endsWith('-network'));
-  const [voice] = voicesFor(language, local, (each) => each.language);
-  if (voice) voices.set(language, voice);
-  return voice;
-}
+/** iOS ducks for as long as the app's one audio session is active. */
+const duckOnIos: SoundService['duckOthers'] = async (ducked, sharedWith) => {
+  if (sharedWith === 'clipPlayer') return;
+  // Ending the session, or any of expo-audio's modes, would cut or spoil the dashcam's sound.
+  if (sharedWith === 'camera') return shunluDevice.mixWhileRecording(ducked);
+  // The camera and the clip player leave their own mode behind.
+  if (ducked) await setAudioModeAsync(DUCKING);
+  await setIsAudioActiveAsync(ducked);
+};
+
+let modeSet: Promise<void> | undefined;
+let silence: ReturnType<typeof openPlayer> | undefined;
+
+/** Android ducks while a player has the audio focus. Speech takes none, so silence plays under it. */
+const duckOnAndroid: SoundService['duckOthers'] = async (ducked) => {
+  silence?.close();
+  silence = undefined;
+  if (ducked) {
+    // Only once, since each setting would throw a call onto the loudspeaker.
+    await (modeSet ??= setAudioModeAsync(DUCKING));
+    silence = openPlayer(SILENCE);
+    silence.player.loop = true;
+    silence.player.play();
+  } else {
+    // The one call that gives up the focus whether or not a player ever got going.
+    await setIsAudioActiveAsync(false);
+    await setIsAudioActiveAsync(true);
+  }
+};
 
 export const sound: SoundService = {
-  hasVoice: async (language) => (await findVoice(language)) !== undefined,
+  hasVoice,
+  speak,
 
-  // Speech takes no audio focus of its own, so silence is played under it.
-  async duckOthers(ducked, recording) {
-    // iOS has one audio session for the app. Changing or ending it would cut the dashcam's sound.
-    const ownsSession = !(recording && Platform.OS === 'ios');
-    const silence = playerOf('silence');
-    if (!ducked) {
-      silence.pause();
-      if (ownsSession && Platform.OS === 'ios') await setIsAudioActiveAsync(false);
-      return;
-    }
-    // On iOS the camera and the clip player leave their own mode behind. On Android nothing does,
-    // and each setting would throw a call onto the loudspeaker.
-    if (Platform.OS === 'ios' ? ownsSession : !modeSet) {
-      await setAudioModeAsync({
-        interruptionMode: 'duckOthers',
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-      });
-      modeSet = true;
-    }
-    silence.loop = true;
-    silence.play();
-  },
-
-  async speak(text, language, volume, stop) {
-    const voice = voices.get(language) ?? (await findVoice(language));
-    if (!voice || stop.aborted) return;
-    await new Promise<void>((ended, failed) => {
-      stop.addEventListener('abort', () => Speech.stop().then(ended, failed));
-      // iOS gives a locale the voice that the user chose. Android misreads one with a region.
-      const speaker =
-        Platform.OS === 'ios'
-          ? { language: voice.language }
-          : { language, voice: voice.identifier };
-      Speech.speak(text, { ...speaker, volume, onDone: ended, onStopped: ended, onError: failed });
-    });
-  },
+  duckOthers: (...how) => (Platform.OS === 'ios' ? duckOnIos : duckOnAndroid)(...how),
 
   async playTone(tone, volume, stop) {
-    const player = playerOf(tone);
-    player.volume = volume;
-    await player.seekTo(0);
-    if (stop.aborted) return;
-    player.play();
+    const { player, close } = openPlayer(TONE_FILES[tone]);
     await new Promise<void>((ended) => {
-      const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-        if (didJustFinish) end();
+      stop.addEventListener('abort', () => ended());
+      player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+        if (didJustFinish || error) ended();
       });
-      function end() {
-        subscription.remove();
-        // Android's player would start again by itself at the next seek.
-        player.pause();
-        ended();
-      }
-      stop.addEventListener('abort', end);
-    });
+      player.volume = volume;
+      player.play();
+    }).finally(close);
   },
 };

@@ -8,6 +8,17 @@ import type { TripHost } from './types';
 /** Names our wake lock, our notification and its Android channel. */
 const TAG = 'guidance';
 
+// Android counts the app as in front for 0.7 s after it has left, which is just when guidance
+// pauses, and an app in front shows a notification only if it says so.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 export const tripHost: TripHost = {
   async missingHardware() {
     if (Platform.OS !== 'android') return undefined;

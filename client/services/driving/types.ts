@@ -27,11 +27,14 @@ export interface LocationService {
 
 export type AlertTone = 'camera' | 'overLimit';
 
+/** What else in the app is using its audio. */
+export type AudioUser = 'camera' | 'clipPlayer';
+
 /** One sound at a time. `speak` and `playTone` settle when it ends, fails or is stopped. */
 export interface SoundService {
   hasVoice(language: Language): Promise<boolean>;
-  /** Lowers other apps' audio, or gives it back. `recording` says that the dashcam has the microphone. */
-  duckOthers(ducked: boolean, recording: boolean): Promise<void>;
+  /** Lowers other apps' audio, or gives it back. Giving it back again does no harm. */
+  duckOthers(ducked: boolean, sharedWith?: AudioUser): Promise<void>;
   speak(text: string, language: Language, volume: number, stop: AbortSignal): Promise<void>;
   playTone(tone: AlertTone, volume: number, stop: AbortSignal): Promise<void>;
 }

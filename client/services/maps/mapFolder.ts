@@ -2,6 +2,7 @@ import { PackageError } from '@shunlu/engine/format/bytes';
 import { CHUNK_BYTES } from '@shunlu/engine/format/header';
 import type { MapFolder } from '@shunlu/engine/updates/types';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { shunluDevice } from '@/modules/native/shunluDevice';
 import { ensureLargeFolder } from '../largeFolder';
 
 // Among the documents, since the system may empty the cache just before a drive with no signal.
@@ -26,7 +27,7 @@ export const mapFolder: MapFolder = {
 
   async readChunk(name, index) {
     // Handles and digests are synchronous: without this, checking a map would freeze the screen.
-    await new Promise((resume) => setTimeout(resume));
+    await shunluDevice.nextTurn();
     const file = fileNamed(name);
     if (!file.exists) return new Uint8Array();
     return atChunk(file, index, FileMode.ReadOnly, (handle) => handle.readBytes(CHUNK_BYTES));

@@ -12,8 +12,8 @@ export interface Recorder {
   requestAccess(): Promise<CameraAccess>;
   /** Where a refusal can be taken back. */
   openSettings(): Promise<void>;
-  /** The camera is on for as long as this is mounted. */
-  Viewfinder: ComponentType;
+  /** The camera is on for as long as this is mounted. It can record only with `recording` set. */
+  Viewfinder: ComponentType<{ recording: boolean }>;
   /** Starts once the camera is on, and gives the take when its file is closed. One at a time. */
   record(limits: { seconds: number; bytes: number }): Promise<string>;
   /** Ends the take early. One that had not begun is rejected. */

@@ -31,7 +31,6 @@ it('asks Android for what guidance and the dashcam need, and no more', () => {
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
-    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
@@ -42,6 +41,7 @@ it('asks Android for what guidance and the dashcam need, and no more', () => {
   expect(manifest).toContain('android:screenOrientation="unspecified"');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).not.toContain('usesCleartextTraffic');
+  expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
   expect(read('android/app/src/main/res/values-b+zh+Hant/strings.xml')).toContain('順路');
 });
 

@@ -14,7 +14,9 @@ import type { FillerPackage } from '../../../dev/packages/filler';
 // The phone's own services run here. Only the two native modules under them are stood in for.
 vi.mock('expo-file-system', () => import('@/__tests__/support/diskFileSystem'));
 vi.mock('expo-crypto', () => import('@/__tests__/support/nodeCrypto'));
-vi.mock('@/modules/native/shunluDevice', () => ({ shunluDevice: { excludeFromBackup() {} } }));
+vi.mock('@/modules/native/shunluDevice', () => ({
+  shunluDevice: { excludeFromBackup() {}, nextTurn: () => new Promise(setImmediate) },
+}));
 
 /** A phone that is new, or a copy of the one whose documents are in `copyOf`. */
 export function newPhone(serverUrl: string, copyOf?: string) {

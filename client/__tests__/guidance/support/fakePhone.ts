@@ -6,17 +6,19 @@ import { AppState, Platform } from 'react-native';
 const fresh = () => ({
   foreground: true,
   locationOn: true,
-  /** What the user has answered, and will answer when asked. */
+  /** What the user has answered, and will answer. `lapsed` is a past "Only this time". */
   permission: 'undetermined',
   answers: { foreground: 'whileInUse', background: 'always' },
   precise: true,
   features: ['android.hardware.location.gps', 'android.hardware.telephony'],
   voices: [
     { identifier: 'yue-hk-x-jar-local', language: 'zh-HK' },
-    { identifier: 'cmn-tw-x-ctc-network', language: 'zh-TW' },
+    { identifier: 'cmn-tw-x-ctc-network', language: 'zh-TW', online: true },
+    { identifier: 'cmn-tw-x-ctd-local', language: 'zh-TW', online: true },
     { identifier: 'cmn-tw-x-ctc-local', language: 'zh-TW' },
     { identifier: 'en-us-x-sfg-local', language: 'en-US' },
   ],
+  speechStarted: Promise.resolve(),
   totalMemory: 4e9,
   hardwareEncoder: true,
   thermalState: 'nominal',
@@ -30,13 +32,19 @@ const fresh = () => ({
   noticesAllowed: false,
   notices: new Map(),
   audioModesSet: 0,
-  sessionActive: false,
+  /** iOS's audio session is active, or the app has Android's audio focus. */
+  audioHeld: false,
+  audioEnabled: true,
+  inCall: false,
+  heldAfterCall: false,
+  /** What iOS does with other audio while the microphone is on. */
+  mixing: undefined,
+  players: new Set(),
   spoken: [],
   tonesPlayed: 0,
 });
 
 const tasks = new Map();
-const players = [];
 const android = () => Platform.OS === 'android';
 
 function listen(listeners, listener) {
@@ -46,12 +54,13 @@ function listen(listeners, listener) {
 
 export const phone = {
   ...fresh(),
-  /** Like the players, it lasts as long as the process. */
+  /** These two last as long as the process. */
   audioMode: undefined,
+  noticeHandler: undefined,
 
   reset(os) {
     Object.assign(phone, fresh());
-    players.forEach((player) => player.pause());
+    AppState.currentState = 'active';
     jest.replaceProperty(Platform, 'OS', os);
     jest
       .spyOn(AppState, 'addEventListener')
@@ -59,6 +68,7 @@ export const phone = {
   },
 
   setAppState(state) {
+    AppState.currentState = state;
     phone.foreground = state !== 'background';
     phone.stateListeners.forEach((listener) => listener(state));
   },
@@ -93,18 +103,28 @@ export const phone = {
     sky.ticks.listen(() => phone.tickListeners.forEach((listener) => listener()));
   },
 
-  /** Android ducks while a player plays, and iOS for as long as the session is active. */
-  othersDucked: () =>
-    phone.audioMode?.interruptionMode === 'duckOthers' &&
-    (android() ? players.some(({ playing }) => playing) : phone.sessionActive),
+  /** Android then grants the focus that it had put off, and expo-audio reactivates iOS's session. */
+  endCall() {
+    phone.audioHeld ||= phone.heldAfterCall;
+    phone.inCall = phone.heldAfterCall = false;
+  },
+
+  othersDucked: () => phone.audioMode?.interruptionMode === 'duckOthers' && phone.audioHeld,
 };
+
+export function permissionOf(answer) {
+  const status = answer === 'lapsed' ? (android() ? 'denied' : 'undetermined') : answer;
+  return { status, granted: answer === 'granted', canAskAgain: answer !== 'denied' };
+}
+
+export const mayAsk = (answer) => answer === 'undetermined' || answer === 'lapsed';
 
 const foregroundPermission = async () => {
   const granted = ['whileInUse', 'always'].includes(phone.permission);
   const detail = android()
     ? { android: { accuracy: phone.precise ? 'fine' : 'coarse' } }
     : { ios: { accuracy: phone.precise ? 'full' : 'reduced' } };
-  return { granted, status: granted ? 'granted' : phone.permission, ...detail };
+  return { ...permissionOf(granted ? 'granted' : phone.permission), ...detail };
 };
 
 async function demandPermission() {
@@ -118,7 +138,7 @@ const mockLocation = {
   getForegroundPermissionsAsync: foregroundPermission,
   getBackgroundPermissionsAsync: async () => ({ granted: phone.permission === 'always' }),
   async requestForegroundPermissionsAsync() {
-    if (phone.permission === 'undetermined') phone.permission = phone.answers.foreground;
+    if (mayAsk(phone.permission)) phone.permission = phone.answers.foreground;
   },
   async requestBackgroundPermissionsAsync() {
     if (phone.permission === 'whileInUse') phone.permission = phone.answers.background;
@@ -141,42 +161,45 @@ const mockLocation = {
 
 const audible = () => phone.foreground || phone.audioMode?.shouldPlayInBackground === true;
 
+function holdAudio() {
+  if (phone.inCall) phone.heldAfterCall = true;
+  else phone.audioHeld = true;
+}
+
 const mockAudio = {
   async setAudioModeAsync(mode) {
     phone.audioMode = mode;
     phone.audioModesSet++;
   },
   async setIsAudioActiveAsync(active) {
-    if (android() && !active) throw new Error('this would disable every later play on Android');
-    phone.sessionActive = active;
+    if (android()) phone.audioEnabled = active;
+    else if (active) holdAudio();
+    if (!active) phone.audioHeld = false;
   },
   createAudioPlayer() {
     const listeners = new Set();
-    let atEnd = false;
     const player = {
-      playing: false,
       addListener: (_event, listener) => listen(listeners, listener),
-      seekTo: async () => void (atEnd = false),
-      pause: () => void (player.playing = false),
+      pause() {},
+      remove() {},
+      release: () => phone.players.delete(player),
       play() {
-        if (atEnd || !audible()) return;
-        player.playing = phone.sessionActive = true;
+        if (!phone.audioEnabled || !audible()) return;
+        holdAudio();
         if (player.loop) return;
         void Promise.resolve().then(() => {
           phone.tonesPlayed++;
-          atEnd = true;
-          player.playing = false;
           listeners.forEach((listener) => listener({ didJustFinish: true }));
         });
       },
     };
-    players.push(player);
+    phone.players.add(player);
     return player;
   },
 };
 
 const mockSpeech = {
-  getAvailableVoicesAsync: async () => phone.voices,
+  getAvailableVoicesAsync: () => phone.speechStarted.then(() => phone.voices),
   stop: async () => {},
   speak(text, options) {
     if (audible()) phone.spoken.push({ text, ...options, ducked: phone.othersDucked() });
@@ -188,7 +211,11 @@ const mockNotifications = {
   AndroidImportance: { HIGH: 6 },
   requestPermissionsAsync: async () => void (phone.noticesAllowed = true),
   setNotificationChannelAsync: async () => {},
+  setNotificationHandler: (handler) => (phone.noticeHandler = handler),
   async scheduleNotificationAsync({ identifier, content }) {
+    // Android takes 0.7 s to count an app as gone from the front.
+    const inFront = phone.foreground || android();
+    if (inFront && !(await phone.noticeHandler?.handleNotification())?.shouldShowList) return;
     if (phone.noticesAllowed) phone.notices.set(identifier, content.title);
   },
   dismissNotificationAsync: async (identifier) => void phone.notices.delete(identifier),
@@ -212,6 +239,9 @@ const mockOthers = {
       addListener: (event, listener) =>
         listen(event === 'onTick' ? phone.tickListeners : phone.thermalListeners, listener),
       nextTurn: async () => {},
+      onlineVoices: async () =>
+        phone.voices.flatMap((voice) => (voice.online ? voice.identifier : [])),
+      mixWhileRecording: async (ducked) => void (phone.mixing = ducked ? 'ducked' : 'mixed'),
       excludeFromBackup: (uri) => phone.notBackedUp.push(uri),
       thermalState: () => phone.thermalState,
       hasHardwareEncoder: async () => phone.hardwareEncoder,

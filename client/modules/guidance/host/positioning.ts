@@ -31,9 +31,11 @@ export async function startPositioning(
   const checkAccess = async () => store.dispatch(phoneChanged({ access: await location.access() }));
   let ticksSinceFix = 0;
   let justWoken = true;
+  let unopened = true;
 
   tripHost.watchForeground((foreground) => {
-    store.dispatch(phoneChanged({ foreground }));
+    unopened &&= !foreground;
+    store.dispatch(phoneChanged({ foreground, unopened }));
     if (foreground) void checkAccess();
   });
 

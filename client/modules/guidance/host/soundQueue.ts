@@ -1,6 +1,6 @@
 import type { Language } from '@shunlu/engine/text/language';
 import type { Clock } from '@/services/clock';
-import type { AlertTone, SoundService } from '@/services/driving/types';
+import type { AlertTone, AudioUser, SoundService } from '@/services/driving/types';
 
 export interface Prompt {
   text: string;
@@ -14,7 +14,7 @@ type Sound = Prompt | { tone: AlertTone; priority: 'tone'; expiresAt: number };
 export interface Listening {
   language: Language;
   volume: number;
-  recording: boolean;
+  sharedWith?: AudioUser;
 }
 
 const RANK = { turn: 3, tone: 2, ahead: 1, notice: 0 };
@@ -24,6 +24,11 @@ const isUrgent = ({ priority }: Sound) => RANK[priority] >= RANK.tone;
 const TONE_LIFE_MS = 15_000;
 /** No prompt is this long. A phone call can swallow the report that one has ended. */
 const STUCK_MS = 20_000;
+/**
+ * When a call that overlapped a sound ends, both systems duck other audio for us again, and tell
+ * JavaScript nothing. So it is given back anew after this many quiet ticks.
+ */
+const GIVE_BACK_TICKS = 5;
 
 /**
  * Plays one sound at a time, the most important first. A tone or a prompt at the turn cuts a lesser
@@ -33,6 +38,8 @@ export function createSoundQueue(sound: SoundService, clock: Clock, listening: (
   let waiting: Sound[] = [];
   let playing: { item: Sound; since: number; stop: AbortController } | undefined;
   let draining = false;
+  /** Since the last sound, once there has been one. */
+  let quietTicks: number | undefined;
 
   function takeNext(): Sound | undefined {
     waiting = waiting.filter(({ expiresAt }) => expiresAt >= clock.now());
@@ -50,15 +57,17 @@ export function createSoundQueue(sound: SoundService, clock: Clock, listening: (
 
   // The system refuses audio during a call. The screen still guides, so a failure only moves on.
   const moveOn = () => {};
+  const duck = (ducked: boolean) => sound.duckOthers(ducked, listening().sharedWith).catch(moveOn);
 
   async function drain(): Promise<void> {
     draining = true;
-    while (waiting.length > 0) {
-      await sound.duckOthers(true, listening().recording).catch(moveOn);
+    do {
+      if (waiting.length > 0) await duck(true);
       for (let item = takeNext(); item; item = takeNext()) await play(item).catch(moveOn);
       playing = undefined;
-      await sound.duckOthers(false, listening().recording).catch(moveOn);
-    }
+      await duck(false);
+    } while (waiting.length > 0);
+    quietTicks = 0;
     draining = false;
   }
 
@@ -92,6 +101,7 @@ export function createSoundQueue(sound: SoundService, clock: Clock, listening: (
     },
     tick() {
       if (playing && Math.abs(clock.now() - playing.since) > STUCK_MS) cutShort();
+      if (!draining && quietTicks !== undefined && ++quietTicks >= GIVE_BACK_TICKS) void drain();
     },
   };
 }

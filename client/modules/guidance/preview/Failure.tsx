@@ -57,7 +57,8 @@ export function Failure({ failure, carOutside, children }: FailureProps) {
 
   function openMapData() {
     // A new region joins an open preview, but a repaired one waits for it to close.
-    if (failure.error === 'region-not-installed') dispatch(installMaps(failure.region));
+    if (failure.error === 'region-not-installed' && failure.region)
+      dispatch(installMaps(failure.region));
     else dispatch(tripEnded());
     open('MapData');
   }

@@ -3,6 +3,8 @@ import type { Hardware, LocationAccess } from '@/services/driving/types';
 
 interface PhoneState {
   foreground: boolean;
+  /** The system started the app by itself, for the task of a trip that a kill had cut off. */
+  unopened?: boolean;
   /** Unknown until the system has answered. */
   access?: LocationAccess;
   missingHardware?: Hardware;

@@ -57,7 +57,7 @@ export function DownloadStep({ onDone }: StepProps) {
 
   const lacking = packages.filter(({ state }) => state !== 'installed').map(({ region }) => region);
   const check = () => dispatch(checkForUpdate());
-  const install = () => lacking.forEach((region) => dispatch(installMaps(region)));
+  const install = () => dispatch(installMaps(...lacking));
   const pause = () =>
     lacking.forEach((region) =>
       dispatch(packagesActions.downloadHeld({ region, state: 'paused' }))
