@@ -1,3 +1,4 @@
+import { getSystemErrorMap } from 'node:util';
 import { Command } from 'commander';
 import { version } from './package.json';
 
@@ -38,6 +39,7 @@ try {
   }
   await program.parseAsync();
 } catch (error) {
-  const cause = error instanceof Error ? error.message : String(error);
+  const { errno = 0, path, message = String(error) } = error as NodeJS.ErrnoException;
+  const cause = path ? `${path}: ${getSystemErrorMap().get(errno)?.[1] ?? message}` : message;
   program.error(`error: ${cause.replace(/\s*\n\s*/g, ' ')}`);
 }

@@ -14,7 +14,8 @@ export function filesFrom(
       root,
       index: false,
     });
-    if (type === 'file') return reply.code(statusCode).headers(headers).send(stream);
+    if (type === 'file')
+      return reply.code(statusCode).type('application/octet-stream').headers(headers).send(stream);
     if (headers['Content-Range']) reply.header('content-range', headers['Content-Range']);
     const code = type === 'error' ? statusCode : 404;
     throw new Refusal(code, String(STATUS_CODES[code]));

@@ -106,6 +106,7 @@ export async function openShelf(dir: string) {
         await rename(partial, uploaded(sha256));
       } catch (error) {
         await rm(partial, { force: true });
+        if (body.readableAborted) throw new Refusal(400, 'the upload was cut off');
         throw error instanceof PackageError ? new Refusal(400, error.message) : error;
       }
     },

@@ -130,7 +130,8 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   const names = only ?? PART_NAMES;
   const extracts = openExtracts(sourcesDir);
   if (names.includes('roads') && extracts.files.length === 0) throw noExtractError(sourcesDir);
-  const kept = only && hasPackages(outDir) ? await openVerifiedMaps(outDir) : [];
+  const isRemake = only && (!only.includes('roads') || hasPackages(outDir));
+  const kept = isRemake ? await openVerifiedMaps(outDir) : [];
   const previous = options.previous ? await openVerifiedMaps(options.previous) : kept;
   if (previous.length === 0 && !options.force) await refuseToForgetNewRoads(outDir);
 
@@ -142,7 +143,7 @@ export async function buildMaps(options: BuildOptions): Promise<BuildResult> {
   let packages = REGIONS.flatMap((region) => {
     const map = kept.find(({ header }) => header.region === region);
     if (map) return [RegionPackage.from(map)];
-    return kept.length === 0 || names.includes('roads') ? [new RegionPackage(region)] : [];
+    return names.includes('roads') ? [new RegionPackage(region)] : [];
   });
   // Each part leaves the queue when its turn comes, so that what it collected can be freed.
   for (let next = queue.shift(); next; next = queue.shift()) {

@@ -1,4 +1,13 @@
-import { existsSync, mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
+import {
+  accessSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  renameSync,
+  rmSync,
+  rmdirSync,
+  statSync,
+} from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { REGIONS, type Region } from '@shunlu/engine/geo/coverage';
 import { packagePath } from '../packages/open';
@@ -12,6 +21,9 @@ export function checkOutDir(outDir: string): void {
   if (existsSync(outDir) && !statSync(outDir).isDirectory()) {
     throw new Error(`${outDir}: not a folder`);
   }
+  const made = mkdirSync(outDir, { recursive: true });
+  if (made) rmdirSync(outDir);
+  else accessSync(outDir, constants.W_OK);
 }
 
 /**

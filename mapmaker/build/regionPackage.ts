@@ -31,6 +31,12 @@ const partsSchema = z.array(
   })
 );
 
+/** The parts that `--only` left out of a package. */
+export function missingParts(map: RegionMap): PartName[] {
+  const made = readJson(partsSchema, map.section('parts')).map(({ name }) => name);
+  return PART_NAMES.filter((name) => !made.includes(name));
+}
+
 interface MadePart extends PartOutput {
   sources: SourceCredit[];
 }

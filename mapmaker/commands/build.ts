@@ -65,6 +65,6 @@ export function define(command: Command): void {
       parseParts
     )
     .option('--label <text>', 'a word that the app shows beside the version')
-    .option('--force', 'write the packages even if much was lost since the build before')
+    .option('--force', 'write the packages whatever is lost of the build before')
     .action(build);
 }

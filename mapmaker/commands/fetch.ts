@@ -22,9 +22,9 @@ function printReport(outcomes: Outcome[]): void {
 
 export function define(command: Command): void {
   command
-    .requiredOption('--out <SOURCES>', 'the sources folder, made if it is absent')
+    .requiredOption('--out <sources>', 'the sources folder, made if it is absent')
     .option('--photos', "also the attractions' photos, whose licence is yours to clear")
-    .option('--table <FILE>', 'a JSON list of sources to fetch instead of the public ones')
+    .option('--table <file>', 'a JSON list of sources to fetch instead of the public ones')
     .action(async ({ out, photos, table }: FetchCommandOptions) => {
       const sources = table === undefined ? PUBLIC_SOURCES : readSourceTable(table);
       const outcomes = await fetchSources({ outDir: out, sources, photos, log: console.error });

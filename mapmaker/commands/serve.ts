@@ -18,18 +18,19 @@ const wholeNumber = (least: number, most: number) => (text: string) => {
 
 export function define(command: Command): void {
   command
-    .requiredOption('--dir <DIR>', 'the data folder, made if it is absent')
-    .option('--port <N>', 'the port; 0 takes a free one', wholeNumber(0, 65_535), 8787)
-    .option('--host <HOST>', 'the address to listen on', '127.0.0.1')
+    .requiredOption('--dir <dir>', 'the data folder, made if it is absent')
+    .option('--port <n>', 'the port; 0 takes a free one', wholeNumber(0, 65_535), 8787)
+    .option('--host <host>', 'the address to listen on', '127.0.0.1')
     .option(
-      '--max-package-mb <N>',
+      '--max-package-mb <n>',
       'the largest upload',
       wholeNumber(1, 100_000),
       DEFAULT_MAX_PACKAGE_MB
     )
     .addHelpText('after', '\nPublishing needs SHUNLU_OPERATOR_TOKEN. With none set it is off.')
     .action(async ({ maxPackageMb, ...address }: ServeOptions) => {
-      const token = process.env.SHUNLU_OPERATOR_TOKEN;
+      // No header can carry the line end that a settings file may leave on it.
+      const token = process.env.SHUNLU_OPERATOR_TOKEN?.trim();
       const server = await startServer({
         ...address,
         token,

@@ -41,8 +41,8 @@ async function keepRelaying(relay: () => Promise<Round>): Promise<never> {
 
 export function define(command: Command): void {
   command
-    .requiredOption('--server <URL>', "the server's address")
-    .option('--from <DIR>', "read the bureaus' XML files from a folder instead")
+    .requiredOption('--server <url>', "the server's address")
+    .option('--from <dir>', "read the bureaus' XML files from a folder instead")
     .option('--once', 'send once, instead of every minute')
     .addHelpText('after', "\nThe operator's token is read from SHUNLU_OPERATOR_TOKEN.")
     .action(async ({ server, from, once }: TrafficOptions) => {

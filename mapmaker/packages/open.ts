@@ -23,13 +23,16 @@ export function fileSource(file: string): ByteSource {
 
 /** Opens every region's package in a folder that `shunlu build` wrote. */
 export function openMaps(mapsDir: string): RegionMap[] {
-  const files = REGIONS.map((region) => packagePath(mapsDir, region)).filter(existsSync);
-  if (files.length === 0) {
+  const regions = REGIONS.filter((region) => existsSync(packagePath(mapsDir, region)));
+  if (regions.length === 0) {
     throw new Error(`${mapsDir}: not a folder of map packages; make one with "shunlu build"`);
   }
-  return files.map((file) => {
+  return regions.map((region) => {
+    const file = packagePath(mapsDir, region);
     try {
-      return openPackage(fileSource(file));
+      const map = openPackage(fileSource(file));
+      if (map.header.region !== region) throw new Error(`it is the map of ${map.header.region}`);
+      return map;
     } catch (cause) {
       throw new Error(`${file}: ${(cause as Error).message}`, { cause });
     }

@@ -136,6 +136,9 @@ it('says what is wrong with its options before any work', async () => {
     /not a folder of map packages/
   );
   await expect(build({}, { mapVersion: '../1' })).rejects.toThrow(/map version/);
+  await expect(build({}, { only: ['terrain'] })).rejects.toThrow(/not a folder of map packages/);
+  const outDir = path.join(scratchDir({ file: '' }), 'file/maps');
+  await expect(build({ 'osm/taiwan.osm.pbf': '' }, { outDir })).rejects.toThrow(/ENOTDIR/);
 });
 
 it('reports counts, sources and rejected rows', async () => {

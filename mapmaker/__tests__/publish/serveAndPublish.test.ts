@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { DEV_OPERATOR_TOKEN as TOKEN } from '../../../dev/host/operatorToken';
+import { drawMap } from '../../../dev/maps/drawMap';
 import { scratchDir } from '../../../dev/maps/scratch';
 import { filler, fillerPackage } from '../../../dev/packages/filler';
 import { define as publish } from '../../commands/publish';
@@ -48,6 +49,16 @@ test.each([
   ],
 ])('publishing with %s says so before it sends anything', async (_, words, token, cause) => {
   expect((await runCommand(publish, words, token)).error).toMatch(cause);
+});
+
+test('a map that lacks some of its parts is not published', async () => {
+  const { dir } = await drawMap('A-B', {
+    gridM: 100,
+    ways: { AB: { highway: 'primary' } },
+    parts: ['roads'],
+  });
+  const { error } = await runCommand(publish, [dir, '--server', 'http://127.0.0.1']);
+  expect(error).toMatch(/not a whole map; .* --only hierarchy,cameras/);
 });
 
 test('a port that is not one is refused', async () => {

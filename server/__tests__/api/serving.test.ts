@@ -28,6 +28,7 @@ test('the manifest lists each region with its size and an address that gives its
   const answer = await server.get(v1.listing.url);
   expect(Buffer.from(await answer.arrayBuffer()).equals(v1.bytes)).toBe(true);
   expect(answer.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+  expect(answer.headers.get('content-type')).toBe('application/octet-stream');
 });
 
 test('a download resumes by range, and a range past the end is refused', async () => {
