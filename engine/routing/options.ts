@@ -15,8 +15,8 @@ import {
 } from './types';
 
 /** Two routes this much alike look the same on the map and on their cards. */
-const UNSEEN_SHARE = 0.02;
-const UNSEEN_SAVING_S = 30;
+const UNSEEN_SHARE = 0.1;
+const UNSEEN_SAVING_S = 60;
 
 function metresApart(graph: RoadGraph, stretch: Stretch, route: Route): number {
   const shared = new Set(route.path.arcs);

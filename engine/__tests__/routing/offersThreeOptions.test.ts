@@ -84,6 +84,23 @@ describe('the options for a trip', () => {
     expect(fastest.id).not.toBe(recommended.id);
   });
 
+  it('shows no second card for a long trip that differs by a few streets and seconds', async () => {
+    const gap = '-'.repeat(90);
+    const drawn = await drawMap(
+      `
+      A-B-------C${gap}D
+
+
+
+
+
+        E-------F`,
+      { gridM: 200, origin: { lat: 23.7, lon: 120.25 }, ways: { ABEFCD: MAIN_ROAD, BC: STREET } }
+    );
+    expect(way(drawn, 'AD', { kind: 'fastest' })).toBe('ABCD');
+    expect(options(drawn, 'AD')).toMatchObject([{ alsoKinds: ['fastest', 'avoidTolls'] }]);
+  });
+
   it('still gives a route when tolls cannot be avoided, and says so', () => {
     const route = plan(tollRoad, '1F', { kind: 'avoidTolls' });
     expect(route).toMatchObject({ tolls: 1, tollsUnavoidable: true });
