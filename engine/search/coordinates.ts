@@ -1,6 +1,7 @@
 import type { LatLon } from '../geo/point';
 
-const MAX_LENGTH = 400;
+/** A link that spells out a Chinese name takes nine characters for each of the name's. */
+const MAX_LINK_LENGTH = 1000;
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 const MARKED = `${NUMBER} ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?`;
@@ -13,6 +14,8 @@ const PAIRS = ANGLES.flatMap((angle) =>
   )
 );
 
+/** The pin of a link to a place. The position after its @ is only the middle of the view. */
+const PIN_IN_LINK = /^https?:.*!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/;
 /** A link shared from another map app, or a `geo:` address. */
 const IN_LINK = /^(?:https?:.*?[@=]|geo:)(-?\d+\.\d+)(?:,|%2c)(-?\d+\.\d+)/;
 
@@ -37,12 +40,13 @@ function degreesOf(half: string): number {
 
 /** Reads decimal degrees in either order, or degrees, minutes and seconds. */
 export function parseCoordinates(text: string): LatLon | undefined {
-  if (text.length > MAX_LENGTH || !/[\d０-９][^\d０-９]+[\d０-９]/.test(text)) return undefined;
+  if (text.length > MAX_LINK_LENGTH || !/[\d０-９][^\d０-９]+[\d０-９]/.test(text))
+    return undefined;
   const plain = SPELLINGS.reduce(
     (typed, [spelling, usual]) => typed.replace(spelling, usual),
     text.replace(/[º˚]/g, '°').normalize('NFKC').toLowerCase()
   ).trim();
-  const halves = [IN_LINK, ...PAIRS].find((pair) => pair.test(plain))?.exec(plain);
+  const halves = [PIN_IN_LINK, IN_LINK, ...PAIRS].find((pair) => pair.test(plain))?.exec(plain);
   if (!halves) return undefined;
 
   const [first, second] = [degreesOf(halves[1]), degreesOf(halves[2])];

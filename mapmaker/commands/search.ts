@@ -11,8 +11,11 @@ import { runBatch, timed } from './batch';
 
 const TOO_LONG = `the text is over ${MAX_QUERY_LENGTH} characters`;
 
+const isShortEnough = (query: string) =>
+  query.length <= MAX_QUERY_LENGTH || parseCoordinates(query) !== undefined;
+
 const requestSchema = z.object({
-  query: z.string().max(MAX_QUERY_LENGTH, TOO_LONG),
+  query: z.string().refine(isShortEnough, TOO_LONG),
   near: pointSchema.nullish(),
 });
 
@@ -52,7 +55,7 @@ export function define(command: Command): void {
       }
       const query = words.join(' ');
       if (!query) throw new Error('give the TEXT to search for, or --batch');
-      if (query.length > MAX_QUERY_LENGTH) throw new Error(TOO_LONG);
+      if (!isShortEnough(query)) throw new Error(TOO_LONG);
 
       const answer = search(atlas, { query, near: options.near });
       if ('error' in answer) throw new Error(explain(answer));

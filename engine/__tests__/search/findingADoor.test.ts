@@ -27,6 +27,10 @@ describe('an address as people type it', () => {
     '台北市大安區和平冬路二段8之1號',
     'ㄏㄆㄉㄌ2段8-1',
     '和平東路二段8-1ㄏㄠ',
+    '台北市大安區臺大科學園區和平東路二段8之1號',
+    'No. 8-1號, 和平東路二段大安區台北市 106',
+    'No. 8號之1, 和平東路二段, 大安區, 台北市, 台灣 106',
+    "No. 8-1號3樓, Section 2, Heping E Rd, Da'an District, Taipei City, 106",
     "3F., No. 8-1, Sec. 2, Heping E. Rd., Da'an Dist., Taipei City 106, Taiwan (R.O.C.)",
   ])('finds %s', (query) => {
     const door = first(query);
@@ -54,6 +58,10 @@ describe('an address as people type it', () => {
     });
   });
 
+  it('gives the hamlet, marked approximate, where none of its doors has the number', () => {
+    expect(first('澎湖縣馬公市後窟潭76號')).toMatchObject({ name: '後窟潭', approximate: true });
+  });
+
   it('lists a door once, however many floors it has', () => {
     expect(names('和平東路二段8號')).toEqual(['和平東路二段8號']);
   });
@@ -62,6 +70,7 @@ describe('an address as people type it', () => {
     ['三民路3號', '三民路3號'],
     ['中山二路2號', '中山二路2號'],
     ['中山2路2號', '中山二路2號'],
+    ['中山路一○○號', '中山路100號'],
     ['八德路四段', '八德路四段'],
     ['八德路4段4號', '八德路四段4號'],
   ])('keeps the numerals that belong to the name in %s', (query, name) => {

@@ -23,6 +23,7 @@ describe('coordinates', () => {
     '北緯25度2分33秒 東經121度33分54秒',
     'geo:25.0425,121.565',
     'https://maps.example/@25.0425,121.565,17z',
+    `https://maps.example/place/${'%E5%8F%B0'.repeat(50)}/@25.03,121.54,14z/data=!3d25.0425!4d121.565`,
   ])('reads %s', (text) => {
     expect(parseCoordinates(text)).toEqual({
       lat: expect.closeTo(25.0425, 6),

@@ -5,7 +5,7 @@ import { allWords } from '../names/matchers';
 import { patternsOf, soundAlikePattern } from '../names/patterns';
 import { Shortlist } from '../names/shortlist';
 import { placesOf } from '../places';
-import { MAX_RESULTS } from '../ranking';
+import { MAX_RESULTS, type Hit } from '../ranking';
 import { Doubt, splitLane } from './candidates';
 import { isVillage } from './describe';
 import { doorsOnStreet, type FoundDoor } from './doorOnStreet';
@@ -34,12 +34,14 @@ function doorsOfHamlet(streets: Streets, hamlet: LatLon, lane: string, typed: Ty
 
 /**
  * For a street that is not in the address index as typed: one given by its initials, in pinyin or
- * with a character that only sounds right, or a hamlet that only the map knows.
+ * with a character that only sounds right, or a hamlet that only the map knows. A hamlet itself
+ * stands in for a door that is not known there.
  */
 export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: LatLon) {
   const regions = atlas.map(placesOf);
   const respelled: AddressReading[] = [];
   const inHamlets: FoundDoor[] = [];
+  const hamlets: Hit[] = [];
 
   for (const { area, village, path } of typed.readings) {
     const [street, lane] = splitLane(path);
@@ -51,10 +53,11 @@ export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: 
     const matcher = allWords([[...patternsOf(word), soundAlikePattern(regions[0], word)]]);
     list.gather(matcher, { origin: near, area, categories: ['road', 'town'], trust: 1 });
 
-    for (const { places, entry } of list.ranked.filter(({ isWhole }) => isWhole)) {
+    for (const { places, entry, score } of list.ranked.filter(({ isWhole }) => isWhole)) {
       if (places.category(entry) === 'town' && !typed.isUnfinished) {
         const streets = streetsOf(atlas[regions.indexOf(places)]);
         inHamlets.push(...doorsOfHamlet(streets, places.point(entry), lane, typed));
+        hamlets.push({ score, describe: () => ({ ...places.describe(entry), approximate: true }) });
       } else if (places.category(entry) === 'road') {
         const { code } = districtAt(places.districts, places.district[entry]);
         const key = addressKey(places.names(entry)[0].replace(/.段$/, '') + section) + lane;
@@ -64,5 +67,6 @@ export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: 
       }
     }
   }
-  return [...inHamlets, ...findDoors(atlas, { ...typed, readings: respelled }, near)];
+  const onRoads = findDoors(atlas, { ...typed, readings: respelled }, near);
+  return { doors: [...inHamlets, ...onRoads], hamlets };
 }

@@ -7,7 +7,13 @@ import { Doubt } from './candidates';
 import { doorHits, findDoors } from './doors';
 import { parseEnglishAddress } from './english';
 import { partialAddressHits } from './nextParts';
-import { afterLeadingWords, betweenKeystrokes, parseAddress, type TypedAddress } from './parse';
+import {
+  afterLeadingWords,
+  betweenKeystrokes,
+  parseAddress,
+  withoutEstate,
+  type TypedAddress,
+} from './parse';
 
 const isSure = ({ doubt }: { doubt: number }) => doubt < Doubt.sectionLeftOut;
 
@@ -19,7 +25,8 @@ function hitsFor(atlas: Atlas, typed: TypedAddress, near?: LatLon): Hit[] {
   const doors = findDoors(atlas, typed, near);
   if (!doors.some(({ streetDoubt }) => streetDoubt <= Doubt.sectionLeftOut)) {
     const guessed = findDoorsByStreetName(atlas, typed, near);
-    doors.push(...(typed.isUnfinished ? guessed.filter(isSure) : guessed));
+    doors.push(...(typed.isUnfinished ? guessed.doors.filter(isSure) : guessed.doors));
+    if (doors.length === 0 && parts.length === 0) return guessed.hamlets;
   }
   // While the number may still become a section's or a lane's, only a sure door goes above those.
   return [...doorHits(parts.length > 0 ? doors.filter(isSure) : doors, near), ...parts];
@@ -30,7 +37,10 @@ export function findAddress(atlas: Atlas, text: string, near?: LatLon) {
   const areaNames = areaNamesOf(atlas[0]);
   const typed = parseEnglishAddress(areaNames, text) ?? parseAddress(areaNames, text);
   let hits = hitsFor(atlas, typed, near);
-  const retries = hits.length === 0 ? [...betweenKeystrokes(text), ...afterLeadingWords(text)] : [];
+  const retries =
+    hits.length === 0
+      ? [...betweenKeystrokes(text), ...withoutEstate(text), ...afterLeadingWords(text)]
+      : [];
   for (const retry of retries) {
     hits = hitsFor(atlas, parseAddress(areaNames, retry), near);
     if (hits.length > 0) break;

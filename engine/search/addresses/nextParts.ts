@@ -4,7 +4,7 @@ import type { Area } from '../areas';
 import { placesOf } from '../places';
 import { MAX_RESULTS, Match, distancePoints, importancePoints, type Hit } from '../ranking';
 import { Doubt, candidatesFor, streetsIn, type Candidate } from './candidates';
-import { describeDoor, describeStreet } from './describe';
+import { categoryOfStreet, describeDoor, describeStreet } from './describe';
 import type { AddressReading, TypedAddress } from './parse';
 import { NO_NUMBER, readDoors } from './streetRecord';
 import { streetsOf, type Streets } from './streets';
@@ -65,6 +65,9 @@ function namedStreets(streets: Streets, reading: AddressReading, near?: LatLon):
       return { candidate, score: score - candidate.doubt * POINTS_PER_DOUBT };
     })
     .sort((a, b) => b.score - a.score);
+  if (scored.length === 0) return [];
+  // A shop may give its station as its street, and the station has its own entry.
+  if (categoryOfStreet(streets.name(scored[0].candidate.street)) === 'building') return [];
 
   const hits: Hit[] = [];
   const named: typeof scored = [];

@@ -30,6 +30,7 @@ const NUMBER_AT_END = /(\d)之?$/;
 const LISTED_NUMBERS = /(\d)(?: \d+)+號/;
 const LONGEST_VILLAGE = 5;
 const MAX_LEADING_WORDS = 4;
+const ESTATE = /[^縣市區鄉鎮里村鄰]{0,8}(?:[學技業體醫械]園區|工業區|加工出口區)(?=.+[路街道])/;
 const HAS_DOOR = /[路街道里村].*[號号]/;
 
 /** With no space after 8號之1, the digits of a floor run on from those of the sub-number. */
@@ -39,7 +40,7 @@ function withoutFloorDigits(house: HouseNumber, after: string): HouseNumber[] {
   return subs.length > 0 ? subs.map((sub) => ({ ...house, sub })) : [house];
 }
 
-function withVillages(area: Area | undefined, path: string): AddressReading[] {
+export function withVillages(area: Area | undefined, path: string): AddressReading[] {
   const readings: AddressReading[] = [{ area, path }];
   for (let end = 1; end <= LONGEST_VILLAGE && end < path.length; end++) {
     if (path[end] !== '里' && path[end] !== '村') continue;
@@ -57,6 +58,11 @@ export function afterLeadingWords(text: string): string[] {
     .map(({ 0: skipped, index }) => text.slice(index + skipped.length))
     .filter((rest) => HAS_DOOR.test(rest))
     .slice(0, MAX_LEADING_WORDS);
+}
+
+/** A business card names the science park or industrial estate, which is no part of the address. */
+export function withoutEstate(text: string): string[] {
+  return ESTATE.test(text) ? [text.replace(ESTATE, '')] : [];
 }
 
 /** An address caught between keystrokes, as 信義路五 and 信義路五段7ㄏ are, made whole. */

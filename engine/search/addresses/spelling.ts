@@ -27,8 +27,11 @@ const AFTER_SUB = new RegExp(`([\\d號]之)(${WRITTEN_NUMBER})`, 'g');
 /** A rare character given by its parts, as in [魚桀]魚坑路. */
 const DESCRIBED_CHARACTER = /[([]\p{Script=Han}{1,2}[)\]](?=\p{Script=Han}{0,2}[路街巷里村])/gu;
 
+const ALREADY_TIDY = /^[\u4e00-\u9fff\da-zA-Z]*$/;
+
 /** Half-width forms, 之 for a dash in a number, and nothing that was in brackets. */
 export function tidyAddress(text: string): string {
+  if (ALREADY_TIDY.test(text)) return text;
   return text
     .normalize('NFKC')
     .replace(/\(([臨建特])\)/g, '$1')
@@ -36,6 +39,7 @@ export function tidyAddress(text: string): string {
     .replace(/\([^()]*\)?/g, ' ')
     .replace(/([\d號号]) ?[-‐-―−ー─~_之] ?(?=\d)/g, '$1之')
     .replace(/[?■\ufffd\ue000-\uf8ff]/g, LOST_CHARACTER)
+    .replace(/[○◯]/g, '〇')
     .replace(/ㄧ(?=[段巷路街號])/g, '一');
 }
 
