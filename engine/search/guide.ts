@@ -8,8 +8,15 @@ import type { Name } from '../text/language';
 import { districtAt } from './areas';
 import { allWords } from './names/matchers';
 import { patternsOf } from './names/patterns';
+import { Shortlist } from './names/shortlist';
 import { PlaceFlag, placesOf } from './places';
-import { distancePoints, importancePoints, listResults, parsePlaceId } from './ranking';
+import {
+  MAX_RESULTS,
+  distancePoints,
+  importancePoints,
+  listResults,
+  parsePlaceId,
+} from './ranking';
 import { damagedIndex } from './storage/varints';
 import { fold } from './text/fold';
 import {
@@ -19,10 +26,11 @@ import {
   type SearchResult,
 } from './types';
 
+/**
+ * Descriptions, deflated in blocks. They are in the order of their source's ids, so that a new shop
+ * or road leaves this section and the photos unchanged, and no phone downloads them again.
+ */
 export const GUIDE_LAYOUT = {
-  /** The entries of the `places` section that are attractions, ascending. */
-  entries: 'u32',
-  /** Their descriptions, deflated in blocks. */
   blockStarts: 'u32',
   blocks: 'u8',
 } as const;
@@ -49,8 +57,7 @@ const SAME_PLACE_M = 500;
 const guideOf = perMap((map) => {
   const columns = openColumns(GUIDE_LAYOUT, map.section('guide'));
   const places = placesOf(map);
-  const entries = columns.entries.read();
-  const attractions = Array.from(entries, (entry) => {
+  const attractions = Array.from(places.attractions, (entry) => {
     const chapter = GUIDE_CATEGORIES.find((known) => known === places.category(entry));
     const importance = places.importance[entry];
     return {
@@ -72,7 +79,7 @@ const guideOf = perMap((map) => {
       throw damagedIndex();
     }
   }
-  return { entries, attractions, description };
+  return { attractions, description };
 });
 
 function photoOf(map: RegionMap, at: number): PlaceDetails['photo'] {
@@ -125,22 +132,25 @@ export function detailsOf(atlas: Atlas, id: string): PlaceDetails {
   if (!wanted || typeof map !== 'object' || !fold(wanted.name)) return {};
 
   const places = placesOf(map);
+  const list = new Shortlist([places], MAX_RESULTS);
   const name = fold(wanted.name);
+  list.gather(allWords([patternsOf(name).slice(0, 1)]), {
+    origin: wanted,
+    radiusM: SAME_PLACE_M,
+    trust: 1,
+  });
   const metres = (entry: number) => distanceM(wanted, places.point(entry));
-  const namesakes = allWords([patternsOf(name).slice(0, 1)])
-    .candidates(places)
-    .filter(
-      (entry) => metres(entry) < SAME_PLACE_M && places.names(entry).map(fold).includes(name)
-    );
-  const [entry] = namesakes.sort((a, b) => metres(a) - metres(b));
+  const [entry] = list.ranked
+    .map((found) => found.entry)
+    .filter((found) => places.names(found).map(fold).includes(name))
+    .sort((a, b) => metres(a) - metres(b));
   if (entry === undefined) return {};
 
   const details: PlaceDetails = {};
   if (places.flags[entry] & PlaceFlag.english) details.nameEn = places.names(entry)[1];
   if (places.flags[entry] & PlaceFlag.attraction) {
-    const guide = guideOf(map);
-    const at = lastAtMost(guide.entries, entry);
-    details.description = guide.description(at) || undefined;
+    const at = places.guideSlots[lastAtMost(places.attractions, entry)];
+    details.description = guideOf(map).description(at) || undefined;
     details.photo = photoOf(map, at);
   }
   return details;

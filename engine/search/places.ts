@@ -20,19 +20,22 @@ export const PLACES_LAYOUT = {
   /** An entry's name and then its other names, with a line feed after each. */
   nameStarts: 'u32',
   nameUnits: 'u16',
-  /** The `lengthBit` of each of its names, which rules out a whole match without reading them. */
-  nameLengths: 'u8',
+  /** For a run's first entry, the `outlineBit`s of its names. */
+  outlines: 'u32',
   /** What follows the district in an entry's address, as a place in a list of texts. */
   street: 'u32',
   streetStarts: 'u32',
   streetUnits: 'u16',
   /** The entries that stand for counties and districts. */
   seats: 'u32',
+  /** The entries that are attractions, ascending, and the place of each in `guide` and `photos`. */
+  attractions: 'u32',
+  guideSlots: 'u32',
   /** Each character that the names use, with its folded form and its readings. */
   characters: 'u16',
   characterFolds: 'u16',
   characterReadings: 'u32',
-  /** For each bucket of grams, the entries that hold one, as varint steps. */
+  /** For each bucket of grams, the first entry of each run that holds one, as varint steps. */
   postingStarts: 'u32',
   postings: 'u8',
 } as const;
@@ -47,18 +50,18 @@ export const PlaceFlag = {
   district: 16,
   /** Its name only says what it is, as 夜市 or 天后宮 does, and ends many fuller names. */
   plainName: 32,
+  /** It has the category and all the names of the entry before, whose run it continues. */
+  sameNames: 64,
 } as const;
 
 export const NAME_END = '\n';
 
-export function lengthBit(foldedLength: number): number {
-  return 1 << Math.min(foldedLength - 1, 7);
-}
-
 export const placesOf = perMap((map) => {
   const columns = openColumns(PLACES_LAYOUT, paged(map.section('places')));
   const districts = districtsOf(map);
-  const districtIndexes = new Map(districts.map(({ code }, index) => [code, index]));
+  const ownDistricts = new Map(
+    districts.flatMap(({ code, region }, at) => (region === map.header.region ? [[code, at]] : []))
+  );
   const categoryStarts = columns.categoryStarts.read();
   const [lat, lon] = [columns.lat.read(), columns.lon.read()];
   const district = columns.district.read();
@@ -67,6 +70,7 @@ export const placesOf = perMap((map) => {
   const streets = columns.street.read();
   const [streetStarts, streetUnits] = [columns.streetStarts.read(), columns.streetUnits.read()];
   const postingStarts = columns.postingStarts.read();
+  const lastBucket = postingStarts.length - 2;
   const seats = [...columns.seats.read()];
   if (categoryStarts.some((start) => start > lat.length)) throw damagedIndex();
 
@@ -121,7 +125,9 @@ export const placesOf = perMap((map) => {
     district,
     nameStarts,
     nameUnits,
-    nameLengths: columns.nameLengths.read(),
+    outlines: columns.outlines.read(),
+    attractions: columns.attractions.read(),
+    guideSlots: columns.guideSlots.read(),
     folds,
     readings,
     point,
@@ -136,10 +142,13 @@ export const placesOf = perMap((map) => {
       return [categoryStarts[at], categoryStarts[at + 1]];
     },
 
-    /** 1 for each of the area's districts. */
-    districtFlags({ codes }: Area): Uint8Array {
-      const inArea = new Uint8Array(districts.length);
-      for (const code of codes) inArea[districtIndexes.get(code) ?? -1] = 1;
+    /** 1 for each of the area's districts, or nothing if none of them is in this region. */
+    districtFlags({ codes }: Area): Uint8Array | undefined {
+      let inArea: Uint8Array | undefined;
+      for (const code of codes) {
+        const at = ownDistricts.get(code);
+        if (at !== undefined) (inArea ??= new Uint8Array(districts.length))[at] = 1;
+      }
       return inArea;
     },
 
@@ -149,10 +158,13 @@ export const placesOf = perMap((map) => {
           flags[entry] & PlaceFlag[level] && codes.has(districtAt(districts, district[entry]).code)
       ),
 
-    bucketCount: postingStarts.length - 1,
-    postingBytes: (bucket: number) => postingStarts[bucket + 1] - postingStarts[bucket],
-    postings: (bucket: number) =>
-      columns.postings.read(postingStarts[bucket], postingStarts[bucket + 1]),
+    postingBytes: (gram: number) =>
+      postingStarts[(gram & lastBucket) + 1] - postingStarts[gram & lastBucket],
+    postings: (gram: number) =>
+      columns.postings.read(
+        postingStarts[gram & lastBucket],
+        postingStarts[(gram & lastBucket) + 1]
+      ),
   };
 });
 

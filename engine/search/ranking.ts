@@ -5,6 +5,7 @@ import type { Place, SearchResult } from './types';
 // important the place is (0 to 100), and how far away it is.
 
 export const MAX_RESULTS = 20;
+export const MAX_IMPORTANCE = 100;
 
 /** Points for the match. A part of a name also earns its share of `coverage`. */
 export const Match = {

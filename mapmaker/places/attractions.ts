@@ -66,6 +66,9 @@ function chapterOf(name: string, classes: number[]): GuideCategory {
   );
 }
 
+/** As in 逢甲夜市_逢甲商圈. */
+const SECOND_NAME = /(?<=.)[_ˍ＿](.+)/;
+
 const WEB_ADDRESS =
   /(?:(?:官方)?(?:網址|網站|官網|電子郵件|信箱)|e-?mail)?[\s:：]{0,3}(?:(?:https?:\/\/|www\.)[!-~]+(?:[^!-~\s]{1,20}-\d{9,}\/?)?|[\w.-]{1,64}@[\w.-]+)/gi;
 
@@ -87,7 +90,9 @@ export function readAttractions({ sourcesDir, log }: BuildContext, districts: Di
   function toDraft(given: unknown): Draft | string {
     const { data: record, error } = recordSchema.safeParse(given);
     if (!record) return `${error.issues[0].path.join('.') || 'the record'} is missing or wrong`;
-    const name = cleanName(withoutPhoneNumbers(decodeHTML(record.AttractionName)));
+    const name = cleanName(
+      withoutPhoneNumbers(decodeHTML(record.AttractionName)).replace(SECOND_NAME, '($1)')
+    );
     if (!fold(name)) return 'it has no name';
     if (record.ServiceStatus === CLOSED_FOR_GOOD) return `${name} is closed for good`;
     const point = { lat: record.PositionLat, lon: record.PositionLon };

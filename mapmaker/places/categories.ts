@@ -115,6 +115,8 @@ const BY_NAME: [PlaceCategory, number, RegExp][] = [
 ];
 
 const SIGHTS = new Set<PlaceCategory>(GUIDE_CATEGORIES);
+const BUS_STOP_IMPORTANCE = 3;
+const VAGUE_CATEGORY = /attraction|government|parking|hospital/;
 const PLAIN_BUILDING: Kind = { category: 'building', importance: 4 };
 
 /** A named object with one of these keys, and none of the values above, is street furniture or a line. */
@@ -153,7 +155,7 @@ function isOfNoUse(tags: Tags, name: string): boolean {
     tags.disused === 'yes' ||
     tags.motorcar === 'no' ||
     /^(river|stream|canal|ditch|drain|wastewater)$/.test(tags.water ?? '') ||
-    /(?<!汽)(機車|自行車|腳踏車|單車)停車|gogoro.*(電池|換電)|gostation|手機充電|已[停歇]業/i.test(
+    /(?<!汽)(機車|自行車|腳踏車|單車)(地下)?停車|gogoro.*(電池|換電)|gostation|手機充電|已[停歇]業/i.test(
       name
     )
   );
@@ -166,8 +168,13 @@ export function kindOf(tags: Tags, name: string): (Kind & { isMinor: boolean }) 
   if (major?.category === 'station' && /yes/.test(`${tags.subway}${tags.light_rail}`)) {
     return { category: 'metro', importance: 42, isMinor: false };
   }
+  // Many a mere stop is mapped as a bus station, under the name of whatever it stands beside.
+  if (major?.category === 'busStation' && !/站|客運|轉運|station|terminal/i.test(name)) {
+    return { ...major, importance: BUS_STOP_IMPORTANCE, isMinor: false };
+  }
   // These tags cover both a district office and a city hall, or a car park and a service area.
-  if (major && /attraction|government|parking|hospital/.test(major.category)) {
+  const isVague = tags.amenity === 'food_court' || VAGUE_CATEGORY.test(major?.category ?? '');
+  if (major && isVague) {
     const named = kindByName(name);
     if (named && major.category === 'attraction' && SIGHTS.has(named.category)) {
       return { ...named, importance: Math.max(named.importance, major.importance), isMinor: false };

@@ -1,6 +1,11 @@
 import type { LatLon } from '@shunlu/engine/geo/point';
 import type { PlaceCategory } from '@shunlu/engine/search/types';
 
+export interface Attraction {
+  id: string;
+  description: string;
+}
+
 /** A place on its way into the name index. */
 export interface Draft extends LatLon {
   name: string;
@@ -15,7 +20,7 @@ export interface Draft extends LatLon {
   street?: string;
   /** How far away another object of the same name is still this place. */
   extentM: number;
-  attraction?: { id: string; description: string };
+  attraction?: Attraction;
   /** Its importance is settled. */
   isWellKnown?: boolean;
   /** It stands for a whole county or district. */

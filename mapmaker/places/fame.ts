@@ -1,6 +1,7 @@
 import { distanceM, type LatLon } from '@shunlu/engine/geo/point';
 import { fold } from '@shunlu/engine/search/text/fold';
 import type { Draft } from './draft';
+import { chainOf } from './otherNames';
 
 /** A stop, a car park or a shop is named after a landmark only this close to it. */
 const NAMESAKE_M = 1500;
@@ -22,6 +23,8 @@ export function addFame(drafts: Draft[], mentions: (LatLon & { name: string })[]
     const key = fold(draft.name);
     if (key.length < (draft.category === 'town' ? 2 : 3) || draft.importance < 12) continue;
     if (draft.category === 'road' || draft.isWellKnown) continue;
+    // 全聯福利中心 is not named after a branch that is mapped as 全聯福利.
+    if (draft.category !== 'mall' && chainOf(draft)) continue;
     if (!owners.get(key)?.push(draft)) owners.set(key, [draft]);
     starts.add(key.slice(0, 2));
   }

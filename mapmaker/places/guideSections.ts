@@ -14,7 +14,7 @@ import type { BuildContext } from '../build/part';
 import { sourceFiles } from '../sources/folder';
 import { readJsonFile } from '../sources/json';
 import { withoutPhoneNumbers } from '../text/phoneNumbers';
-import type { Draft } from './draft';
+import type { Attraction } from './draft';
 
 /** Fills the width of a phone's place sheet, at about 25 KB a photo. */
 const PHOTO = { width: 720, height: 405, quality: 60 };
@@ -52,11 +52,8 @@ function photoReader({ sourcesDir, log }: BuildContext) {
   };
 }
 
-/** The `guide` and `photos` sections, for entries in the order of the `places` section. */
-export async function packGuide(entries: Draft[], context: BuildContext) {
-  const attractions = entries.flatMap(({ attraction }, entry) =>
-    attraction ? { entry, ...attraction } : []
-  );
+/** The `guide` and `photos` sections. */
+export async function packGuide(attractions: Attraction[], context: BuildContext) {
   const readPhoto = photoReader(context);
   const deflated: Uint8Array[] = [];
   const pictures: Awaited<ReturnType<typeof readPhoto>>[] = [];
@@ -72,7 +69,6 @@ export async function packGuide(entries: Draft[], context: BuildContext) {
   const credits = packStrings(pictures.map(({ credit }) => credit));
   return {
     guide: packColumns(GUIDE_LAYOUT, {
-      entries: attractions.map(({ entry }) => entry),
       blockStarts: blocks.starts,
       blocks: blocks.bytes,
     }),

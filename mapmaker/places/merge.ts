@@ -2,7 +2,7 @@ import { distanceM } from '@shunlu/engine/geo/point';
 import { fold } from '@shunlu/engine/search/text/fold';
 import { asGuideCategory } from './attractions';
 import type { Draft } from './draft';
-import { chainOf, partsOfName } from './otherNames';
+import { bareName, chainOf, partsOfName } from './otherNames';
 import { indexPoints } from './pointIndex';
 
 /** A longer name for the same thing, such as 松山奉天宮 for 奉天宮, must be about on top of it. */
@@ -15,7 +15,7 @@ const FARTHEST_TWIN_M = 2000;
 const MAPPED_POINTS = 4;
 
 /** These go by the name of whatever they stand beside. */
-const NAMESAKES = /^(town|road|metro|parking|toilets|busStation|interchange)$/;
+const NAMESAKES = /^(town|road|metro|parking|toilets|interchange)$/;
 
 /** To a driver these are what they are first, and sights second. */
 const FIRST_OF_ALL = /^(station|airport|restArea|university|hospital|mall|hotel)$/;
@@ -35,22 +35,31 @@ function mayBeOne(a: Draft, b: Draft): boolean {
   if (a.category === b.category) return true;
   const categories = [a.category, b.category];
   if (categories.includes('town') || categories.includes('road')) return false;
-  if (categories.includes('metro') && categories.includes('station')) {
-    return !a.name.endsWith('車站');
-  }
+  if (categories.includes('metro') && categories.includes('station')) return true;
   return categories.includes('building') || !categories.some((one) => NAMESAKES.test(one));
 }
+
+/** 澎湖機場 and 澎湖航空站 are one place, but each terminal is its own. */
+function keyOf(draft: Draft): string {
+  if (draft.category === 'airport' && !draft.name.endsWith('航廈')) return draft.category;
+  if (/^(road|town|interchange)$/.test(draft.category)) return fold(draft.name);
+  return chainOf(draft)?.[0] ?? bareName(draft.name);
+}
+
+/** Of two names for a place, the one with more Chinese in it says more, and is the one on its sign. */
+const fullness = ({ name }: Draft) => name.replace(/[ -~]/g, '').length;
 
 /** One entry for a place that is mapped as a node, a building and its grounds. */
 export function mergeDuplicates(drafts: Draft[]): Draft[] {
   const byName = new Map<string, Draft[]>();
-  for (const draft of drafts.toSorted((a, b) => b.importance - a.importance)) {
-    const key = chainOf(draft)?.[0] ?? fold(draft.name.replace(/^捷運(?=.+站$)/, ''));
+  for (const draft of drafts) {
+    const key = keyOf(draft);
     if (!byName.get(key)?.push(draft)) byName.set(key, [draft]);
   }
   const absorbed = new Set<Draft>();
   for (const namesakes of byName.values()) {
     if (namesakes.length === 1) continue;
+    namesakes.sort((a, b) => b.importance - a.importance || fullness(b) - fullness(a));
     const around = indexPoints(namesakes);
     const kept = new Set<Draft>();
     for (const draft of namesakes) {
@@ -75,7 +84,7 @@ const folded = new WeakMap<Draft, string[]>();
 
 function foldedNames(place: Draft): string[] {
   const { name, otherNames } = place;
-  const names = folded.get(place) ?? [name, name.replace(/^國立/, ''), ...otherNames].map(fold);
+  const names = folded.get(place) ?? [name, bareName(name), ...otherNames].map(fold);
   folded.set(place, names);
   return names;
 }
@@ -99,7 +108,9 @@ export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[]
   const largeAround = indexPoints(candidates.filter(({ extentM }) => extentM > TWIN_M));
   const absorbed = new Set<Draft>();
   for (const attraction of attractions) {
-    const keys = [attraction.name, ...partsOfName(attraction.name)].map(fold);
+    const keys = [attraction.name, bareName(attraction.name), ...partsOfName(attraction.name)].map(
+      fold
+    );
     const twins = [...smallAround(attraction, TWIN_M), ...largeAround(attraction, FARTHEST_TWIN_M)]
       .filter((place) => !absorbed.has(place) && isTwin(attraction, keys, place))
       .sort((a, b) => b.importance - a.importance);

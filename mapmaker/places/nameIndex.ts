@@ -1,6 +1,5 @@
 import { packBlobs } from '@shunlu/engine/format/strings';
-import { ASCII_END, bucketOf } from '@shunlu/engine/search/names/grams';
-import { lengthBit } from '@shunlu/engine/search/places';
+import { ASCII_END, hashGram, outlineBit } from '@shunlu/engine/search/names/grams';
 import { packSteps } from '@shunlu/engine/search/storage/varints';
 import { fold, foldUnit, isHan } from '@shunlu/engine/search/text/fold';
 import {
@@ -42,20 +41,20 @@ function describeCharacter(unit: number): Character {
 }
 
 /** The columns of the `places` section that find entries by any part of their names. */
-export function indexNames(namesByEntry: string[][]) {
-  // One bucket for every one or two entries keeps both the table and its shared buckets small.
+export function indexNames(namesByEntry: string[][], continuesRun: (entry: number) => boolean) {
+  // A power of two. One for every entry or two keeps both the table and its shared buckets small.
   const bucketCount = 2 ** Math.max(8, Math.floor(Math.log2(namesByEntry.length + 1)));
   const buckets = Array.from({ length: bucketCount }, (): number[] => []);
   const characters: Character[] = [];
-  const nameLengths = new Uint8Array(namesByEntry.length);
+  const outlines = new Uint32Array(namesByEntry.length);
 
   namesByEntry.forEach((names, entry) => {
+    if (continuesRun(entry)) return;
     const file = (first: number, second?: number, third?: number) => {
-      const bucket = buckets[bucketOf(bucketCount, first, second, third)];
+      const bucket = buckets[hashGram(first, second, third) & (bucketCount - 1)];
       if (bucket[bucket.length - 1] !== entry) bucket.push(entry);
     };
     for (const name of names) {
-      nameLengths[entry] |= lengthBit(fold(name).length);
       let [last, beforeLast]: (Character | undefined)[] = [];
       let startsWord = true;
       for (let at = 0; at < name.length; at++) {
@@ -65,6 +64,9 @@ export function indexNames(namesByEntry: string[][]) {
         if (!folded) {
           startsWord = true;
           continue;
+        }
+        for (const first of last ? [] : [folded, ...letters]) {
+          outlines[entry] |= outlineBit(fold(name).length, first);
         }
         if (folded >= ASCII_END) file(folded);
         if (folded >= ASCII_END && last && last.folded >= ASCII_END) file(last.folded, folded);
@@ -83,7 +85,7 @@ export function indexNames(namesByEntry: string[][]) {
   const used = characters.filter(({ folded }) => folded);
   const postings = packBlobs(buckets.map(packSteps));
   return {
-    nameLengths,
+    outlines,
     characters: used.map(({ unit }) => unit),
     characterFolds: used.map(({ folded }) => folded),
     characterReadings: used.map(({ readings }) => readings),

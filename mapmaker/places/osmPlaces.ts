@@ -19,7 +19,7 @@ const OTHER_NAME_KEYS =
 // prettier-ignore
 const EXTENT_M: Partial<Record<PlaceCategory, number>> = {
   airport: 3000, interchange: 3000, nature: 3000, town: 800, university: 700, restArea: 700,
-  beach: 700, port: 500, station: 400, metro: 400, attraction: 400, hospital: 300, school: 300,
+  beach: 700, port: 500, station: 500, metro: 500, attraction: 400, hospital: 300, school: 300,
   park: 300, farm: 300, entertainment: 300, museum: 200, market: 200, heritage: 200, mall: 150,
   government: 150, building: 150, office: 150, sports: 150, hotel: 100, worship: 100,
 };
@@ -31,6 +31,9 @@ export const extentOf = (category: PlaceCategory) => EXTENT_M[category] ?? SHOP_
 const COMMON_NAME_DISTRICTS = 5;
 /** Block letters, house numbers and milestones. */
 const MERE_LABEL = /^[a-z甲乙丙丁]?[\d.之-]*[a-z]?[棟區號館樓座]?$|\d號$/i;
+
+const MERE_WORD =
+  /^(建築?物?|房[屋子]|[住民]宅|住家|民[家房]|大[樓廈]|公寓|社區|倉庫|工廠|廠房|空地|鐵皮屋|廢墟|building|house|home)$/i;
 
 function tagBonus(feature: OsmFeature, sizeM: number): number {
   const { tags } = feature;
@@ -59,7 +62,7 @@ function namesOf(tags: Tags) {
 
 /** Gathers the destinations among OpenStreetMap's objects. */
 export function osmPlaces(districts: DistrictTable) {
-  const drafts: (Draft & { isMinor: boolean })[] = [];
+  const drafts: (Draft & { isMinor: boolean; sizeM: number })[] = [];
   /** Every name, bus stops and bicycle docks too, since they tell what is well known nearby. */
   const mentions: (LatLon & { name: string })[] = [];
 
@@ -88,12 +91,13 @@ export function osmPlaces(districts: DistrictTable) {
       importance: kind.importance + tagBonus(feature, sizeM),
       district,
       street: door && cleanName(withoutPhoneNumbers(door.path + writeHouseNumber(door.house))),
+      sizeM,
       extentM: Math.max(extentOf(kind.category), sizeM / 2),
     });
   }
 
   /** All but those whose names only say what they are. */
-  function named(): Draft[] {
+  function named() {
     const spread = new Map<string, Set<number>>();
     for (const { name, district, isMinor } of drafts) {
       if (isMinor) spread.set(name, (spread.get(name) ?? new Set<number>()).add(district));
@@ -101,7 +105,9 @@ export function osmPlaces(districts: DistrictTable) {
     const isCommon = (name: string) => (spread.get(name)?.size ?? 0) >= COMMON_NAME_DISTRICTS;
     return drafts.filter(
       ({ name, isMinor, category }) =>
-        !isMinor || /fuel|parking/.test(category) || !(isCommon(name) || MERE_LABEL.test(name))
+        !isMinor ||
+        /fuel|parking/.test(category) ||
+        !(isCommon(name) || MERE_LABEL.test(name) || MERE_WORD.test(name))
     );
   }
 

@@ -3,13 +3,16 @@ import { fullName, type District } from '@shunlu/engine/search/areas';
 import { fold } from '@shunlu/engine/search/text/fold';
 import { CHAINS } from './chains';
 import type { Draft } from './draft';
-import { SHORT_FORMS, SHORT_KINDS, WELL_KNOWN } from './wellKnown';
+import { ROAD_NICKNAMES, SHORT_FORMS, SHORT_KINDS, WELL_KNOWN } from './wellKnown';
 
 /** With names of 60 characters at most, this keeps an entry's text well within the format's limit. */
 const MAX_NAMES = 24;
 
 const OWNER_AT_START =
   /^(?:.*[財社]團法人|國立|私立|(?:..)?[縣市]立|..[縣市](?:私立|.{1,3}[區鄉鎮市]立?(?=...)))/;
+
+const OWNER_OR_COUNTY =
+  /^(?:捷運(?=.+站$)|(?:[國私]立|(?:臺[北中南東]|新[北竹]|基隆|桃園|苗栗|彰化|南投|雲林|嘉義|高雄|屏東|宜蘭|花蓮|澎湖|金門|馬祖)[縣市]?立?)(?=...))/;
 
 const CAMPUS_AT_END = /(?<=大學|醫院).{0,4}(校區|校本部|院區|總院)$/;
 
@@ -20,7 +23,8 @@ function shortener(forms: Record<string, string>): (name: string) => string {
   return (name) => name.replaceAll('台', '臺').replace(long, (form) => forms[form]);
 }
 
-const SHORTENERS = [shortener(SHORT_FORMS), shortener(SHORT_KINDS)];
+const shortenKinds = shortener(SHORT_KINDS);
+const SHORTENERS = [shortener(SHORT_FORMS), shortenKinds];
 
 const chains = new Map(
   Object.entries(CHAINS).map(([category, rows]) => [
@@ -35,7 +39,15 @@ export function chainOf({ name, category }: Draft): string[] | undefined {
   // OK begins OK超商, but not Okinawa.
   const begins = (key: string) =>
     own.startsWith(key) && (key.length > 5 || !/^[a-z]{2}/.test(own.slice(key.length - 1)));
-  return chains.get(category)?.find(({ keys }) => keys.some(begins))?.names;
+  // A branch may put its town first: 台中大遠百.
+  const fits = (key: string) =>
+    begins(key) || (/^\p{Script=Han}{3}/u.test(key) && own.includes(key));
+  return chains.get(category)?.find(({ keys }) => keys.some(fits))?.names;
+}
+
+/** The same for a place's formal and everyday names: 臺北市立兒童新樂園 and 台北兒童新樂園. */
+export function bareName(name: string): string {
+  return fold(shortenKinds(name).replace(OWNER_OR_COUNTY, '').replace(/總院$/, ''));
 }
 
 export function piecesOf(name: string): string[] {
@@ -67,7 +79,8 @@ export function allNames(
       .replace(/^國道(\d+)號$/, '國$1');
     const spoken = (written: string) =>
       written.replace(/(?<=^國道?|^台)\d(?!\d)/, (digit) => NUMERALS[Number(digit)]);
-    return [...new Set([name, short, spoken(name), spoken(short)])];
+    const nicknames = ROAD_NICKNAMES.get(name)?.split('|') ?? [];
+    return [...new Set([name, short, spoken(name), spoken(short), ...nicknames])];
   }
   // A shop's brackets hold its branch, but a sight's hold another name for it.
   const [first] = piecesOf(name);

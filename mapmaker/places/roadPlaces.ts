@@ -3,12 +3,9 @@ import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types'
 import { categoryOfStreet } from '@shunlu/engine/search/addresses/describe';
 import { streetsOf } from '@shunlu/engine/search/addresses/streets';
 import { districtsOf } from '@shunlu/engine/search/areas';
-import type { DistrictTable } from '../addresses/districtTable';
 import { cleanName, type Draft } from './draft';
 import { extentOf } from './osmPlaces';
 
-const INTERCHANGE_IMPORTANCE = 42;
-const CITY_EXIT_IMPORTANCE = 10;
 /** A place farther than this from any named road is given only its district. */
 const FRONTAGE_M = 60;
 
@@ -31,30 +28,6 @@ export function streetDrafts(map: RegionMap): Draft[] {
   });
   // A shop may give its station or floor as its street, and the station has its own entry.
   return drafts.filter(({ category }) => category !== 'building');
-}
-
-/** One draft for each named exit. Those of one interchange are merged later. */
-export function interchangeDrafts(graph: RoadGraph, districts: DistrictTable): Draft[] {
-  const drafts: Draft[] = [];
-  for (let node = 0; node < graph.nodeCount; node++) {
-    const name = graph.interchangeAt(node)?.name;
-    const district = name && districts.at(graph.nodePoint(node));
-    if (!name || district === undefined) continue;
-    const category = /服務區|休息站/.test(name.zh) ? 'restArea' : 'interchange';
-    drafts.push({
-      ...graph.nodePoint(node),
-      name: cleanName(name.zh),
-      nameEn: cleanName(name.en),
-      otherNames: [],
-      category,
-      importance: /(交流道|區|站|端)$/.test(name.zh)
-        ? INTERCHANGE_IMPORTANCE
-        : CITY_EXIT_IMPORTANCE,
-      district,
-      extentM: extentOf('interchange'),
-    });
-  }
-  return drafts;
 }
 
 /** The named street beside a place, which tells one 7-Eleven of a district from the next. */

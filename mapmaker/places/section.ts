@@ -2,22 +2,15 @@ import { packColumns } from '@shunlu/engine/format/columns';
 import { UNITS_PER_DEGREE } from '@shunlu/engine/geo/point';
 import type { District } from '@shunlu/engine/search/areas';
 import { NAME_END, PLACES_LAYOUT, PlaceFlag } from '@shunlu/engine/search/places';
+import { MAX_IMPORTANCE } from '@shunlu/engine/search/ranking';
 import { packTexts } from '@shunlu/engine/search/storage/texts';
 import { PLACE_CATEGORIES } from '@shunlu/engine/search/types';
 import { Interned, compareTexts } from '../text/interned';
-import type { Draft } from './draft';
+import type { Attraction, Draft } from './draft';
 import { indexNames } from './nameIndex';
 import { allNames, chainOf, piecesOf } from './otherNames';
 
 const categoryOrder = ({ category }: Draft) => PLACE_CATEGORIES.indexOf(category);
-
-/** By category, then by name, which puts like names together and makes the index's steps short. */
-export function inEntryOrder(drafts: Draft[]): Draft[] {
-  return drafts
-    .map((draft) => ({ draft, order: categoryOrder(draft) }))
-    .sort((a, b) => a.order - b.order || compareTexts(a.draft.name, b.draft.name))
-    .map(({ draft }) => draft);
-}
 
 /** A name that ends this many others is a kind of place rather than a name. */
 const PLAIN_ENDING_COUNT = 12;
@@ -46,17 +39,38 @@ function flagsOf(draft: Draft, plain: Set<string>): number {
   );
 }
 
+/** A draft with all its names, as the section stores them. */
+export interface Entry extends Draft {
+  names: string[];
+  flags: number;
+}
+
+/** By category and then by names, so that a chain's branches are one run, which is indexed once. */
+export function toEntries(drafts: Draft[], districts: readonly District[]): Entry[] {
+  const plain = plainNames(drafts);
+  const named = drafts.map((draft) => {
+    const names = allNames(draft, districts[draft.district], plain);
+    return { draft, names, order: categoryOrder(draft), text: names.join(NAME_END) };
+  });
+  type Named = (typeof named)[number];
+  const compare = (a: Named, b: Named) => a.order - b.order || compareTexts(a.text, b.text);
+  return named.sort(compare).map(({ draft, names }, at) => {
+    const run = at > 0 && compare(named[at - 1], named[at]) === 0 ? PlaceFlag.sameNames : 0;
+    return Object.assign(draft, { names, flags: flagsOf(draft, plain) | run });
+  });
+}
+
 export function packPlaces(
-  entries: Draft[],
-  districts: readonly District[],
+  entries: Entry[],
+  guide: Attraction[],
   streetBeside: (draft: Draft) => string | undefined
 ): Uint8Array {
-  const plain = plainNames(entries);
-  const namesByEntry = entries.map((draft) => allNames(draft, districts[draft.district], plain));
+  const namesByEntry = entries.map((entry) => entry.names);
   const names = packTexts(namesByEntry.map((own) => own.join(NAME_END) + NAME_END));
   const streets = new Interned();
   const street = entries.map((draft) => streets.indexOf(draft.street ?? streetBeside(draft) ?? ''));
   const streetTexts = packTexts(streets.texts);
+  const slots = new Map(guide.map((attraction, slot) => [attraction, slot]));
   const orders = entries.map(categoryOrder);
   const ends = PLACE_CATEGORIES.map((_, at) => orders.findLastIndex((order) => order <= at) + 1);
 
@@ -65,14 +79,16 @@ export function packPlaces(
     lat: entries.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE)),
     lon: entries.map(({ lon }) => Math.round(lon * UNITS_PER_DEGREE)),
     district: entries.map(({ district }) => district),
-    importance: entries.map(({ importance }) => Math.min(importance, 100)),
-    flags: entries.map((draft) => flagsOf(draft, plain)),
+    importance: entries.map(({ importance }) => Math.min(importance, MAX_IMPORTANCE)),
+    flags: entries.map(({ flags }) => flags),
     nameStarts: names.starts,
     nameUnits: names.units,
     street,
     streetStarts: streetTexts.starts,
     streetUnits: streetTexts.units,
     seats: entries.flatMap(({ seat }, entry) => (seat ? entry : [])),
-    ...indexNames(namesByEntry),
+    attractions: entries.flatMap(({ attraction }, entry) => (attraction ? entry : [])),
+    guideSlots: entries.flatMap(({ attraction }) => (attraction && slots.get(attraction)) ?? []),
+    ...indexNames(namesByEntry, (entry) => (entries[entry].flags & PlaceFlag.sameNames) !== 0),
   });
 }

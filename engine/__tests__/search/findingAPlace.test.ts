@@ -23,6 +23,9 @@ describe('a name', () => {
     ['another word for its kind', '台北火車站', '臺北車站'],
     ['a character that only sounds right', '東瓜茶', '冬瓜茶'],
     ['most of its characters', '大安森公園', '大安森林公園'],
+    ['a night market’s other street', '通化夜市', '臨江街觀光夜市'],
+    ['a chain with a branch that the map lacks', '全家幸福門市', '全家便利商店'],
+    ['a chain with a word that the map lacks', '小七 廁所乾淨', '7-Eleven'],
     ['pinyin and English', 'linjiang street night market', '臨江街觀光夜市'],
   ])('is found by %s', (_, query, name) => {
     expect(first(query).name).toBe(name);

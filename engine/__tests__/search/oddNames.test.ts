@@ -13,6 +13,7 @@ const { atlas } = await buildWorld({
     [DAAN, { 'addr:street': '臺北車站2F', 'addr:housenumber': '3' }],
     [DAAN, { building: 'yes', name: '中壢火車站前站' }],
     [east(DAAN, 90), { building: 'yes', name: '中壢後站' }],
+    [east(DAAN, 10), { building: 'yes', name: '建物' }],
     [east(DAAN, 20), { amenity: 'charging_station', name: '捷運手機充電站' }],
     [east(DAAN, 40), { shop: 'department_store', name: '遠東百貨 (已停業)' }],
   ],
@@ -21,9 +22,12 @@ const rows = (query: string) =>
   resultsFor(atlas, query).map(({ name, category }) => `${name} ${category}`);
 
 describe('an odd name on the map', () => {
-  it.each(['ㄊㄅㄔㄓ', '得來速', '手機充電', '遠東百貨'])('is no destination: %s', (query) => {
-    expect(rows(query)).toEqual([]);
-  });
+  it.each(['ㄊㄅㄔㄓ', '臺北車站2F', '建物', '得來速', '手機充電', '遠東百貨'])(
+    'is no destination: %s',
+    (query) => {
+      expect(rows(query)).toEqual([]);
+    }
+  );
 
   it.each([
     ['家樂福', '家樂福停車場入口 parking'],

@@ -22,8 +22,8 @@ const Trust = {
   soundAlike: 0.6,
 } as const;
 
-/** 台北101 停車場 means within a walk or a short drive of it. */
-const AROUND_M = 2000;
+/** 台北101 停車場 means within a walk of it, but 日月潭 水社碼頭 is across the lake. */
+const AROUND_M = [2000, 10_000];
 const AROUND_A_PLACE = / |..(停车场?|美食|住宿)$/;
 /** Only a place this well known is searched around when the text also matches names. */
 const LANDMARK_IMPORTANCE = 20;
@@ -42,15 +42,24 @@ const TOO_SHORT = /^(.|[a-zㄅ-ㄩ ]{2})$/;
 const BRANCH_ENDING = /(分?店|门市|分行)$/;
 
 /** The places where folded words can be cut in two: anywhere but inside an English word. */
-function* cuts(words: string): Iterable<[string, string]> {
+function cuts(words: string): [string, string][] {
+  const halves: [string, string][] = [];
   for (let at = 1; at < words.length; at++) {
     const isInWord = isLetter(words.charCodeAt(at - 1)) && isLetter(words.charCodeAt(at));
-    if (!isInWord && words[at] !== ' ') yield [words.slice(0, at).trimEnd(), words.slice(at)];
+    if (!isInWord && words[at] !== ' ')
+      halves.push([words.slice(0, at).trimEnd(), words.slice(at)]);
   }
+  return halves;
 }
 
 function gatherName(list: Shortlist, words: string, scope: Scope): void {
   list.gather(allWords([patternsOf(withoutSpaces(words))]), scope);
+}
+
+function gatherWholeName(list: Shortlist, words: string, origin?: LatLon): void {
+  const matcher = allWords([patternsOf(withoutSpaces(words))]);
+  matcher.mostPoints = NO_MATCH;
+  list.gather(matcher, { origin, trust: 1 });
 }
 
 function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
@@ -58,7 +67,7 @@ function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
   const kind = kindNamed(word);
   if (kind) list.gather(ofKind(kind, patternsOf(word)[0]), scope);
   // Below the places of that kind, those that only have it in their names.
-  gatherName(list, words, kind ? { ...scope, trust: scope.trust / 2 } : scope);
+  gatherName(list, word, kind ? { ...scope, trust: scope.trust / 2 } : scope);
   if (kind) return;
 
   if (word !== words) list.gather(allWords(words.split(' ').map(patternsOf)), scope);
@@ -110,8 +119,7 @@ function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
     for (const [name, subject] of [halves, [halves[1], halves[0]]]) {
       if (kindNamed(withoutSpaces(name))) continue;
       const anchors = new Shortlist(list.regions, 1);
-      const whole = { ...allWords([patternsOf(withoutSpaces(name))]), mostPoints: NO_MATCH };
-      anchors.gather(whole, { origin: near, trust: 1 });
+      gatherWholeName(anchors, name, near);
       const [anchor] = anchors.ranked;
       if (!anchor?.isWhole || (best && importanceOf(best.anchor) >= importanceOf(anchor))) continue;
       best = { anchor, subject };
@@ -119,7 +127,10 @@ function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
   }
   if (!best || (list.ranked.length > 0 && importanceOf(best.anchor) < LANDMARK_IMPORTANCE)) return;
   const origin = best.anchor.places.point(best.anchor.entry);
-  gatherSubject(list, best.subject, { origin, radiusM: AROUND_M, trust: Trust.joinedArea });
+  for (const radiusM of AROUND_M) {
+    gatherSubject(list, best.subject, { origin, radiusM, trust: Trust.joinedArea });
+    if (list.ranked.length > 0) return;
+  }
 }
 
 /** Reads 全家礁溪溫泉店 as a chain, a district, and a branch's name that the map may lack. */
@@ -148,6 +159,17 @@ function gatherNearMisses(list: Shortlist, word: string, scope: Scope): void {
   list.gather(mostCharacters(word), scope);
 }
 
+/** 麥當勞 得來速 and 全家幸福門市 still mean the chain, though the map knows nothing of the rest. */
+function gatherLeadingName(list: Shortlist, words: string, near?: LatLon): void {
+  for (const [name, rest] of cuts(words).reverse()) {
+    const isApart = words[name.length] === ' ' || BRANCH_ENDING.test(rest);
+    if (!isApart || TOO_SHORT.test(name)) continue;
+    const named = new Shortlist(list.regions, 1);
+    gatherWholeName(named, name, near);
+    if (named.ranked[0]?.isWhole) return gatherName(list, name, { origin: near, trust: 1 });
+  }
+}
+
 /** The entries that best match a text. `isLastResort` allows guesses when little else does. */
 export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastResort = true) {
   const list = new Shortlist(atlas.map(placesOf), MAX_RESULTS);
@@ -169,5 +191,6 @@ export function findByName(atlas: Atlas, text: string, near?: LatLon, isLastReso
     const vicinity = vicinityOf(list, areaNames, word, near);
     gatherNearMisses(list, word, { ...scope, ...vicinity, ceiling: list.ranked.at(-1)?.score });
   }
+  if (list.ranked.length === 0) gatherLeadingName(list, plain, near);
   return list;
 }

@@ -143,6 +143,7 @@ export function matchLoosely(places: Places, entry: number, word: string, marks?
 
 /** Sorts marks, and joins those that touch. */
 export function joinMarks(marks: Marks): Marks {
+  if (marks.length < 2) return marks;
   const joined: Marks = [];
   for (const [start, end] of marks.sort((a, b) => a[0] - b[0])) {
     const last = joined.at(-1);

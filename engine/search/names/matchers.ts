@@ -1,43 +1,52 @@
-import { lengthBit, type Places } from '../places';
+import type { Places } from '../places';
 import { Match } from '../ranking';
 import type { PlaceCategory } from '../types';
-import { ASCII_END, bucketOf } from './grams';
+import { ASCII_END, hashGram, outlineBit } from './grams';
 import { NO_MATCH, matchLoosely, matchPattern, type Marks } from './match';
-import { isFewLetters, rarestBucket, type Pattern } from './patterns';
-import { bytesOf, entriesBetween, entriesIn } from './postings';
+import { gramsOf, isFewLetters, type Pattern } from './patterns';
+import { runsBetween, runsHolding } from './postings';
 
 /** One way of matching typed text against entries. */
 export interface Matcher {
-  /** Every entry that may match. The list lasts until the next one is asked for. */
+  /** The first entry of every run that may match. The list lasts until the next one is asked for. */
   candidates(places: Places): Int32Array;
   points(places: Places, entry: number, marks?: Marks): number;
-  /** The `lengthBit`s of the names that it can match whole. */
-  wholeLengths: number;
+  /** The `outlineBit`s of the names that it can match whole. */
+  wholeOutlines: number;
   /** The most that it gives for anything but a whole name. */
   mostPoints: number;
   /** The text is so short that it spells many whole names by sound. */
   isVague: boolean;
 }
 
+/** A name that has all the words holds all the grams of one of these sets. */
+function gramSetsOf(words: Pattern[][]): number[][] {
+  if (words.length === 1) return words[0].map(gramsOf);
+  const longest = words.reduce((best, next) => (next[0].length > best[0].length ? next : best));
+  // A lone letter is indexed only where a word starts, so it rules nothing out.
+  const others = words.filter((word) => word !== longest && word.length === 1);
+  const sure = others.flatMap(([only]) =>
+    only.length > 1 || !only[0].letter ? gramsOf(only) : []
+  );
+  return longest.map((pattern) => gramsOf(pattern).concat(sure));
+}
+
 /** Every word is in one of the entry's names, in any order. A word has one or more patterns. */
 export function allWords(words: Pattern[][]): Matcher {
-  let [longest, wholeLengths] = [0, 0];
+  let longest = 0;
+  let wholeOutlines = 0;
   for (const patterns of words) {
-    for (const { length } of patterns) {
-      longest = Math.max(longest, length);
-      wholeLengths |= lengthBit(length);
+    for (const pattern of patterns) {
+      longest = Math.max(longest, pattern.length);
+      wholeOutlines |= outlineBit(pattern.length, pattern[0].letter || pattern[0].unit);
     }
   }
+  const gramSets = gramSetsOf(words);
   return {
-    wholeLengths,
+    wholeOutlines,
     mostPoints: Match.start + (Match.coverage * longest) / (longest + 1),
     isVague: words.length === 1 && isFewLetters(words[0][0]),
-    candidates(places) {
-      const rarest = words
-        .map((patterns) => patterns.map((pattern) => rarestBucket(places, pattern)))
-        .reduce((least, next) => (bytesOf(places, next) < bytesOf(places, least) ? next : least));
-      return entriesIn(places, rarest);
-    },
+    candidates: (places) => runsHolding(places, gramSets),
     points(places, entry, marks) {
       let sum = 0;
       for (let word = 0; word < words.length && sum > NO_MATCH; word++) {
@@ -63,17 +72,20 @@ export function mostCharacters(typed: string): Matcher {
   const word = typed.slice(0, LONGEST_LOOSE_WORD);
   const units = word.split('').map((character) => character.charCodeAt(0));
   return {
-    wholeLengths: 0,
+    wholeOutlines: 0,
     mostPoints: Match.start,
     isVague: false,
     candidates(places) {
-      const buckets = units
+      const grams = units
         .filter((unit) => unit >= ASCII_END)
-        .map((unit) => bucketOf(places.bucketCount, unit))
+        .map((unit) => hashGram(unit))
         .sort((a, b) => places.postingBytes(a) - places.postingBytes(b));
       // A name must hold all of three characters, and three of four.
       const needed = Math.max(1, Math.min(word.length - 2, RAREST_CHARACTERS));
-      return entriesIn(places, buckets.slice(0, needed));
+      return runsHolding(
+        places,
+        grams.slice(0, needed).map((gram) => [gram])
+      );
     },
     points: (places, entry, marks) => matchLoosely(places, entry, word, marks),
   };
@@ -82,10 +94,10 @@ export function mostCharacters(typed: string): Matcher {
 /** Every place of a kind. `word` is only for marking the names that hold it. */
 export function ofKind(categories: readonly PlaceCategory[], word: Pattern): Matcher {
   return {
-    wholeLengths: 0,
+    wholeOutlines: 0,
     mostPoints: Match.kind,
     isVague: false,
-    candidates: (places) => entriesBetween(categories.map(places.ofCategory)),
+    candidates: (places) => runsBetween(places, categories.map(places.ofCategory)),
     points(places, entry, marks) {
       if (marks) matchPattern(places, entry, word, marks);
       return Match.kind;

@@ -1,7 +1,7 @@
 import type { Places } from '../places';
 import { isLetter } from '../text/fold';
 import { SYLLABLES, SYLLABLE_MASK, soundOf } from '../text/syllables';
-import { ASCII_END, bucketOf } from './grams';
+import { ASCII_END, hashGram } from './grams';
 
 /** What one character of a name must be. */
 export interface Slot {
@@ -15,7 +15,6 @@ export interface Slot {
 
 export type Pattern = Slot[];
 
-const LONGEST_SYLLABLE = 6;
 /** `renai` is both ren-ai and re-nai. More readings than this come only from nonsense. */
 const MAX_SPELLINGS = 4;
 
@@ -42,25 +41,24 @@ export function isFewLetters(pattern: Pattern): boolean {
 }
 
 /** The ways to cut pinyin or Zhuyin into the fewest syllables. The last may be half typed. */
-function bySyllable(word: string): Pattern[] {
-  const from: Pattern[][] = [];
-  from[word.length] = [[]];
-  for (let start = word.length - 1; start >= 0; start--) {
-    let ways: Pattern[] = [];
-    if (!isSpelling(word.charCodeAt(start))) {
-      ways = from[start + 1].map((rest) => [...byCharacter(word[start]), ...rest]);
+function bySyllable(word: string, start = 0, known: Pattern[][] = []): Pattern[] {
+  if (start === word.length) return [[]];
+  let ways: Pattern[] = [];
+  const goOn = (slot: Slot, end: number) => {
+    for (const rest of (known[end] ??= bySyllable(word, end, known))) {
+      const fewest = ways.length > 0 ? ways[0].length : Infinity;
+      if (rest.length + 1 < fewest) ways = [];
+      if (rest.length < fewest && ways.length < MAX_SPELLINGS) ways.push([slot].concat(rest));
     }
-    for (let end = start + 1; end <= Math.min(word.length, start + LONGEST_SYLLABLE); end++) {
-      const sound = soundOf(word.slice(start, end));
-      if (!sound) break;
-      const syllables = end === word.length ? sound.starting : sound.finished;
-      const slot = { unit: -1, syllables, letter: sound.letter };
-      if (syllables) ways.push(...from[end].map((rest) => [slot, ...rest]));
-    }
-    const fewest = Math.min(...ways.map((way) => way.length));
-    from[start] = ways.filter((way) => way.length === fewest).slice(0, MAX_SPELLINGS);
+  };
+  if (!isSpelling(word.charCodeAt(start))) goOn(byCharacter(word[start])[0], start + 1);
+  for (let end = start + 1; end <= word.length; end++) {
+    const sound = soundOf(word.slice(start, end));
+    if (!sound) break;
+    const syllables = end === word.length ? sound.starting : sound.finished;
+    if (syllables) goOn({ unit: -1, syllables, letter: sound.letter }, end);
   }
-  return from[0];
+  return ways;
 }
 
 /** All that a folded word may stand for. */
@@ -78,18 +76,16 @@ export function soundAlikePattern(places: Places, word: string): Pattern {
   });
 }
 
-/** Of the buckets that must list every entry that matches, the one with the fewest. */
-export function rarestBucket(places: Places, pattern: Pattern): number {
-  let rarest = -1;
-  const consider = (first: number, second?: number, third?: number) => {
-    const bucket = bucketOf(places.bucketCount, first, second, third);
-    if (rarest < 0 || places.postingBytes(bucket) < places.postingBytes(rarest)) rarest = bucket;
-  };
-  pattern.forEach(({ unit, letter }, at) => {
-    const [second, third] = [pattern[at + 1], pattern[at + 2]];
-    if (!letter) consider(unit, second && !second.letter ? second.unit : 0);
-    else if (second?.letter) consider(letter, second.letter, third?.letter);
-    else if (pattern.length === 1) consider(letter);
-  });
-  return rarest;
+/** The grams that every name that matches must hold. */
+export function gramsOf(pattern: Pattern): number[] {
+  const grams: number[] = [];
+  for (let at = 0, { length } = pattern; at < length; at++) {
+    const { unit, letter } = pattern[at];
+    const second = at + 1 < length ? pattern[at + 1] : undefined;
+    const third = at + 2 < length ? pattern[at + 2].letter : 0;
+    if (!letter) grams.push(hashGram(unit, second && !second.letter ? second.unit : 0));
+    else if (second?.letter) grams.push(hashGram(letter, second.letter, third));
+    else if (length === 1) grams.push(hashGram(letter));
+  }
+  return grams;
 }

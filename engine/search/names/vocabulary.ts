@@ -6,7 +6,7 @@ import type { PlaceCategory } from '../types';
 // prettier-ignore
 const KINDS: [PlaceCategory[], string][] = [
   [['fuel'], '加油站 加油 ㄐㄧㄓ jyz gas gasstation petrol petrolstation fuel'],
-  [['charging'], '充電站 充電樁 充電 charging chargingstation charger evcharger evcharging'],
+  [['charging'], '充電站 充電樁 充電 超充 超充站 超級充電站 charging chargingstation charger evcharger evcharging'],
   [['parking'], '停車場 停車 停車位 ㄊㄔㄔ tcc parking parkinglot carpark'],
   [['restArea'], '服務區 休息站 休息區 restarea reststop servicearea'],
   [['carService'], '修車 修車廠 汽車保養 保養廠 汽車維修 carrepair mechanic'],
@@ -68,6 +68,7 @@ const CHINESE_FOR: Record<string, string> = {
   'national park': '國家公園', 'forest park': '森林公園', 'visitor center': '遊客中心',
   'main station': '車站', 'train station': '車站', 'railway station': '車站', station: '站',
   'high speed rail': '高鐵', hsr: '高鐵', thsr: '高鐵', mrt: '捷運', 'city hall': '市政府',
+  'city hall rd': '市府路', 'city hall road': '市府路', 'terminal 1': '第一航廈', 'terminal 2': '第二航廈',
   'international airport': '機場', airport: '機場', interchange: '交流道', 'service area': '服務區',
   'hot springs': '溫泉', 'hot spring': '溫泉', waterfall: '瀑布', falls: '瀑布', reservoir: '水庫',
   wetlands: '濕地', wetland: '濕地', lighthouse: '燈塔', trail: '步道', farm: '農場', zoo: '動物園',

@@ -55,7 +55,7 @@ export function foldWords(text: string): string {
 }
 
 export function withoutSpaces(words: string): string {
-  return words.replaceAll(' ', '');
+  return words.includes(' ') ? words.replaceAll(' ', '') : words;
 }
 
 export function fold(text: string): string {

@@ -58,6 +58,34 @@ describe('places', () => {
     expect(kept.map(({ name }) => name)).toEqual(['全家', '全家', '仁愛醫院']);
   });
 
+  it.each([
+    [{ railway: 'station', name: '臺北' }, { station: 'subway', name: '台北車站' }, '臺北車站'],
+    [
+      { tourism: 'zoo', name: '臺北市立兒童樂園' },
+      { tourism: 'zoo', name: '台北兒童樂園' },
+      '臺北市立兒童樂園',
+    ],
+    [
+      { aeroway: 'aerodrome', name: '大安國際機場' },
+      { building: 'yes', name: '臺北航空站' },
+      '大安國際機場',
+    ],
+    [
+      { amenity: 'place_of_worship', name: '行天宮' },
+      { amenity: 'bus_station', name: '行天宮' },
+      '行天宮',
+    ],
+  ])('lists %o and %o as one', async (first, second, name) => {
+    const kept = await destinations({
+      places: [
+        [DAAN, first],
+        [east(DAAN, 80), second],
+      ],
+    });
+    expect(kept).toMatchObject([{ name }]);
+    expect(kept[0].category).not.toBe('busStation');
+  });
+
   it('tells a high-speed station from the city’s other one', async () => {
     const kept = await destinations({
       places: [
@@ -103,6 +131,25 @@ describe('attractions', () => {
       },
     ]);
     expect(distanceM(kept[1], DAAN)).toBeLessThan(1);
+  });
+
+  it('keeps the bytes of its descriptions when the map around them changes', async () => {
+    const files = {
+      'attractions/list.json': attractionList([
+        [DAAN, '甲園'],
+        [east(DAAN, 900), '乙園'],
+      ]),
+    };
+    const { atlas: before } = await buildWorld({ files });
+    const { atlas } = await buildWorld({
+      files,
+      places: [[DAAN, { tourism: 'museum', name: '甲園' }]],
+    });
+    const [old, now] = [before, atlas].map(
+      ([{ header }]) => header.sections.find(({ name }) => name === 'guide')!.sha256
+    );
+    expect(now).toBe(old);
+    expect(detailsOf(atlas, resultsFor(atlas, '甲園')[0].id).description).toBe('甲園的介紹。');
   });
 
   it('leaves out and reports the closed, the misplaced and the malformed', async () => {
