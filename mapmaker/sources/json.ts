@@ -9,7 +9,8 @@ export function readJsonFile<T>(file: string, schema: ZodType<T>, expected: stri
     return schema.parse(JSON.parse(textOf(bytes)));
   } catch (cause) {
     const [issue] = cause instanceof ZodError ? cause.issues : [];
-    const where = issue?.path.length ? ` (${issue.path.join('.')}: ${issue.message})` : '';
+    const place = issue?.path.length ? `${issue.path.join('.')}: ` : '';
+    const where = ` (${place}${(issue ?? (cause as Error)).message})`;
     throw new Error(`${file}: not ${expected} in JSON${where}`, { cause });
   }
 }
