@@ -1,4 +1,4 @@
-import type { LatLon } from '@shunlu/engine/geo/point';
+import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Polygon } from './feature';
 
@@ -9,7 +9,8 @@ export const isClosed = (refs: Refs) => refs.length > 3 && refs[0] === refs.at(-
 /** Makes a test of whether a point lies in a polygon. */
 export function insideTest(polygon: Polygon): (point: LatLon) => boolean {
   const coordinates = polygon.map((ring) => ring.map(({ lat, lon }) => [lon, lat]));
-  return ({ lat, lon }) => booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates });
+  const shape = { type: 'Polygon', coordinates, bbox: boundsOf(polygon[0]) } as const;
+  return ({ lat, lon }) => booleanPointInPolygon([lon, lat], shape);
 }
 
 /** Joins ways end to end into closed rings. What doesn't close is left out. */

@@ -41,8 +41,11 @@ export function startDraft(network: RoadNetwork, cut: CutRoads): Draft {
   const isDrivable = (arc: number) => has(arc, 1 << (arc & 1));
   const exits = (node: number) => [...network.arcsFrom(node)].filter(isDrivable);
   const arcsAfter = (arc: number) => exits(network.arcHead[arc]).filter((a) => a !== (arc ^ 1));
-  const edgesWhere = (test: (arc: number) => boolean) =>
-    [...flags.keys()].filter((edge) => test(edge * 2));
+  function edgesWhere(test: (arc: number) => boolean): number[] {
+    const edges: number[] = [];
+    for (let edge = 0; edge < flags.length; edge++) if (test(edge * 2)) edges.push(edge);
+    return edges;
+  }
   return {
     ...network,
     ...cut,

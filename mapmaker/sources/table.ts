@@ -63,20 +63,25 @@ export async function readTable<F extends string>(
 
   let rowsSeen = 0;
   let nextLine = 1;
+  let hasQuotes = false;
+  const blankRow = Object.fromEntries(fields.map((field) => [field, ''])) as Record<F, string>;
   const take = (cells: string[], badlyQuoted: boolean) => {
     const line = nextLine++;
     // Reading on would swallow the rows below into one cell.
     if (badlyQuoted)
       throw new Error(`${file}: line ${line} has a quotation mark that is not closed`);
-    for (const cell of cells) if (cell.includes('\n')) nextLine += cell.split('\n').length - 1;
+    // Only a quoted cell can hold a line end.
+    for (const cell of hasQuotes ? cells : [])
+      if (cell.includes('\n')) nextLine += cell.split('\n').length - 1;
     if (rowsSeen++ <= rowIndex || cells.every((cell) => !cell.trim())) return;
-    const row = {} as Record<F, string>;
+    const row = { ...blankRow };
     for (let i = 0; i < fields.length; i++) row[fields[i]] = cells[columns[i]]?.trim() ?? '';
     onRow(row, line);
   };
 
   await new Promise((complete, error) => {
     const text = createReadStream(file).on('error', error).pipe(iconv.decodeStream(encoding));
+    text.on('data', (piece: string) => (hasQuotes ||= piece.includes('"')));
     Papa.parse<string[]>(text, {
       ...dialect,
       chunk: ({ data, errors }) =>

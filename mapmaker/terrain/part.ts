@@ -14,6 +14,8 @@ import { openRgbTiles } from './rgbTiles';
 const SIZE = TERRAIN.tileSize;
 /** Terrarium's red and green hold whole metres above this depth. */
 const TERRARIUM_DATUM_M = 32_768;
+/** The default effort takes three times as long, to save half a percent. */
+const WEBP = { lossless: true, effort: 1 };
 
 /** None for a tile that is all sea. */
 async function encodeTile(grid: HeightGrid, x: number, y: number): Promise<Tile | undefined> {
@@ -31,7 +33,7 @@ async function encodeTile(grid: HeightGrid, x: number, y: number): Promise<Tile 
   }
   if (highestM === 0) return undefined;
   const picture = sharp(pixels, { raw: { width: SIZE, height: SIZE, channels: 3 } });
-  return { zoom: grid.zoom, x, y, bytes: await picture.webp({ lossless: true }).toBuffer() };
+  return { zoom: grid.zoom, x, y, bytes: await picture.webp(WEBP).toBuffer() };
 }
 
 async function encodePyramid(finest: HeightGrid): Promise<Tile[]> {

@@ -1,10 +1,11 @@
 import { GeoJSONVT, type GeoJSONVTFeature } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import type { Bounds } from '@shunlu/engine/geo/point';
 import { TILES, type TileLayer } from '@shunlu/engine/tiles/schema';
 import type { Feature, Geometry, Position } from 'geojson';
 import type { Tile } from './archive';
 import type { Drawing, Shapes } from './drawing';
-import { TILE_POINTS, xOfLon, yOfLat } from './mercator';
+import { TILE_POINTS, latOfY, lonOfX, xOfLon, yOfLat } from './mercator';
 
 /** Tiles are cut in blocks of 8 by 8, so that memory follows the densest block, not the country. */
 const BLOCK_DEPTH = 3;
@@ -76,9 +77,17 @@ function cutBlock(
     xOfLon(lon) * across - left,
     yOfLat(lat) * across - top,
   ];
+  // A tile's width all round, so that two blocks simplify their shared edge much alike.
+  const [before, after] = [-1 / BLOCK_TILES, 1 + 1 / BLOCK_TILES];
+  const bounds: Bounds = [
+    lonOfX((left + before) / across),
+    latOfY((top + after) / across),
+    lonOfX((left + after) / across),
+    latOfY((top + before) / across),
+  ];
   const features = members.map((shape): Feature => ({
     type: 'Feature',
-    geometry: GEOMETRIES[layer](shapes.outlines.read(shape, inBlock)),
+    geometry: GEOMETRIES[layer](shapes.outlines.read(shape, inBlock, bounds)),
     properties: shapes.looks[shapes.look.values[shape]],
   }));
   const { extent, tolerance } = precisionOf(layer, zoom);

@@ -1,8 +1,15 @@
-import { METRES_PER_DEGREE_LAT, metresPerDegreeLon, type LatLon } from '@shunlu/engine/geo/point';
+import {
+  METRES_PER_DEGREE_LAT,
+  metresPerDegreeLon,
+  type Bounds,
+  type LatLon,
+} from '@shunlu/engine/geo/point';
 import { NumberList } from '../osm/numberList';
 
 /** OpenStreetMap's own precision, about a centimetre. */
 const UNITS_PER_DEGREE = 1e7;
+
+const WORLD: Bounds = [-180, -90, 180, 90];
 
 /** Millions of points, lines and polygons, kept outside the JavaScript heap. */
 export class Outlines {
@@ -25,12 +32,22 @@ export class Outlines {
     this.ends.push(this.numbers.length);
   }
 
-  read<T>(index: number, pointOf: (lat: number, lon: number) => T): T[][] {
+  /** Of a run of points beyond one side of `bounds`, only the ends are read. The coast is one ring. */
+  read<T>(index: number, pointOf: (lat: number, lon: number) => T, bounds = WORLD): T[][] {
     const { values } = this.numbers;
+    const [west, south, east, north] = bounds;
+    const sidesBeyond = (at: number) => {
+      const lat = values[at] / UNITS_PER_DEGREE;
+      const lon = values[at + 1] / UNITS_PER_DEGREE;
+      return (lat < south ? 1 : lat > north ? 2 : 0) | (lon < west ? 4 : lon > east ? 8 : 0);
+    };
     const rings: T[][] = [];
     for (let at = index > 0 ? this.ends.values[index - 1] : 0; at < this.ends.values[index];) {
       const ring: T[] = [];
-      for (let left = values[at++]; left > 0; left--, at += 2) {
+      for (let left = values[at++], lastSides = 0; left > 0; left--, at += 2) {
+        const sides = sidesBeyond(at);
+        if (left > 1 && lastSides & sides && lastSides & sides & sidesBeyond(at + 2)) continue;
+        lastSides = sides;
         ring.push(pointOf(values[at] / UNITS_PER_DEGREE, values[at + 1] / UNITS_PER_DEGREE));
       }
       rings.push(ring);

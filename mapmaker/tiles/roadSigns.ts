@@ -1,6 +1,7 @@
 import { measureLine, pointAlong } from '@shunlu/engine/geo/line';
 import { between, distanceM, type LatLon } from '@shunlu/engine/geo/point';
-import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { classOf, isRamp } from '@shunlu/engine/graph/arcs';
+import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import type { Shield } from '@shunlu/engine/maneuvers/types';
 import { shieldOf } from '@shunlu/engine/text/shields';
 import type { Drawing } from './drawing';
@@ -26,8 +27,7 @@ const interchangeZoom = (name: string) => (/交流道|系統|端$/.test(name) ? 
 const firstZoom = ({ kind, ref }: Shield) => FIRST_ZOOM[kind] + (/\D/.test(ref) ? 2 : 0);
 
 function shieldsOn(graph: RoadGraph, edge: number): Shield[] | undefined {
-  const type = graph.edgeType[edge];
-  if (graph.typeClass[type] > RoadClass.secondary || graph.typeFlags[type] & RoadFlag.ramp) return;
+  if (classOf(graph, edge * 2) > RoadClass.secondary || isRamp(graph, edge * 2)) return;
   const { roadClass, refs } = graph.road(edge * 2);
   return refs.flatMap((ref) => shieldOf(roadClass, ref) ?? []);
 }

@@ -1,4 +1,5 @@
-import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
+import { classOf, isOneWay, isRamp, isTunnel, levelOf } from '@shunlu/engine/graph/arcs';
+import { RoadClass, type RoadGraph } from '@shunlu/engine/graph/types';
 import { DECKS, TILES, type TileLayers } from '@shunlu/engine/tiles/schema';
 import type { Drawing } from './drawing';
 import { strokesOf } from './strokes';
@@ -22,61 +23,52 @@ const TOP_DECK = Math.max(...DECKS);
 
 /** All that the graph's type arrays tell, which is much quicker to read than names and lanes. */
 function plainLook(graph: RoadGraph, edge: number): Look {
-  const type = graph.edgeType[edge];
-  const flags = graph.typeFlags[type];
+  const arc = edge * 2;
   return {
-    class: graph.typeClass[type] as RoadClass,
-    deck: flags & RoadFlag.tunnel ? -1 : Math.min(Math.max(graph.typeLevel[type], 0), TOP_DECK),
-    ramp: flags & RoadFlag.ramp ? true : undefined,
+    class: classOf(graph, arc) as RoadClass,
+    deck: isTunnel(graph, arc) ? -1 : Math.min(Math.max(levelOf(graph, arc), 0), TOP_DECK),
+    ramp: isRamp(graph, arc) || undefined,
   };
 }
 
-function lanesOf(graph: RoadGraph, edge: number): Pick<Look, 'oneway' | 'lanes'> {
+function lanesOf(graph: RoadGraph, edge: number): number | undefined {
   const counts = [edge * 2, edge * 2 + 1]
     .filter(graph.isDrivable)
     .map((arc) => graph.road(arc).laneCount);
-  return {
-    oneway: counts.length === 1 || undefined,
-    lanes: counts.includes(0) ? undefined : counts.reduce((sum, count) => sum + count, 0),
-  };
+  return counts.includes(0) ? undefined : counts.reduce((sum, count) => sum + count, 0);
 }
 
+const NAMES_FIRST_ZOOM = 12;
 /** Each band of zooms drops what it can't show, so that its strokes run longer. */
 const BANDS = [
-  {
-    from: TILES.minZoom,
-    to: 11,
-    dress: (look: Look): Look => ({ ...look, deck: Math.min(look.deck, 0) }),
-  },
-  {
-    from: 12,
-    to: 13,
-    dress: (look: Look, graph: RoadGraph, edge: number): Look =>
-      look.class > RoadClass.tertiary
-        ? { ...look, deck: Math.min(look.deck, 0) }
-        : { ...look, name: look.ramp ? undefined : graph.road(edge * 2).name?.zh },
-  },
-  {
-    from: TILES.maxZoom,
-    to: TILES.maxZoom,
-    dress: (look: Look, graph: RoadGraph, edge: number): Look => ({
-      ...look,
-      ...lanesOf(graph, edge),
-      name: look.ramp ? undefined : graph.road(edge * 2).name?.zh,
-    }),
-  },
+  [TILES.minZoom, NAMES_FIRST_ZOOM - 1],
+  [NAMES_FIRST_ZOOM, TILES.maxZoom - 1],
+  [TILES.maxZoom, TILES.maxZoom],
 ];
+
+const firstZoom = (look: Look) =>
+  Math.max(FIRST_ZOOM[look.class], look.ramp ? RAMPS_FIRST_ZOOM : 0);
+
+function lookAt(zoom: number, graph: RoadGraph, edge: number): Look | undefined {
+  const look = plainLook(graph, edge);
+  if (firstZoom(look) > zoom) return undefined;
+  const isClose = zoom === TILES.maxZoom;
+  if (isClose) {
+    look.oneway = isOneWay(graph, edge * 2) || undefined;
+    look.lanes = lanesOf(graph, edge);
+  }
+  if (isClose || (zoom >= NAMES_FIRST_ZOOM && look.class <= RoadClass.tertiary)) {
+    look.name = look.ramp ? undefined : graph.road(edge * 2).name?.zh;
+  } else {
+    look.deck = Math.min(look.deck, 0);
+  }
+  return look;
+}
 
 /** Roads come from the routing graph, so a road that is drawn can be routed. */
 export function drawRoads(drawing: Drawing, graph: RoadGraph): void {
-  const firstZoom = (look: Look) =>
-    Math.max(FIRST_ZOOM[look.class], look.ramp ? RAMPS_FIRST_ZOOM : 0);
-  for (const { from, to, dress } of BANDS) {
-    const strokes = strokesOf(graph, (edge) => {
-      const look = plainLook(graph, edge);
-      return firstZoom(look) <= to ? dress(look, graph, edge) : undefined;
-    });
-    for (const { points, look } of strokes) {
+  for (const [from, to] of BANDS) {
+    for (const { points, look } of strokesOf(graph, (edge) => lookAt(to, graph, edge))) {
       drawing.add('road', [points], look, Math.max(from, firstZoom(look)), to);
     }
   }

@@ -1,8 +1,9 @@
 import { UNITS_PER_DEGREE, type LatLon } from '@shunlu/engine/geo/point';
+import { bendDeg } from '@shunlu/engine/graph/arcs';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 
-/** A stroke goes on through a junction only if it turns less than this: 60°, in 256ths. */
-const MOST_TURN = 43;
+/** A stroke goes on through a junction only if it turns less than this. */
+const MOST_TURN_DEG = 60;
 const NOT_DRAWN = -1;
 
 export interface Stroke<Look> {
@@ -39,12 +40,11 @@ export function* strokesOf<Look>(
   });
 
   function straightOn(arc: number, look: number): number | undefined {
-    const arriving = graph.arcHeading[arc ^ 1] + 128;
     let best: number | undefined;
-    let leastTurn = MOST_TURN;
+    let leastTurn = MOST_TURN_DEG;
     for (const next of graph.arcsFrom(graph.arcHead[arc])) {
       if (waiting[next >> 1] !== look || graph.isDrivable(next) !== graph.isDrivable(arc)) continue;
-      const turn = Math.abs(((graph.arcHeading[next] - arriving + 128) & 255) - 128);
+      const turn = bendDeg(graph, arc, next);
       if (turn < leastTurn) [best, leastTurn] = [next, turn];
     }
     return best;

@@ -65,12 +65,19 @@ function impliedAccess(tags: Tags): Access | undefined {
   return isForOthers ? 'closed' : ACCESS_BY_NAME.find(([name]) => name.test(tags.name ?? ''))?.[1];
 }
 
+const keysFor = (direction: Direction) =>
+  ACCESS_KEYS.flatMap((stem) => [stem, `${stem}:${direction}`]).map((key) => [
+    key,
+    `${key}:conditional`,
+  ]);
+const DIRECTED_KEYS = { forward: keysFor('forward'), backward: keysFor('backward') };
+
 function taggedAccess(tags: Tags, direction: Direction, dataDate: string) {
   let usual: Access | undefined;
   let conditionals: Conditional[] = [];
-  for (const key of ACCESS_KEYS.flatMap((stem) => [stem, `${stem}:${direction}`])) {
+  for (const [key, timedKey] of DIRECTED_KEYS[direction]) {
     if (ACCESS.has(tags[key])) [usual, conditionals] = [ACCESS.get(tags[key]), []];
-    conditionals.push(...parseConditional(tags[`${key}:conditional`], dataDate));
+    conditionals.push(...parseConditional(tags[timedKey], dataDate));
   }
   return { usual, conditionals: conditionals.filter(({ value }) => ACCESS.has(value)) };
 }
