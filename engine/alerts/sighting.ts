@@ -44,10 +44,12 @@ function limitFor(graph: RoadGraph, camera: SpeedCamera, headingDeg: number, arc
     const offDeg = Math.abs(turnDeg(headingDeg, camera.headingDeg ?? headingDeg));
     return offDeg <= SAME_COMPASS_WAY_DEG ? camera.limitKmh : undefined;
   }
+  // Off the roads nothing tells that the car is on a cross street, so it is in doubt.
+  const mostDeg = arc === undefined ? SAME_COMPASS_WAY_DEG : SAME_WAY_DEG;
   return camera.watches.find((watch) => {
     const watched = pointAlong(graph.line(watch.arc), watch.offsetM);
     return (
-      Math.abs(turnDeg(headingDeg, watched.headingDeg)) <= SAME_WAY_DEG &&
+      Math.abs(turnDeg(headingDeg, watched.headingDeg)) <= mostDeg &&
       (arc === undefined || shareDeck(graph, arc, watch.arc))
     );
   })?.limitKmh;

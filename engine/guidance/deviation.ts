@@ -1,35 +1,36 @@
 import { distanceM, turnDeg, type LatLon } from '../geo/point';
-import { classOf, hasFlag, levelOf } from '../graph/arcs';
-import { RoadClass, RoadFlag, type RoadGraph } from '../graph/types';
+import { levelOf } from '../graph/arcs';
+import type { RoadGraph } from '../graph/types';
+import { isPublic } from '../maneuvers/arcs';
 import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import { accuracyOf } from '../matching/motion';
 import type { Pose, Position } from '../matching/position';
 import { isOnCourse } from '../matching/roadAhead';
-import { GOOD_ACCURACY_M } from '../matching/trust';
+import { GOOD_ACCURACY_M, USABLE_ACCURACY_M } from '../matching/trust';
 import type { Route } from '../routing/types';
 import { OFF_ROUTE_M, nearestOnRoute } from './onRoute';
 import type { Fix } from './types';
 
-const OFF_ROUTE_MS = 5000;
-/** A few wild fixes on both sides of a dropout are not five seconds off the route. */
-const LEAST_FIXES = 5;
-/**
- * An unsteady receiver wanders past 40 m now and then, while its speed and heading keep to the
- * route. Up to this distance that is its error, and not the car's position.
- */
-const MOST_DRIFT_M = 50;
-const UNSTEADY_JITTER = 4;
+const OFF_ROUTE_S = 5;
+/** More than one burst of reflections. */
+const ENOUGH_FIXES = 5;
 const BACKWARDS_DEG = 135;
-/** A car has come out onto the roads once it has driven this far along them. */
+/** Well short of 40 m, so that fixes which hover there are not taken to have come back. */
+const ON_ROAD_M = 30;
+/** A car is under way once it has driven this far along roads, in three fixes or more. */
 const UNDER_WAY_M = 50;
+const MOST_STEP_M = 20;
+/** Fixes thrown aside for long meet one street after another, so each time it takes further. */
+const MOST_UNDER_WAY_M = 400;
 /** Service roads within this of where a route was planned are taken to be a car park. */
 const CAR_PARK_M = 300;
+const MOST_DOUBLINGS = 4;
 
 /** Fixes in a row for which something has held. */
 interface Spell {
   since: number;
-  /** Not counting those that the receiver's drift explains. */
-  fixes: number;
+  /** How many more the receiver would give in 5 s. Wild ones either side of a dropout are too few. */
+  fixesDue: number;
 }
 
 export interface Deviation {
@@ -37,31 +38,29 @@ export interface Deviation {
   away?: Spell;
   /** Near it, but on another deck or driving it backwards. */
   astray?: Spell;
+  plannedAt?: LatLon;
+  /** Grows to `underWayM` while the fixes keep to a road, and shrinks while they don't. */
+  roadM: number;
+  underWayM: number;
   /** Until the car is under way on a road, one more route would be no better than the last. */
-  waiting?: { from: LatLon; drivenM: number };
+  waiting: boolean;
+  /** How often a route has been asked for since the car was last on one. Each doubles the 5 s. */
+  tries: number;
 }
 
-/** For a route that may start away from the car, as it does in a car park. */
-export function waitUntilUnderWay({ lat, lon }: LatLon): Deviation {
-  return { waiting: { from: { lat, lon }, drivenM: 0 } };
+/** A first route may start away from the car, as it does in a car park. */
+export function firstDeviation(car: LatLon | undefined, startsAway: boolean): Deviation {
+  const plannedAt = car && { lat: car.lat, lon: car.lon };
+  return { plannedAt, roadM: 0, underWayM: UNDER_WAY_M, waiting: startsAway, tries: 0 };
 }
 
-function extend(spell: Spell | undefined, holds: boolean, t: number, fixes = 1): Spell | undefined {
-  if (!holds) return undefined;
-  return spell && spell.since <= t ? { ...spell, fixes: spell.fixes + fixes } : { since: t, fixes };
-}
-
-function stillWaiting(waiting: Deviation['waiting'], graph: RoadGraph, position: Position) {
-  const { pose, match, motion } = position;
-  if (!waiting || !pose || !motion) return waiting;
-  const arc = match.chosen?.misses === 0 ? pose.place?.arc : undefined;
-  const onRoad =
-    arc !== undefined &&
-    ((classOf(graph, arc) !== RoadClass.service && !hasFlag(graph, arc, RoadFlag.premises)) ||
-      distanceM(waiting.from, pose) > CAR_PARK_M);
-  // One fix after a gap doesn't show that the car has kept to a road.
-  const drivenM = onRoad ? waiting.drivenM + Math.min(motion.drivenM, UNDER_WAY_M / 3) : 0;
-  return drivenM < UNDER_WAY_M ? { from: waiting.from, drivenM } : undefined;
+/** After asking for a route, whether or not one came. */
+export function nextDeviation(before: Deviation, car: LatLon | undefined): Deviation {
+  const next = { ...firstDeviation(car, true), tries: before.tries + 1 };
+  const leftByRoad = before.roadM > before.underWayM / 2;
+  return leftByRoad
+    ? { ...next, roadM: UNDER_WAY_M }
+    : { ...next, underWayM: Math.min(2 * before.underWayM, MOST_UNDER_WAY_M) };
 }
 
 /** The route, and how far along it the car has got. */
@@ -69,6 +68,11 @@ interface Leg {
   graph: RoadGraph;
   route: Route;
   travelledM: number;
+}
+
+function isOnRoad({ plannedAt }: Deviation, graph: RoadGraph, pose: Pose, fix: Fix): boolean {
+  if (!pose.place || distanceM(pose, fix) > ON_ROAD_M) return false;
+  return isPublic(graph, pose.place.arc) || !plannedAt || distanceM(plannedAt, pose) > CAR_PARK_M;
 }
 
 function isAstray({ graph, route, travelledM }: Leg, pose: Pose, { chosen, candidates }: Match) {
@@ -85,42 +89,40 @@ function isAstray({ graph, route, travelledM }: Leg, pose: Pose, { chosen, candi
 export function weighDeviation(
   before: Deviation,
   leg: Leg,
-  position: Position,
+  { pose, motion, match }: Position,
   fix: Fix
 ): { deviation: Deviation; offRoute: boolean } {
   const { graph, route, travelledM } = leg;
-  const { pose, motion, match } = position;
-  const believed = motion?.fix === fix;
-  const waiting = believed ? stillWaiting(before.waiting, graph, position) : before.waiting;
-  const ignoredAtTunnel = (position.simulated || pose?.inTunnel) && !believed;
-  if (!pose || !motion || ignoredAtTunnel) return { deviation: { waiting }, offRoute: false };
+  const doubted = pose?.inTunnel && motion?.fix !== fix;
+  if (!pose || !motion || accuracyOf(fix) > (doubted ? GOOD_ACCURACY_M : USABLE_ACCURACY_M)) {
+    return { deviation: before, offRoute: false };
+  }
 
+  const extend = (spell?: Spell): Spell =>
+    spell && spell.since <= fix.t
+      ? { since: spell.since, fixesDue: spell.fixesDue - 1 }
+      : { since: fix.t, fixesDue: Math.floor(ENOUGH_FIXES / Math.max(1, motion.elapsedS)) - 1 };
   const onCourse = pose.place !== undefined && isOnCourse(route.path.arcs, pose.place);
-  const offM =
-    onCourse && distanceM(pose, fix) <= OFF_ROUTE_M
-      ? 0
-      : nearestOnRoute(graph, route, fix, travelledM).distanceM;
-  const isDrift =
-    !before.away?.fixes &&
-    onCourse &&
-    match.chosen?.misses === 0 &&
-    motion.jitter > UNSTEADY_JITTER &&
-    offM < MOST_DRIFT_M;
-  const isOff = offM > OFF_ROUTE_M;
-  // A rough fix that may well be on the route neither starts the count nor stops it.
-  const unsure =
-    isOff && accuracyOf(fix) > GOOD_ACCURACY_M && offM < OFF_ROUTE_M + 2 * accuracyOf(fix);
-  const away = unsure ? before.away : extend(before.away, isOff, fix.t, isDrift ? 0 : 1);
-  const astray = extend(
-    before.astray,
-    !onCourse && !motion.standing && isAstray(leg, pose, match),
-    fix.t
-  );
+  const isAway =
+    !(onCourse && distanceM(pose, fix) <= OFF_ROUTE_M) &&
+    nearestOnRoute(graph, route, fix, travelledM).distanceM > OFF_ROUTE_M;
+  const away = isAway ? extend(before.away) : undefined;
+  const astray =
+    !onCourse && !motion.standing && isAstray(leg, pose, match) ? extend(before.astray) : undefined;
+
+  const { plannedAt, underWayM } = before;
+  const roadM = isOnRoad(before, graph, pose, fix)
+    ? Math.min(underWayM, before.roadM + Math.min(motion.drivenM, MOST_STEP_M))
+    : Math.max(0, before.roadM - underWayM / 3);
+  const waiting = before.waiting && roadM < underWayM;
+  const tries = onCourse ? 0 : before.tries;
 
   const hasLasted = (spell?: Spell) =>
     spell !== undefined &&
-    fix.t - spell.since >= OFF_ROUTE_MS &&
-    (!onCourse || spell.fixes >= LEAST_FIXES);
-  const offRoute = !waiting && ((!unsure && hasLasted(away)) || hasLasted(astray));
-  return { deviation: { away, astray, waiting }, offRoute };
+    fix.t - spell.since >= OFF_ROUTE_S * 1000 * 2 ** Math.min(tries, MOST_DOUBLINGS) &&
+    (!onCourse || spell.fixesDue <= 0);
+  return {
+    deviation: { away, astray, plannedAt, roadM, underWayM, waiting, tries },
+    offRoute: !waiting && !doubted && (hasLasted(away) || hasLasted(astray)),
+  };
 }

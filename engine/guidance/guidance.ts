@@ -47,14 +47,15 @@ function drive(before: Driving, position: Position, t: number, context: Guidance
 
 function takeRoute(before: Session, route: Route, moment: Moment): Outcome {
   if (!('trip' in before)) {
-    const trip = startTrip(route, false, moment);
+    const trip = startTrip(route, moment);
     return {
       session: { state: 'guiding', trip },
       events: [sayStep(route.steps, 0, moment.t, moment.language)],
     };
   }
   if (before.state === 'rerouting' || route.id !== before.trip.route.id) {
-    return { session: { state: 'guiding', trip: startTrip(route, true, moment) }, events: [] };
+    const trip = startTrip(route, moment, before.trip);
+    return { session: { state: 'guiding', trip }, events: [] };
   }
   const progress = progressAt(moment.map, route, before.trip.progress.travelledM);
   return {

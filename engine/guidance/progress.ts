@@ -9,10 +9,9 @@ import type { TripProgress } from './types';
 const PICTURE_M = 800;
 /** A car that waits at the stop line must not be shown the manoeuvre after. */
 const PAST_M = 5;
-/** A manoeuvre that follows within this is given with the one before. */
-const CLOSE_M = 150;
-/** One that calls for a lane or a deck is too, unless it has room for its own 300 m prompt. */
-const CLOSE_CHOICE_M = 300;
+/** A manoeuvre that follows within this has no 300 m prompt, so it is given with the one before. */
+const CLOSE_M = 280;
+const THEN_HINT_M = 2000;
 const STREET_LANES_M = 500;
 /** Changing lanes for an exit or a fork takes longer. */
 const RAMP_LANES_M = 1000;
@@ -25,16 +24,14 @@ function junctionsOf(map: RegionMap, route: Route): RouteJunction[] {
   return known;
 }
 
-function isLaneChoice({ form, deck, carriageway }: RouteStep): boolean {
+export function isLaneChoice({ form, deck, carriageway }: RouteStep): boolean {
   return form === 'fork' || form === 'enter' || form === 'exit' || Boolean(deck ?? carriageway);
 }
 
 /** The step after this one, if it follows closely. */
 export function thenIndex(steps: readonly RouteStep[], index: number): number | undefined {
   const next = steps[index + 1];
-  if (!next) return undefined;
-  const closeM = isLaneChoice(next) ? CLOSE_CHOICE_M : CLOSE_M;
-  return next.atM - steps[index].atM <= closeM ? index + 1 : undefined;
+  return next && next.atM - steps[index].atM <= CLOSE_M ? index + 1 : undefined;
 }
 
 function nextStepIndex(steps: readonly RouteStep[], travelledM: number): number {
@@ -82,7 +79,7 @@ export function progressAt(
     remainingS: remainingS(route, travelledM),
     stepIndex,
     toStepM,
-    thenStepIndex: thenIndex(route.steps, stepIndex),
+    thenStepIndex: toStepM <= THEN_HINT_M ? thenIndex(route.steps, stepIndex) : undefined,
     lanes: lanesDue ? step.lanes : undefined,
     junction: map && pictureAt(junctionsOf(map, route), route, stepIndex, travelledM),
   };

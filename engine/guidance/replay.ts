@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo/point';
+import { distanceM, type LatLon } from '../geo/point';
 import type { RoadPosition } from '../graph/types';
 import { accuracyOf } from '../matching/motion';
 import { USABLE_ACCURACY_M } from '../matching/trust';
@@ -9,8 +9,8 @@ import { advance, initialGuidance, viewOf } from './guidance';
 import type { GuidanceState } from './state';
 import type { DriveView, Fix, GuidanceContext, GuidanceEvent, GuidanceInput } from './types';
 
-/** The app has a settled position before it plans. A track's road is a guess for about this long. */
-const SETTLING_MS = 5000;
+/** The app has a settled position before it plans. A track's road is a guess for about this far. */
+const SETTLING_M = 100;
 
 /** A fix, or only a time, for a second with no signal. */
 export type TrackPoint = Fix | { t: number };
@@ -40,7 +40,8 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
   let guidance = initialGuidance;
   let route: Route | undefined;
   let failure: RouteFailure | undefined;
-  let startedAt: number | undefined;
+  let start: LatLon | undefined;
+  let settled = Boolean(plan?.route);
 
   return (point: TrackPoint): Frame => {
     const { t } = point;
@@ -62,8 +63,8 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
         runToEnd(router.route({ from, to, headingDeg, onRoad, atMs: t, language }, kind));
       const { car, position } = guidance.driving;
       const usable = position.motion && accuracyOf(position.motion.fix) <= USABLE_ACCURACY_M;
-      const settling = !plan.route && t - (startedAt ?? t) < SETTLING_MS;
-      if (settling && isFalseStart(guidance, context.atlas)) {
+      settled ||= Boolean(start && car && distanceM(start, car) > SETTLING_M);
+      if (!settled && isFalseStart(guidance, context.atlas)) {
         send({ type: 'end', t });
         route = undefined;
       }
@@ -73,7 +74,7 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
         if ('error' in found) send({ type: 'rerouteFailed', t });
         else follow(found);
       } else if (car && usable && !route && !failure) {
-        startedAt ??= t;
+        start ??= car;
         // Which way a standing car faces on its road is a guess, so the router chooses.
         const onRoad = car.headingDeg === undefined ? undefined : car.onRoad;
         const found =

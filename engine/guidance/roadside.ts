@@ -1,7 +1,7 @@
 import { followZone, type ZoneRun } from '../alerts/averageZone';
 import { NO_ALERTS, memoryRangeM, watchCameras, type CameraAlerts } from '../alerts/cameraAlerts';
 import { camerasOf } from '../alerts/cameras';
-import { deepCameraLimit } from '../alerts/tunnelCameras';
+import { deepCameraLimit, isReminderDue, type TunnelRun } from '../alerts/tunnelCameras';
 import type { RegionMap } from '../format/regionMap';
 import { graphOf } from '../graph/roadGraph';
 import { roadAhead, type Course, type RoadPlace } from '../matching/roadAhead';
@@ -12,7 +12,7 @@ import type { Car, GuidanceEvent, GuidanceSettings } from './types';
 export interface Roadside {
   alerts: CameraAlerts;
   zone?: ZoneRun;
-  inTunnel?: boolean;
+  tunnel?: TunnelRun;
 }
 
 export const QUIET_ROADSIDE: Roadside = { alerts: NO_ALERTS };
@@ -58,10 +58,16 @@ export function watchRoadside(
     events.push(announce({ type, limitKmh: fresh.limitKmh }, t, language));
   }
   if (before.zone?.view && !zone) events.push(announce({ type: 'averageZoneEnd' }, t, language));
-  if (place && inTunnel && !before.inTunnel) {
-    const limitKmh = deepCameraLimit(graph, cameras, course, place);
-    if (limitKmh !== undefined)
-      events.push(announce({ type: 'tunnelCameras', limitKmh }, t, language));
-  }
-  return { roadside: { alerts, zone, inTunnel }, events };
+  if (!place || !inTunnel) return { roadside: { alerts, zone }, events };
+
+  let tunnel = before.tunnel ?? {
+    limitKmh: deepCameraLimit(graph, cameras, course, place),
+    enteredAt: t,
+    toldAt: t,
+  };
+  const { limitKmh } = tunnel;
+  const warns = limitKmh && (!before.tunnel || (!fresh && isReminderDue(tunnel, car)));
+  if (warns) events.push(announce({ type: 'tunnelCameras', limitKmh }, t, language));
+  if (warns || fresh) tunnel = { ...tunnel, toldAt: t };
+  return { roadside: { alerts, zone, tunnel }, events };
 }

@@ -1,10 +1,12 @@
 import type { RegionMap } from '../format/regionMap';
 import { distanceM } from '../geo/point';
 import { graphOf } from '../graph/roadGraph';
+import type { RoadGraph } from '../graph/types';
 import type { Pose } from '../matching/position';
 import type { Route } from '../routing/types';
 import type { Language } from '../text/language';
-import { waitUntilUnderWay, weighDeviation } from './deviation';
+import { firstDeviation, nextDeviation, weighDeviation } from './deviation';
+import { longStretchNotice } from './longStretch';
 import { OFF_ROUTE_M, travelledAt } from './onRoute';
 import { progressAt } from './progress';
 import { NOTHING_SAID, promptFor, sayStep } from './prompts';
@@ -20,6 +22,8 @@ const TURNED_IN_M = 100;
 const TURNING_IN_MS = 5;
 /** If the host gives no answer in this long, guidance goes on along the old route. */
 const REROUTE_PATIENCE_MS = 15_000;
+/** A longer time between two inputs is a gap, and not the receiver's rate. */
+const LONGEST_INTERVAL_S = 5;
 
 /** What one input has made of the car. */
 export interface Moment {
@@ -38,21 +42,22 @@ export interface Outcome {
   events: GuidanceEvent[];
 }
 
-export function startTrip(route: Route, isReroute: boolean, { map, driving }: Moment): Trip {
+/** `replaced` is the trip that this route takes over from. */
+export function startTrip(route: Route, { map, driving }: Moment, replaced?: Trip): Trip {
   const { car } = driving;
-  const waits = car && (isReroute || !car.onRoad || distanceM(car, route.steps[0]) > OFF_ROUTE_M);
+  const startsAway = Boolean(car && (!car.onRoad || distanceM(car, route.steps[0]) > OFF_ROUTE_M));
   return {
     route,
     progress: progressAt(map, route, 0),
     prompted: NOTHING_SAID,
-    deviation: waits ? waitUntilUnderWay(car) : {},
+    deviation: replaced ? nextDeviation(replaced.deviation, car) : firstDeviation(car, startsAway),
     pictured: [],
   };
 }
 
-/** Goes on along the old route, and asks again once the car has driven on. */
+/** Goes on along the old route, and asks again a little later. */
 export function giveUpReroute(trip: Trip, car: Car | undefined): TripSession {
-  return { state: 'guiding', trip: { ...trip, deviation: car ? waitUntilUnderWay(car) : {} } };
+  return { state: 'guiding', trip: { ...trip, deviation: nextDeviation(trip.deviation, car) } };
 }
 
 function hasArrived({ route, progress }: Trip, { car, signalLost }: Driving, onRoute: boolean) {
@@ -69,11 +74,18 @@ function hasArrived({ route, progress }: Trip, { car, signalLost }: Driving, onR
   );
 }
 
-function guide(trip: Trip, car: Car, language: Language): { trip: Trip; events: GuidanceEvent[] } {
+function guide(trip: Trip, graph: RoadGraph, car: Car, { earlierPose, language }: Moment) {
   const { route, progress } = trip;
-  const { prompted, event } = promptFor(trip.prompted, route.steps, progress, car, language);
+  const sinceS = (car.t - (earlierPose ?? car).t) / 1000;
+  const intervalS = Math.min(Math.max(1, sinceS), LONGEST_INTERVAL_S);
+  const runUp = { steps: route.steps, progress, car, intervalS, language };
+  const { prompted, event } = promptFor(trip.prompted, runUp);
   const events = event ? [event] : [];
-  let pictured = prompted.stepIndex === trip.prompted.stepIndex ? trip.pictured : [];
+  const isNewStep = prompted.stepIndex !== trip.prompted.stepIndex;
+  const notice = isNewStep && longStretchNotice(graph, route.path, progress);
+  if (notice) events.push(announce(notice, car.t, language));
+
+  let pictured = isNewStep ? [] : trip.pictured;
   const id = progress.junction?.id;
   if (id !== undefined && !pictured.includes(id)) {
     pictured = [...pictured, id];
@@ -129,7 +141,7 @@ export function followTrip(before: TripSession, moment: Moment): Outcome {
     if (offRoute) return askForRoute(trip, car, moment);
   }
 
-  const guided = atM === undefined ? { trip, events: [] } : guide(trip, car, language);
+  const guided = atM === undefined ? { trip, events: [] } : guide(trip, graph, car, moment);
   const state = position.simulated ? 'simulatingTunnel' : 'guiding';
   return { session: { state, trip: guided.trip }, events: guided.events };
 }

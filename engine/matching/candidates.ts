@@ -46,6 +46,11 @@ export const MOST_SHOWN_MISSES = 4;
 const CROSSWISE_DEG = 100;
 /** It takes a nearer fix to join a road than to stay on it, so the car doesn't flit on and off. */
 const JOINING_SHARE = 0.75;
+/**
+ * A road's end cuts off half of the places where a car held there could be, which leaves this share
+ * of their variance. Without it, a candidate could wait at a corner for as long as the drift allows.
+ */
+const HELD_SHARE = 1 - 2 / Math.PI;
 /** Bounds the work for one candidate after a gap in the fixes. */
 const MOST_ARCS = 48;
 
@@ -128,10 +133,14 @@ function asTrue(
   scene: Scene
 ): Account | undefined {
   const { graph, motion, headingVariance } = scene;
-  const fit = fitLine(graph.line(branch.arc), branch.expectedM, windowM, belief, scene);
-  if (!fit || fit.headingErrorDeg > CROSSWISE_DEG || fit.positionCost > BEAM_COST) return undefined;
+  const line = graph.line(branch.arc);
+  const fit = fitLine(line, branch.expectedM, windowM, belief, scene);
+  if (!fit || fit.positionCost > BEAM_COST) return undefined;
+  // A heading traced from scattered positions may point anywhere for a moment.
+  if (fit.headingErrorDeg > CROSSWISE_DEG && motion.fix.headingDeg !== undefined) return undefined;
   const corrected = correctBelief(belief, fit, motion);
   if (Math.hypot(corrected.driftEast, corrected.driftNorth) > strayLimitM(motion)) return undefined;
+  if (fit.offsetM > line.lengthM - 0.01 && !motion.standing) corrected.alongVariance *= HELD_SHARE;
   const cost = fit.positionCost + headingCost(fit.headingErrorDeg, headingVariance);
   return { offsetM: fit.offsetM, cost, belief: corrected, misses: 0 };
 }

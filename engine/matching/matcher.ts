@@ -41,7 +41,6 @@ const MOST_CANDIDATES = 12;
 const MOST_KEPT_MISSES = 12;
 /** Candidates this close on one arc are the same candidate. */
 const SAME_PLACE_M = 30;
-/** By how much a rival must lead before the car is moved to it. */
 const OTHER_ROAD_LEAD = 0.5;
 const OTHER_DECK_LEAD = 1.5;
 /** Speed changes slowly, so it is fresh evidence only about once in this distance. */
@@ -90,14 +89,19 @@ function survivors(all: Candidate[]): Candidate[] {
   return kept;
 }
 
-function choose(graph: RoadGraph, candidates: Candidate[]): Candidate | undefined {
-  const showable = candidates.filter(isShowable);
-  const [best] = showable;
-  const followed = showable.find((candidate) => candidate.followed) ?? best;
-  if (!followed) return undefined;
-  const sameDeck = levelOf(graph, followed.arc) === levelOf(graph, best.arc);
-  const lead = followed.cost - best.cost;
-  const chosen = lead > (sameDeck ? OTHER_ROAD_LEAD : OTHER_DECK_LEAD) ? best : followed;
+/** By how much a rival must lead before the car is moved to it. */
+function leadToMove(graph: RoadGraph, course: Course, from: Candidate, to: Candidate): number {
+  if (levelOf(graph, from.arc) === levelOf(graph, to.arc)) return OTHER_ROAD_LEAD;
+  if (isOnCourse(course, from) === isOnCourse(course, to)) return OTHER_DECK_LEAD;
+  return isOnCourse(course, from) ? PLAIN_LEAD : 0;
+}
+
+function choose(graph: RoadGraph, course: Course, candidates: Candidate[]): Candidate | undefined {
+  const best = candidates.find(isShowable);
+  if (!best) return undefined;
+  const followed = candidates.find((other) => other.followed && isShowable(other)) ?? best;
+  const moves = followed.cost - best.cost > leadToMove(graph, course, followed, best);
+  const chosen = moves ? best : followed;
   for (const candidate of candidates) candidate.followed = candidate === chosen;
   return chosen;
 }
@@ -117,7 +121,7 @@ function sceneOf(match: Match, graph: RoadGraph, course: Course, motion: Motion)
 function settle(match: Match, all: Candidate[], scene: Scene): Match {
   chargeOddness(all, scene);
   const candidates = survivors(all);
-  const chosen = choose(scene.graph, candidates);
+  const chosen = choose(scene.graph, scene.course, candidates);
   return {
     candidates,
     chosen,
@@ -189,5 +193,5 @@ export function changeCourse(match: Match, graph: RoadGraph, course: Course): Ma
       return candidate;
     })
   );
-  return { ...match, candidates, chosen: choose(graph, candidates) };
+  return { ...match, candidates, chosen: choose(graph, course, candidates) };
 }

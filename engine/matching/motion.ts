@@ -1,5 +1,6 @@
-import { METRES_PER_DEGREE_LAT, metresPerDegreeLon, turnDeg } from '../geo/point';
+import { turnDeg } from '../geo/point';
 import type { Fix } from '../guidance/types';
+import { firstTrace, nextTrace, stepBetween, type Trace } from './trace';
 
 /** A receiver's error wanders: it keeps about a third of itself after this long. */
 export const DRIFT_TIME_S = 20;
@@ -18,8 +19,6 @@ const LONGEST_STEP_S = 3;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-type Velocity = readonly [east: number, north: number];
-
 /** How the car moves and how far its receiver can be trusted, worked out with no map. */
 export interface Motion {
   fix: Fix;
@@ -37,9 +36,7 @@ export interface Motion {
   driftVariance: number;
   scatterVariance: number;
 
-  /** The velocities between the last few positions, and their smoothed median. */
-  steps: readonly Velocity[];
-  traced: Velocity;
+  trace?: Trace;
   /** The mean square, on each axis, by which a second's step differs from the car's velocity. */
   jitter: number;
   /** By how much the positions outrun the reported speed. */
@@ -65,47 +62,27 @@ export function cleanFix({ t, lat, lon, speedMs, headingDeg, accuracyM }: Fix): 
   };
 }
 
-/** A stray position makes one step out and one back, and the median of three ignores both. */
-function middleStep(steps: readonly Velocity[]): Velocity {
-  const middle = (axis: number) =>
-    steps.map((step) => step[axis]).sort((a, b) => a - b)[steps.length >> 1];
-  return steps.length < 3 ? steps[steps.length - 1] : [middle(0), middle(1)];
-}
-
-function trace(before: Motion, fix: Fix, elapsedS: number) {
-  const step: Velocity = [
-    ((fix.lon - before.fix.lon) * metresPerDegreeLon(fix.lat)) / elapsedS,
-    ((fix.lat - before.fix.lat) * METRES_PER_DEGREE_LAT) / elapsedS,
-  ];
+/** What one more step between positions shows of the car and of its receiver. */
+function learn(before: Motion, fix: Fix, elapsedS: number) {
   const { jitter, speedBiasMs } = before;
-  if (elapsedS > LONGEST_STEP_S || before.steps.length === 0) {
-    return { steps: [step], traced: step, jitter, speedBiasMs };
+  const step = stepBetween(before.fix, fix, elapsedS);
+  if (elapsedS > LONGEST_STEP_S || !before.trace) {
+    return { trace: firstTrace(step, elapsedS, jitter / 2), jitter, speedBiasMs };
   }
 
-  const steps = [...before.steps.slice(-2), step];
-  const [east, north] = middleStep(steps);
-  // A steady receiver needs no smoothing, which would only make the heading late.
-  const kept = Math.min(0.6, jitter / 20);
-  const traced: Velocity = [
-    east + (before.traced[0] - east) * kept,
-    north + (before.traced[1] - north) * kept,
-  ];
-
+  const traced = before.trace.velocity;
   const heading =
-    fix.headingDeg === undefined
-      ? Math.atan2(before.traced[0], before.traced[1])
-      : fix.headingDeg * RADIANS_PER_DEGREE;
+    fix.headingDeg === undefined ? Math.atan2(...traced) : fix.headingDeg * RADIANS_PER_DEGREE;
   const speedMs =
     fix.speedMs === undefined
-      ? Math.hypot(...before.traced)
+      ? Math.hypot(...traced)
       : (fix.speedMs + (before.fix.speedMs ?? fix.speedMs)) / 2;
   const ahead = step[0] * Math.sin(heading) + step[1] * Math.cos(heading) - speedMs;
   const aside = step[0] * Math.cos(heading) - step[1] * Math.sin(heading);
   const square = Math.min((ahead ** 2 + aside ** 2) / 2, 4 * jitter + 2);
   const bias = fix.speedMs === undefined ? 0 : Math.max(-20, Math.min(20, ahead));
   return {
-    steps,
-    traced,
+    trace: nextTrace(before.trace, step, elapsedS, jitter / 2),
     jitter: jitter + (square - jitter) * 0.1,
     speedBiasMs: speedBiasMs + (bias - speedBiasMs) * 0.12,
   };
@@ -126,18 +103,20 @@ function positionError(fix: Fix, jitter: number) {
 /** Takes in a fix that is later than the one before, filling in what it lacks from the positions. */
 export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
   const elapsedS = before ? (fix.t - before.fix.t) / 1000 : 0;
-  const { steps, traced, jitter, speedBiasMs } = before
-    ? trace(before, fix, elapsedS)
-    : { steps: [], traced: [0, 0] as const, jitter: 15, speedBiasMs: 0 };
+  const { trace, jitter, speedBiasMs } = before
+    ? learn(before, fix, elapsedS)
+    : { trace: undefined, jitter: 15, speedBiasMs: 0 };
 
-  const tracedErrorMs = Math.sqrt(jitter) / Math.max(1, elapsedS) / 2 + 0.2;
-  const reportedMs = Math.abs(speedBiasMs) < 4 + tracedErrorMs ? fix.speedMs : undefined;
+  const traced = trace?.velocity ?? [0, 0];
+  const tracedErrorMs = Math.sqrt(trace?.velocityVariance ?? jitter);
+  const isSpeedStuck = Math.abs(speedBiasMs) > 4 + Math.sqrt(jitter) / 2;
+  const reportedMs = isSpeedStuck ? undefined : fix.speedMs;
   const measuredMs = reportedMs ?? Math.hypot(...traced);
-  const speedErrorMs = reportedMs === undefined ? 1 + 2 * tracedErrorMs : 0.5 + 0.03 * measuredMs;
+  const speedErrorMs = reportedMs === undefined ? 1 + tracedErrorMs : 0.5 + 0.03 * measuredMs;
   const standing =
     measuredMs <
     (before?.standing === false ? STOP_BELOW_MS : SET_OFF_ABOVE_MS) +
-      (reportedMs === undefined ? 2 * tracedErrorMs : 0);
+      (reportedMs === undefined ? tracedErrorMs : 0);
 
   const tracedDeg = Math.atan2(traced[0], traced[1]) / RADIANS_PER_DEGREE + 360;
   const knownDeg = fix.headingDeg ?? (before && tracedDeg);
@@ -146,7 +125,7 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
     before?.headingDeg === undefined || headingDeg === undefined
       ? 0
       : Math.abs(turnDeg(before.headingDeg, headingDeg));
-  const sidewaysErrorMs = fix.headingDeg === undefined ? 1 + 2 * tracedErrorMs : 0.4;
+  const sidewaysErrorMs = fix.headingDeg === undefined ? 1 + tracedErrorMs : 0.4;
 
   const speedMs = standing ? 0 : measuredMs;
   const earlierMs = reportedMs === undefined ? speedMs : (before?.speedMs ?? speedMs);
@@ -167,8 +146,7 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
     drivenM: ((speedMs + earlierMs) / 2) * elapsedS,
     drivenVariance: speedErrorMs ** 2 * elapsedS + unseenM ** 2 + corneringM ** 2 + creepingM ** 2,
     ...positionError(fix, jitter),
-    steps,
-    traced,
+    trace,
     jitter,
     speedBiasMs,
   };

@@ -2,13 +2,13 @@ import type { RouteStep } from '../maneuvers/types';
 import type { Language, Name } from './language';
 import { chineseNumber } from './numerals';
 import { PHRASES, fill, type Phrases } from './phrases';
+import { shortInterchange } from './roadNames';
 
 /** The names in an instruction, which differ between the eye and the ear. */
 export interface Wording {
   language: Language;
   /** Empty to leave the road out. */
   road: string;
-  places: readonly Name[];
   nameOf(name: Name): string;
 }
 
@@ -31,7 +31,7 @@ function changesHighway({ form, shield }: RouteStep): boolean {
   );
 }
 
-function wayOf(step: RouteStep): keyof Phrases['way'] | undefined {
+export function wayOf(step: RouteStep): keyof Phrases['way'] | undefined {
   const { form, deck, interchange } = step;
   if (form === 'depart' || form === 'merge') return form;
   if (form === 'roundabout') return step.roundaboutExit ? 'roundaboutExit' : 'roundabout';
@@ -54,7 +54,7 @@ function linkOf(step: RouteStep, afterWay: boolean): keyof Phrases['road'] {
 
 /** Any manoeuvre but the arrival, as a clause: the move, the way, the road and the places. */
 export function instructionOf(step: RouteStep, wording: Wording): string {
-  const { language, road, places, nameOf } = wording;
+  const { language, road, nameOf } = wording;
   const phrases = PHRASES[language];
   const { bound, interchange, roundaboutExit: exit = 0 } = step;
   const compass = bound && phrases.compass[bound];
@@ -73,7 +73,9 @@ export function instructionOf(step: RouteStep, wording: Wording): string {
   }
   // The trip ends on the ring.
   if (way === 'roundabout') return action;
-  let toward = places.map(nameOf);
+  // 下南州交流道 says where it leads already.
+  const exitName = way?.startsWith('named') && shortInterchange(interchange!.name!).zh;
+  let toward = (step.toward ?? []).filter(({ zh }) => zh !== exitName).map(nameOf);
   if (road && step.headsFor && !bound) {
     toward = [road, ...toward.slice(0, 1)];
   } else if (road) {

@@ -24,7 +24,7 @@ export function withoutRemark(name: string): string {
   return name.replace(REMARK, '').replace(TRANSLATION, '$1');
 }
 
-function numberLabel(shield: Shield): RoadLabel {
+export function numberLabel(shield: Shield): RoadLabel {
   const number = parseInt(shield.ref, 10);
   const branch = shield.ref.slice(String(number).length);
   const said = chineseNumber(number) + branch;

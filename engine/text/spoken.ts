@@ -1,5 +1,5 @@
 import type { RouteStep } from '../maneuvers/types';
-import { instructionOf } from './instruction';
+import { instructionOf, wayOf } from './instruction';
 import type { Language, Name } from './language';
 import { chineseAmount } from './numerals';
 import { PHRASES, capitalised, fill } from './phrases';
@@ -11,6 +11,8 @@ export interface Prompt {
   distanceM?: number;
   /** The manoeuvre after it, when it follows too closely for a prompt of its own. */
   then?: RouteStep;
+  /** Leaves out what the signs add: the places, and the name of an interchange that is passed. */
+  brief?: boolean;
   language: Language;
 }
 
@@ -20,17 +22,49 @@ export type Notice =
   | { type: 'fasterRoute'; savedS: number }
   /** A limit of 0 is unknown, and is not said. */
   | { type: 'camera' | 'tunnelCameras' | 'averageZone'; limitKmh: number }
-  /** `step` is the manoeuvre just made. */
-  | { type: 'longStretch'; step: RouteStep; distanceM: number };
+  | { type: 'longStretch'; road?: Name; distanceM: number };
 
-export function spokenPrompt({ step, distanceM, then, language }: Prompt): string {
+export function spokenPrompt(prompt: Prompt): string {
+  const { distanceM, language, brief = distanceM === undefined } = prompt;
   const { spoken } = PHRASES[language];
-  let instruction = clause(step, language, distanceM === undefined ? 'now' : 'ahead');
+  const [step, then] = namedOnce(
+    brief ? shortened(prompt.step) : prompt.step,
+    prompt.then && shortened(prompt.then)
+  );
+  let instruction = clause(step, language, distanceM === undefined ? 'arrived' : 'arriveAhead');
   if (distanceM !== undefined) {
     instruction = fill(spoken.ahead, { distance: distance(distanceM, language), instruction });
   }
-  if (then) instruction = fill(spoken.then, { instruction, next: clause(then, language, 'then') });
+  if (then) {
+    instruction = fill(spoken.then, { instruction, next: clause(then, language, 'arriveAhead') });
+  }
   return sentence(instruction, language);
+}
+
+function shortened(step: RouteStep): RouteStep {
+  if (!step.spokenRoad) return step;
+  const interchange = wayOf(step) === 'atInterchange' ? undefined : step.interchange;
+  return { ...step, interchange, toward: undefined };
+}
+
+/** Two manoeuvres in one sentence often lead to the same road or place. */
+function namedOnce(first: RouteStep, second?: RouteStep): [RouteStep, RouteStep?] {
+  if (!second || second.form === 'arrive') return [first, second];
+  const isSameRoad = first.roadName === second.roadName;
+  const secondReachesIt = first.headsFor && !first.bound;
+  const isNew = ({ zh }: Name) => !first.toward?.some((place) => place.zh === zh);
+  return [
+    {
+      ...first,
+      spokenRoad: isSameRoad && secondReachesIt ? undefined : first.spokenRoad,
+      toward: first.toward?.filter(({ zh }) => zh !== second.roadName),
+    },
+    {
+      ...second,
+      spokenRoad: isSameRoad && !secondReachesIt ? undefined : second.spokenRoad,
+      toward: second.toward?.filter(isNew),
+    },
+  ];
 }
 
 export function spokenNotice(notice: Notice, language: Language): string {
@@ -52,7 +86,7 @@ function noticeClause(notice: Notice, language: Language): string {
       return fill(phrases.withLimit, { notice: phrases[notice.type], limit });
     }
     case 'longStretch': {
-      const road = notice.step.spokenRoad?.[language];
+      const road = notice.road?.[language];
       const phrase = road ? phrases.longStretchOn : phrases.longStretch;
       return fill(phrase, { road, distance: distance(notice.distanceM, language) });
     }
@@ -61,17 +95,17 @@ function noticeClause(notice: Notice, language: Language): string {
   }
 }
 
-function clause(step: RouteStep, language: Language, when: 'ahead' | 'now' | 'then'): string {
+function clause(step: RouteStep, language: Language, arrival: 'arrived' | 'arriveAhead'): string {
   const { spoken, side } = PHRASES[language];
   if (step.form === 'arrive') {
-    const phrase = when === 'now' ? 'arrived' : 'arriveAhead';
-    return step.side ? fill(spoken[`${phrase}Beside`], { side: side[step.side] }) : spoken[phrase];
+    return step.side
+      ? fill(spoken[`${arrival}Beside`], { side: side[step.side] })
+      : spoken[arrival];
   }
   const road = step.spokenRoad?.[language] ?? '';
-  // There is time for the signposted places ahead of the junction, but not in it.
-  const places = when === 'ahead' || !road ? (step.toward ?? []) : [];
-  const nameOf = (name: Name) => sayRouteNumbers(withoutRemark(name[language]));
-  return instructionOf(step, { language, road, places, nameOf });
+  const nameOf = (name: Name) =>
+    sayRouteNumbers(withoutRemark(name[language])).replace(/ Exit$/, '');
+  return instructionOf(step, { language, road, nameOf });
 }
 
 /** Rounded as a passenger would: 80 metres, 350 metres, 1.5 kilometres, 12 kilometres. */

@@ -26,8 +26,7 @@ export function writtenInstruction(step: RouteStep, language: Language): string 
   if (step.form === 'arrive') {
     return step.side ? fill(written.arriveBeside, { side: side[step.side] }) : written.arrive;
   }
-  const places = step.toward ?? [];
-  return capitalised(instructionOf(step, { language, road: step.roadName, places, nameOf }));
+  return capitalised(instructionOf(step, { language, road: step.roadName, nameOf }));
 }
 
 /** The few words beside the arrow, for one glance. */
@@ -47,8 +46,8 @@ export function bannerText(step: RouteStep, language: Language): BannerText {
     carriageway && written[carriageway],
     roundaboutExit ? fill(written.roundaboutExit, { number: roundaboutExit }) : '',
     interchange?.exitNumber && fill(written.exitNumber, { number: interchange.exitNumber }),
-    // A city expressway's exit is named after its road.
-    deck && step.roadName.startsWith(exitName) ? '' : exitName,
+    // A city expressway's exit is named after its road or its place.
+    (deck && step.roadName.startsWith(exitName)) || exitName === place?.zh ? '' : exitName,
   ]);
   if (title && detail) return { title, detail };
   return { title: title || detail || writtenInstruction(step, language) };

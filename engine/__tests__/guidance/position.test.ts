@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { chanceFrom } from '../../../dev/drives/chance';
 import { drawMap } from '../../../dev/maps/drawMap';
 import { between, distanceM, movedBy } from '../../geo/point';
 import { advance, viewOf } from '../../guidance/guidance';
@@ -141,6 +142,16 @@ describe('fixes as phones give them', () => {
     expect(frames[40].car?.speedMs).toBeCloseTo(10, 0);
     expect(frames[40].car?.headingDeg).toBeCloseTo(90, 0);
     expect(roadNames(frames)).toEqual(['中山路', '民生路']);
+  });
+
+  it.each([1, 2, 3])('keeps up on scattered positions alone (seed %i)', (seed) => {
+    const { scatter } = chanceFrom(seed);
+    const track = truths.map(({ t, ...at }) => ({
+      t,
+      ...movedBy(movedBy(at, 0, scatter(8)), 90, scatter(8)),
+    }));
+    const frames = play(town, track, routeOf(town, 'ABCG'));
+    expect(frames.filter(({ car }, i) => distanceM(car!, truths[i]) > 35).length).toBeLessThan(4);
   });
 
   it('keeps up when the speed is stuck at zero', () => {

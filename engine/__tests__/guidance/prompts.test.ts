@@ -52,7 +52,30 @@ describe('voice prompts', () => {
       'ahead',
       'turn',
     ]);
-    expect(prompts(guided('CBDF', 50), '民生路').map(({ priority }) => priority)).toEqual(['turn']);
+    expect(prompts(guided('CBDF', 50), '民生路').map(({ text }) => text)).toEqual([
+      '沿中山路向西出發，接著左轉進入民生路。',
+      '左轉進入民生路。',
+    ]);
+  });
+
+  it.each([0, 1, 2, 3, 4])('all play, and are true, with fixes 5 s apart (from second %i)', (s) => {
+    const track = exact(along(town, 'APQBDF', 60)).filter((_, second) => second % 5 === s);
+    const said = prompts(play(town, track, routeOf(town, 'APQBDF')), '民生路');
+    expect(said.map(({ priority }) => priority)).toEqual(['ahead', 'ahead', 'turn']);
+    expect(said[1].text).toContain(said[1].toStepM < 270 ? '兩百五十公尺' : '三百公尺');
+    expect(said[2].toStepM / (60 / 3.6)).toBeGreaterThan(speakingTimeS(said[2].text, 'zh'));
+  });
+
+  it('call a long stretch by what holds for most of it', async () => {
+    const stretch = async (ref: Record<string, string>) => {
+      const road = (name: string) => ({ highway: 'primary', name, ...ref });
+      const ways = { AB: road('大同路'), BC: road('中山路'), CD: road('屏鵝公路') };
+      const coast = await drawMap('A-B--C--D', { gridM: 1000, ways });
+      const track = exact(along(coast, 'ABCD', 60)).slice(0, 1);
+      return eventsOf(play(coast, track, routeOf(coast, 'ABCD')), 'voice').at(-1)?.text;
+    };
+    expect(await stretch({ ref: '1' })).toBe('沿台一線繼續行駛八公里。');
+    expect(await stretch({})).toBe('繼續行駛八公里。');
   });
 
   it('are not repeated while the car waits and its fixes wander', () => {
@@ -84,6 +107,13 @@ describe('voice prompts', () => {
       2,
       undefined,
     ]);
+  });
+
+  it('hint at the second only within 2 km of the first', async () => {
+    const ways = { AB: street('中山路'), BC: street('民生路'), BD: street('民權路') };
+    const far = await drawMap(`A${'-'.repeat(29)}B-D\n${' '.repeat(30)}C`, { gridM: 100, ways });
+    const frames = play(far, exact(along(far, 'ABC', 90)), routeOf(far, 'ABC'));
+    expect([39, 41].map((s) => frames[s].progress?.thenStepIndex)).toEqual([undefined, 2]);
   });
 
   it('expire once the car would be at the turn', () => {

@@ -2,7 +2,18 @@ import { describe, expect, it } from 'vitest';
 import { drawMap } from '../../../dev/maps/drawMap';
 import { createReplay, type TrackPoint } from '../../guidance/replay';
 import { createRouter } from '../../routing/router';
-import { SETTINGS, across, along, altered, eventsOf, exact, shifted, street } from './support';
+import {
+  SETTINGS,
+  across,
+  along,
+  altered,
+  eventsOf,
+  exact,
+  joined,
+  shifted,
+  standing,
+  street,
+} from './support';
 
 const town = await drawMap(
   `
@@ -36,6 +47,13 @@ describe('a track that brings no route', () => {
   it('starts again, with no reroute, when its first fix lay on the next street', () => {
     const frames = replay(altered(track.slice(3), 0, 1, shifted(0, 30)));
     expect(frames[0].car?.roadName).toBe('民生路');
+    expect(eventsOf(frames, 'reroute')).toEqual([]);
+    expect(frames.at(-1)?.state).toBe('arrived');
+  });
+
+  it('starts again when a parked car sets off the other way', () => {
+    const back = along(town, 'BXC', 36).slice(20);
+    const frames = replay(exact(joined(standing(back[0], 20), back)));
     expect(eventsOf(frames, 'reroute')).toEqual([]);
     expect(frames.at(-1)?.state).toBe('arrived');
   });

@@ -92,15 +92,24 @@ describe('a chain of tunnels', () => {
     ]);
   });
 
+  const warnings = (drawn: typeof hills, marks: string, speedKmh: number) =>
+    eventsOf(play(drawn, exact(along(drawn, marks, speedKmh))), 'voice').filter(({ text }) =>
+      text.includes('隧道內')
+    );
+
   it('warns at the portal of a camera so deep that a faster car would beat its alert', () => {
-    const warnings = (drawn: typeof hills, marks: string) =>
-      eventsOf(play(drawn, exact(along(drawn, marks, 72))), 'voice').filter(({ text }) =>
-        text.includes('隧道內')
-      );
-    const [warning, ...more] = warnings(mountain, 'ABCD');
+    const [warning, ...more] = warnings(mountain, 'ABCD', 90);
     expect(warning.text).toBe('隧道內有測速照相，速限七十公里。');
     expect(distanceM(warning.frame.car!, mountain.at('B'))).toBeLessThan(50);
-    expect([...more, ...warnings(hills, 'ABCDEFGHJ')]).toEqual([]);
+    expect([...more, ...warnings(hills, 'ABCDEFGHJ', 72)]).toEqual([]);
+  });
+
+  it('repeats that warning after each 90 s with no word of a camera', () => {
+    const [portal, ...later] = warnings(mountain, 'ABCD', 36);
+    // The camera itself is announced 210 s in.
+    expect(later.map(({ second }) => Math.round((second - portal.second) / 10))).toEqual([
+      9, 18, 30,
+    ]);
   });
 
   it.each([1, 2, 3, 4])('arrives with no reroute on a real receiver (seed %i)', (seed) => {
@@ -130,6 +139,18 @@ describe('a chain of tunnels', () => {
       route
     );
     expect(distanceM(fast[EXIT_S - 30].car!, truths[EXIT_S])).toBeLessThan(2);
+  });
+
+  it('gives the true distance to a car that comes out past the 1 km prompt', () => {
+    const leap = truths.findIndex(({ atM }) => atM > route.steps[1].atM - 700);
+    const heard = exact(
+      truths.map((truth, s) => ({ ...truth, inTunnel: s < leap && s >= ENTRY_S }))
+    );
+    const track = joined(heard.slice(0, leap - 40), heard.slice(leap));
+    const said = eventsOf(play(hills, track, route), 'voice').filter(({ text }) =>
+      /礁溪/.test(text)
+    );
+    expect(said[0].text).toBe('七百公尺後，右轉進入礁溪路。');
   });
 
   it('starts simulating when the signal dies before the portal', () => {

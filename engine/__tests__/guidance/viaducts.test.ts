@@ -85,6 +85,12 @@ describe('a viaduct over a street', () => {
     expect(levels(frames.slice(50))).toEqual([1]);
   });
 
+  it('keeps to the deck of a route just begun when a jam and a drift point to the street', () => {
+    const jam = joined(along(town, 'EF', 50).slice(0, 1), along(town, 'EF', 10).slice(3, 60));
+    const track = altered(exact(jam), 0, 60, shifted(180, 8));
+    expect(levels(play(town, track, routeOf(town, 'EFCD')))).toEqual([1]);
+  });
+
   it('reroutes from the street when the driver misses the ramp, though never 40 m off', () => {
     const frames = play(town, exact(along(town, 'ABCD', 40)), routeOf(town, 'ABEFCD'));
     const [reroute, ...more] = eventsOf(frames, 'reroute');

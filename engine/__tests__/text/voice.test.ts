@@ -127,6 +127,28 @@ describe('a prompt', () => {
     expect(bannerText(step, 'zh')).toEqual({ title: '國道5號 往宜蘭' });
   });
 
+  it('names a road once, though two manoeuvres lead to it', () => {
+    const fork = { ...xinyi, form: 'fork', sharpness: 'slight', headsFor: true } as const;
+    expect(spokenPrompt({ step: fork, then: xinyi, language: 'zh' })).toBe(
+      '靠右，接著右轉進入信義路五段。'
+    );
+    const corner = { ...xinyi, side: 'left', staysOnRoad: true } as const;
+    expect(spokenPrompt({ step: xinyi, then: corner, language: 'zh' })).toBe(
+      '右轉進入信義路五段，接著左轉。'
+    );
+  });
+
+  it('names a place once, though its exit is named after it', () => {
+    const step = stepOnto(label(tertiary, ''), {
+      form: 'exit',
+      sharpness: 'slight',
+      interchange: { name: { zh: '南州交流道', en: 'Nanzhou Interchange' }, exitNumber: '424' },
+      toward: [{ zh: '南州', en: 'Nanzhou' }],
+    });
+    expect(spokenPrompt({ step, language: 'zh' })).toBe('靠右下南州交流道。');
+    expect(bannerText(step, 'zh')).toEqual({ title: '往南州', detail: '出口 424' });
+  });
+
   it("keeps a road's name as text", () => {
     const step = stepOnto(label(primary, '', '{road}$&路'));
     expect(spokenPrompt({ step, distanceM: 300, language: 'zh' })).toBe(
@@ -155,7 +177,7 @@ it.each<[Notice, string, string]>([
   ],
   [{ type: 'averageZone', limitKmh: 0 }, '前方進入區間測速路段。', 'Average speed zone ahead.'],
   [
-    { type: 'longStretch', step: stepOnto(label(secondary, '110')), distanceM: 12_300 },
+    { type: 'longStretch', road: label(secondary, '110').spoken, distanceM: 12_300 },
     '沿縣道一一〇繼續行駛十二公里。',
     'Continue on County Road 110 for 12 kilometres.',
   ],
