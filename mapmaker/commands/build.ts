@@ -12,6 +12,7 @@ import { formatReport, inspectMaps } from '../build/report';
 const HEAP_MB = 8192;
 /** Room for a whole block of an extract to be read and dropped between two collections. */
 const YOUNG_HEAP_MB = 64;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 /** Of each list in the report, on the terminal. */
 const LINES_SHOWN = 5;
@@ -31,9 +32,9 @@ async function rerunWithMoreHeap(): Promise<void> {
     `--max-semi-space-size=${YOUNG_HEAP_MB}`,
   ];
   const child = fork(process.argv[1], process.argv.slice(2), { execArgv });
-  process.once('SIGTERM', () => child.kill());
+  for (const stop of STOP_SIGNALS) process.once(stop, () => child.kill(stop));
   const [code, signal] = await once(child, 'exit');
-  const cause = signal === 'SIGTERM' ? '' : '; it may have run out of memory';
+  const cause = STOP_SIGNALS.includes(signal) ? '' : '; it may have run out of memory';
   if (signal) throw new Error(`the build was stopped by ${signal}${cause}`);
   process.exitCode = code;
 }
