@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { scratchDir } from '../../../dev/maps/scratch';
 import { filler, fillerPackage } from '../../../dev/packages/filler';
 import { STATUS, testServer, type TestServer } from '../support/testServer';
 
@@ -103,6 +104,29 @@ test('a restart keeps the map and the traffic', async () => {
     statusRecords: 1,
   });
   expect((await server.get(v1.listing.url)).ok).toBe(true);
+});
+
+test('a data folder of release 1.0.0 is served as it was', async () => {
+  const sha256 = 'a'.repeat(64);
+  const url = `/packages/${sha256}.shunlu`;
+  const regions = [
+    { region: 'matsu', sizeBytes: 5, url, sha256, headerBytes: 2, headerSha256: sha256 },
+  ];
+  const [from, to] = [
+    { lat: 24.97, lon: 121.43 },
+    { lat: 24.99, lon: 121.45 },
+  ];
+  const status = [STATUS, { ...STATUS, headingDeg: 45, from, to, sectionName: '土城到中和' }];
+  const dir = scratchDir({
+    'manifest.json': JSON.stringify({ version: '1', regions }),
+    'status.json': JSON.stringify(status),
+    [url.slice(1)]: 'bytes',
+  });
+  await server.close();
+  server = await testServer({ dir });
+  expect(await server.json('/manifest')).toMatchObject({ version: '1', regions });
+  expect(await server.json('/cameras/status')).toMatchObject(status);
+  expect(await (await server.get(url)).text()).toBe('bytes');
 });
 
 test("the log has changes and refusals, and neither a token nor a driver's address", async () => {
