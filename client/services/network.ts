@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 export interface Connection {
   online: boolean;
-  /** Mobile data or a hotspot, on which a large download costs money. */
+  /** Mobile data, on which a large download costs money. Only Android can tell a hotspot too. */
   metered: boolean;
 }
 

@@ -4,7 +4,7 @@ name: '6: at 90 km/h a camera with a limit of 70 alerts at about 375 m'
 ---
 - runFlow: ../steps/first-run.yaml
 - travel:
-    points: ['25.06200, 121.53690', '25.05895, 121.53690', '25.05560, 121.53684']
+    points: ['25.06200, 121.53690', '25.05895, 121.53690', '25.05400, 121.53680']
     speed: 25
-- assertVisible: Speed camera.*
 - assertVisible: .*over the limit
+- assertVisible: Speed camera 70.*

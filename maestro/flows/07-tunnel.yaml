@@ -1,4 +1,4 @@
-# North through 自強隧道, with no fixes inside it.
+# North through 自強隧道, with the position stuck at its portal meanwhile.
 appId: tw.shunlu.navigator
 name: '7: the position runs on through a tunnel'
 ---

@@ -7,6 +7,6 @@ name: '8: 60 m off the route for 6 s gives a new one'
 - runFlow: { file: ../steps/start-guidance.yaml, env: { QUERY: '25.0330, 121.5600' } }
 - travel:
     points:
-      ['25.03327, 121.54500', '25.03324, 121.54650', '25.03265, 121.54700', '25.03263, 121.54760']
+      ['25.03327, 121.54500', '25.03324, 121.54650', '25.03265, 121.54700', '25.03264, 121.54725']
     speed: 10
 - assertVisible: Off route.*

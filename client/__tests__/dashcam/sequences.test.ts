@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import fc from 'fast-check';
 import { createMMKV } from 'react-native-mmkv';
 import { changeCap, lockIncident, stopRecording } from '@/modules/dashcam/actions';
@@ -52,13 +53,16 @@ async function play(moves) {
 
     const { clips, unfiled, camera } = rig.dashcam();
     const stillLocked = [...clips, ...unfiled].filter((clip) => clip.locked).map(({ id }) => id);
-    expect(locked.filter(({ id }) => !stillLocked.includes(id))).toEqual([]);
-    expect(clips.map(({ fileUri }) => fileUri).sort()).toEqual([...rig.clips.keys()].sort());
+    for (const { id } of locked) assert(stillLocked.includes(id), 'a locked clip is lost');
+    assert.deepStrictEqual(
+      clips.map(({ fileUri }) => fileUri).sort(),
+      [...rig.clips.keys()].sort()
+    );
 
     // Beside the one clip being written, all that is on the disk fits the cap.
-    expect(rig.takes.size).toBe(camera === 'off' ? 0 : 1);
+    assert.strictEqual(rig.takes.size, camera === 'off' ? 0 : 1);
     const capBytes = rig.store.getState().settings.storageCapMB * 1e6;
-    if (camera !== 'off') expect(totalBytes([...rig.clips.values()])).toBeLessThanOrEqual(capBytes);
+    if (camera !== 'off') assert(totalBytes([...rig.clips.values()]) <= capBytes, 'over the cap');
   }
 }
 

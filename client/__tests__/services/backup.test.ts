@@ -55,7 +55,7 @@ it.each([
 
 it.each([
   ['version', fileOf([HOME], { formatVersion: 9 })],
-  ['notBackup', fileOf([HOME]).slice(0, -9)],
+  ['notJson', fileOf([HOME]).slice(0, -9)],
   ['notBackup', '[]'],
   ['encoding', Buffer.from('\ufeff' + fileOf([HOME]), 'utf16le')],
   // 家 in Big5.

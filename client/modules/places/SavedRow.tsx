@@ -1,8 +1,8 @@
 import { distanceM, type LatLon } from '@shunlu/engine/geo/point';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useRef } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RoundButton } from '@/components/ui/RoundButton';

@@ -11,6 +11,7 @@ export interface BackupFault {
     | 'unreadable'
     | 'tooLarge'
     | 'encoding'
+    | 'notJson'
     | 'notBackup'
     | 'version'
     | 'tooMany'
@@ -74,14 +75,16 @@ function checkRecords(records: unknown[]): SavedPlace[] | BackupFault {
 export async function readBackup(file: PickedFile): Promise<SavedPlace[] | BackupFault> {
   if (file.size > MAX_BYTES) return { fault: 'tooLarge' };
   const bytes = await file.arrayBuffer();
-  let text, envelope;
+  let text, json;
   try {
     // Strictly, or a file saved again as Big5 would import with every Chinese name garbled.
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    envelope = envelopeSchema.parse(JSON.parse(text));
+    json = JSON.parse(text);
   } catch {
-    return { fault: text === undefined ? 'encoding' : 'notBackup' };
+    return { fault: text === undefined ? 'encoding' : 'notJson' };
   }
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) return { fault: 'notBackup' };
   const { formatVersion, places } = envelope;
   if (formatVersion !== FORMAT_VERSION)
     return { fault: 'version', version: JSON.stringify(formatVersion) };
