@@ -6,7 +6,7 @@ import { Pacer } from '@/modules/map/motion/pacer';
 import { START } from './support';
 
 const padding = { top: 200, right: 0, bottom: 100, left: 0 };
-const PHONE = { width: 390, height: 844, padding, threeD: false };
+const PHONE = { width: 390, height: 844, padding, tiltDeg: 0 };
 const TAIPEI = [121.4, 24.9, 121.7, 25.2];
 const spanOf = (pose, { width, height } = PHONE) =>
   metresPerPoint(pose.zoom, pose.lat) * Math.min(width, height);
@@ -82,7 +82,7 @@ test('the camera swings the short way round, and then rests', () => {
 
 test('the car stands low in the uncovered part, or in its middle with north up', () => {
   const director = following(50);
-  const tilted = director.shot({ ...PHONE, threeD: true }, 0).pose;
+  const tilted = director.shot({ ...PHONE, tiltDeg: 60 }, 0).pose;
   expect(tilted).toMatchObject({ bearing: 350, pitch: 60, focusY: expect.closeTo(635 / 844) });
   director.northUp = true;
   expect(director.shot(PHONE, 0).pose).toMatchObject({ bearing: 0, pitch: 0, focusY: 472 / 844 });

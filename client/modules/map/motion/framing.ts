@@ -14,10 +14,9 @@ export interface Stage {
   width: number;
   height: number;
   padding: Edges;
-  threeD: boolean;
+  tiltDeg: number;
 }
 
-export const TILT_DEG = 60;
 export const ZOOMS = { least: 4.5, most: 20 };
 
 /** The car stands this far down the uncovered part, to show more of the road ahead. */
@@ -55,13 +54,13 @@ export function poseBehind(
 ): Pose {
   const { focus } = uncovered(stage, bearing === undefined ? 0.5 : CAR_DOWN_SHARE);
   const zoom = zoomFor(spanM, Math.min(stage.width, stage.height), lat);
-  return { lat, lon, zoom, bearing: bearing ?? 0, pitch: stage.threeD ? TILT_DEG : 0, ...focus };
+  return { lat, lon, zoom, bearing: bearing ?? 0, pitch: stage.tiltDeg, ...focus };
 }
 
 export function poseAround(stage: Stage, { lat, lon }: LatLon, spanM: number): Pose {
   const { across, down, focus } = uncovered(stage);
   const zoom = zoomFor(spanM, Math.min(across, down), lat);
-  return { lat, lon, zoom, bearing: 0, pitch: stage.threeD ? TILT_DEG : 0, ...focus };
+  return { lat, lon, zoom, bearing: 0, pitch: stage.tiltDeg, ...focus };
 }
 
 /** From straight above, where a whole route is easiest to read. */

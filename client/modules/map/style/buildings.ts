@@ -10,6 +10,7 @@ const EXTRUSION: FillExtrusionLayerSpecification['paint'] = {
   'fill-extrusion-height': ['get', 'height'],
   'fill-extrusion-base': ['to-number', ['get', 'base']],
   'fill-extrusion-vertical-gradient': false,
+  'fill-extrusion-ambient-occlusion-wall-intensity': 0.25,
 };
 
 export const flatBuildingLayers: LayerSpecification[] = [

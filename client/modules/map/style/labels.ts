@@ -107,6 +107,26 @@ const towerSpacers = [0.125, 0.375, 0.625, 0.875].map((share, _, stack): Layer =
   };
 });
 
+/**
+ * Empty icons along the route ahead keep names off it. The short pieces that it fades by have no room
+ * for an icon along them, so every fourth takes one at its start.
+ */
+const routeSpacers = (['line', 'point'] as const).map((placement): Layer => ({
+  id: `route spacer ${placement}`,
+  type: 'symbol',
+  source: 'route',
+  minzoom: 13,
+  filter:
+    placement === 'line' ? ['!', ['has', 'passed']] : ['==', ['%', ['to-number', ['id'], 0], 4], 0],
+  layout: {
+    'symbol-placement': placement,
+    'symbol-spacing': 24,
+    'icon-image': 'spacer',
+    'icon-size': 0.3,
+    'icon-allow-overlap': true,
+  },
+}));
+
 /** Least important first: a later layer takes room from an earlier one. */
 export const labelLayers: Layer[] = [
   roadNames(
@@ -164,6 +184,32 @@ export const labelLayers: Layer[] = [
     ['<=', roadClass, ['step', ['zoom'], RoadClass.secondary, 14, RoadClass.tertiary]],
     typeface('Medium', [13, 11], [16, 13.5], [19, 17])
   ),
+  ...towerSpacers,
+  {
+    id: 'landmark name',
+    type: 'symbol',
+    ...from('place'),
+    filter: [
+      'all',
+      isLandmark,
+      hasRoom,
+      nearerThan(['step', ['get', 'height'], 3, 240, 12]),
+      ['!', nearerThan(0.5)],
+    ],
+    layout: {
+      ...typeface('Bold', [13, 11.5], [17, 13]),
+      'text-field': translated,
+      'text-max-width': 8,
+      'text-anchor': 'bottom',
+      'text-offset': [0, -0.55],
+      'icon-image': 'landmark',
+      'symbol-sort-key': ['get', 'zoom'],
+      // In 3D the name stands on the roof.
+      'symbol-height-offset': ['*', ['get', 'height'], when('threeD', 1, 0)],
+    },
+    paint: written('accentText'),
+  },
+  ...routeSpacers,
   {
     id: 'shield',
     type: 'symbol',
@@ -192,31 +238,6 @@ export const labelLayers: Layer[] = [
     ...typeface('Medium', [9, 11.5], [14, 16]),
     'text-letter-spacing': 0.05,
   }),
-  ...towerSpacers,
-  {
-    id: 'landmark name',
-    type: 'symbol',
-    ...from('place'),
-    filter: [
-      'all',
-      isLandmark,
-      hasRoom,
-      nearerThan(['step', ['get', 'height'], 3, 240, 12]),
-      ['!', nearerThan(0.5)],
-    ],
-    layout: {
-      ...typeface('Bold', [13, 11.5], [17, 13]),
-      'text-field': translated,
-      'text-max-width': 8,
-      'text-anchor': 'bottom',
-      'text-offset': [0, -0.55],
-      'icon-image': 'landmark',
-      'symbol-sort-key': ['get', 'zoom'],
-      // In 3D the name stands on the roof.
-      'symbol-height-offset': ['*', ['get', 'height'], when('threeD', 1, 0)],
-    },
-    paint: written('accentText'),
-  },
   named('city', 'strongText', 12, { ...typeface('Bold', [5, 12], [11, 18]), 'text-padding': 1 }),
   {
     id: 'saved',

@@ -17,7 +17,15 @@ export interface StyleState {
   textScale: number;
 }
 
-export const OVERLAYS = ['route', 'otherRoutes', 'turn', 'highlights', 'cameras', 'saved'] as const;
+export const OVERLAYS = [
+  'route',
+  'otherRoutes',
+  'turn',
+  'walk',
+  'highlights',
+  'cameras',
+  'saved',
+] as const;
 export type Overlay = (typeof OVERLAYS)[number];
 
 export const state = (name: keyof StyleState): Expression => ['global-state', name];

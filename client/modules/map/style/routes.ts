@@ -73,6 +73,13 @@ const forThisZoom = (geometry: string): Expression => [
 export const routeLayers: LayerSpecification[] = [
   ...edged('highlights', 0.8, ink('highlight'), ink('highlightEdge')),
   ...edged('otherRoutes', 0.85, ink('otherRoute'), ink('otherRouteEdge')),
+  {
+    id: 'walk',
+    type: 'line',
+    source: 'walk',
+    layout: { ...ROUND, ...WITH_LINES },
+    paint: { 'line-color': ink('route'), 'line-width': 5, 'line-dasharray': [0, 2] },
+  },
   ...edged('route', 1, byGoing(''), byGoing('Edge')),
   ...edged('turn', 0.62, SIGN_INKS.white, SIGN_INKS.arrowEdge).map((layer) => ({
     ...layer,

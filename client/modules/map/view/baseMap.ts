@@ -1,3 +1,4 @@
+import type { LatLon } from '@shunlu/engine/geo/point';
 import * as maplibre from 'maplibre-gl';
 import type { Pose, Scene, ViewRequests } from '../bridge';
 import { ZOOMS } from '../motion/framing';
@@ -49,6 +50,8 @@ export class BaseMap extends maplibre.Map {
       minZoom: ZOOMS.least,
       maxZoom: ZOOMS.most,
       maxPitch: MOST_TILT_DEG,
+      // The route is drawn through whatever stands before it, so on a skirt it would show as a shard.
+      terrainSkirtLength: 'none',
       renderWorldCopies: false,
       boxZoom: false,
       transformConstrain: ({ lng, lat }, zoom) => ({
@@ -105,6 +108,8 @@ export class BaseMap extends maplibre.Map {
     if (raised !== Boolean(this.getTerrain()))
       this.setTerrain(raised ? { source: 'ground' } : null);
   }
+
+  readonly heightAt = (point: LatLon) => this.queryTerrainElevation(point) ?? 0;
 
   getSize(): { width: number; height: number } {
     const { width, height } = this.getCanvas().style;

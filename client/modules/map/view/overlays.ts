@@ -4,6 +4,7 @@ import type { Feature } from 'geojson';
 import type { GeoJSONSource, Map as MapLibre, Point } from 'maplibre-gl';
 import type { CarFix, Scene } from '../bridge';
 import { ZOOMS, metresPerPoint } from '../motion/framing';
+import type { Relief } from '../motion/relief';
 import type { Track } from '../motion/track';
 import type { Overlay } from '../style/parts';
 import { routeLayers } from '../style/routes';
@@ -60,6 +61,9 @@ function turnArrows(track: Track, atM: number): Feature[] {
   return arrows;
 }
 
+export const reroutes = (changed: Partial<Scene>) =>
+  'routes' in changed || 'selectedRouteId' in changed;
+
 /** What the app lays over the map: routes, the next turn, highlights, cameras and saved places. */
 export class Overlays {
   private readonly map: MapLibre;
@@ -68,11 +72,13 @@ export class Overlays {
     first: 0,
   };
 
-  constructor(map: MapLibre) {
+  constructor(map: MapLibre, relief: Relief) {
     this.map = map;
-    // With terrain, lines lie on the ground, behind any building. Forgetting the buildings' depth
-    // just before the route is drawn keeps it in sight.
-    const render = (gl: WebGL2RenderingContext) => gl.clear(gl.DEPTH_BUFFER_BIT);
+    // With terrain, lines lie on the ground, behind any building. Forgetting the depth of all that
+    // is drawn so far keeps the route in sight. Seen through a mountain, it would be only shards.
+    const render = (gl: WebGL2RenderingContext) => {
+      if (!relief.isMountainous) gl.clear(gl.DEPTH_BUFFER_BIT);
+    };
     map.addLayer(
       { id: 'clear depth', type: 'custom', renderingMode: '3d', render },
       routeLayers[0].id
@@ -88,7 +94,7 @@ export class Overlays {
         scene.highlights.map((text) => line(decodePolyline(text)))
       );
     }
-    if (changed.routes || 'selectedRouteId' in changed) {
+    if (reroutes(changed)) {
       const others = scene.routes.filter(({ id }) => id !== scene.selectedRouteId);
       this.fill(
         'otherRoutes',
@@ -116,6 +122,11 @@ export class Overlays {
     for (let i = recut ? first : Math.min(piece, before.piece); i < end; i++) {
       this.map.setFeatureState({ source: 'route', id: pieceId(i) }, { passed: i < piece });
     }
+  }
+
+  /** Dots from where the road ends to a place that lies off it. */
+  showWalk(track: Track | undefined, pin: LatLon | null): void {
+    this.fill('walk', track && pin ? [line([track.at(track.line.lengthM), pin])] : []);
   }
 
   /** The nearest unselected route within a thumb's reach, unless the selected one is as near. */

@@ -1,12 +1,13 @@
 import type { CarFix, Pose, Scene, ViewRequests } from '../bridge';
 import { Director, EASE_MS } from '../motion/director';
-import { TILT_DEG, type Stage } from '../motion/framing';
+import type { Stage } from '../motion/framing';
 import { Pacer } from '../motion/pacer';
+import { Relief } from '../motion/relief';
 import { Track } from '../motion/track';
 import type { StyleState } from '../style/parts';
 import { BaseMap } from './baseMap';
 import { Markers, type MarkerElements } from './markers';
-import { Overlays } from './overlays';
+import { Overlays, reroutes } from './overlays';
 import { watchPresses } from './presses';
 
 /** Frames a second. A finger needs the full rate, and a car that crosses 30 points a second doesn't. */
@@ -23,6 +24,7 @@ export class Renderer {
   private readonly map: BaseMap;
   private readonly markers: Markers;
   private readonly director = new Director();
+  private readonly relief = new Relief();
   private readonly pacer = new Pacer((nowMs) => this.frame(nowMs));
   private readonly closing = new AbortController();
   /** There once the style has loaded. */
@@ -50,7 +52,7 @@ export class Renderer {
     this.map.setPose(this.director.opening(this.stage(), left, performance.now()));
 
     this.map.once('style.load', () => {
-      this.overlays = new Overlays(this.map);
+      this.overlays = new Overlays(this.map, this.relief);
       this.restyle(this.scene);
     });
   }
@@ -61,7 +63,7 @@ export class Renderer {
     this.restyle(changed);
     if (changed.aim || changed.padding || changed.coverage || 'threeD' in changed) this.ease();
     if ('threeD' in changed && this.director.aim.mode === 'free') {
-      this.map.easeTo({ pitch: changed.threeD ? TILT_DEG : 0, duration: EASE_MS });
+      this.map.easeTo({ pitch: this.stage().tiltDeg, duration: EASE_MS });
     }
   }
 
@@ -87,7 +89,7 @@ export class Renderer {
 
   private apply(changed: Partial<Scene>): void {
     const { routes, selectedRouteId, coverage, pin } = this.scene;
-    if (changed.routes || 'selectedRouteId' in changed) {
+    if (reroutes(changed)) {
       const selected = routes.find(({ id }) => id === selectedRouteId);
       this.track = selected && new Track(selected);
     }
@@ -106,6 +108,7 @@ export class Renderer {
     this.map.raiseGround(scene.threeD && !scene.hot && scene.archives.terrain.length > 0);
     this.overlays.show(scene, changed);
     this.overlays.showRoute(track, this.car);
+    if (reroutes(changed) || 'pin' in changed) this.overlays.showWalk(track, scene.pin);
   }
 
   private listen(app: ViewRequests): void {
@@ -141,7 +144,7 @@ export class Renderer {
 
   private stage(): Stage {
     const { padding, threeD } = this.scene;
-    return { ...this.map.getSize(), padding, threeD };
+    return { ...this.map.getSize(), padding, tiltDeg: threeD ? this.relief.tiltDeg : 0 };
   }
 
   private ease(): void {
@@ -164,7 +167,8 @@ export class Renderer {
     this.markers.showCar(car);
     this.map.drawIfStale();
     this.pace();
-    if (moving) this.wake();
+    if (this.relief.note(this.map.getPose(), this.map.heightAt, nowMs)) this.ease();
+    else if (moving) this.wake();
     else if (!this.map.stale && this.map.loaded()) this.report('idle');
   }
 
