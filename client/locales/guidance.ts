@@ -51,6 +51,7 @@ export const en = {
     clear: 'Clear',
     checkingTraffic: 'Checking live traffic…',
     liveTraffic: 'With live traffic',
+    beyondTraffic: 'No traffic cameras on these roads',
     start: 'Start',
   },
   failure: {
@@ -158,6 +159,7 @@ export const zh: typeof en = {
     clear: '順暢',
     checkingTraffic: '正在查詢即時路況…',
     liveTraffic: '已納入即時路況',
+    beyondTraffic: '沿途道路沒有即時路況',
     start: '開始導航',
   },
   failure: {

@@ -61,7 +61,7 @@ export function PreviewOverlay({ onSheetLayout }: PreviewOverlayProps) {
               <Label type="heading" role="heading" numberOfLines={2}>
                 {t('guidance.preview.title', { name: destination.name })}
               </Label>
-              {plan && <TrafficNote live={plan.live} />}
+              {plan && <TrafficNote {...plan} />}
             </View>
             <ScrollView contentContainerStyle={styles.list}>
               <AccessNotice />
@@ -75,7 +75,7 @@ export function PreviewOverlay({ onSheetLayout }: PreviewOverlayProps) {
   );
 }
 
-function Options({ routes, live }: Plan) {
+function Options({ routes }: Plan) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(selectChosenRoute);
@@ -98,7 +98,6 @@ function Options({ routes, live }: Plan) {
           <RouteOption
             key={route.kind}
             route={route}
-            live={live}
             chosen={route === chosen}
             onPress={() => dispatch(kindChosen(route.kind))}
           />
@@ -108,11 +107,12 @@ function Options({ routes, live }: Plan) {
   );
 }
 
-function TrafficNote({ live }: Pick<Plan, 'live'>) {
+function TrafficNote({ routes, live }: Plan) {
   const { t } = useTranslation();
   const unavailable = useAppSelector((state) => selectLiveFeed(state).status === 'unavailable');
   const tone = unavailable ? 'warningText' : 'muted';
-  const progress = t(live ? 'guidance.preview.liveTraffic' : 'guidance.preview.checkingTraffic');
+  const reach = routes.some((route) => route.hasLiveTraffic) ? 'liveTraffic' : 'beyondTraffic';
+  const progress = t(`guidance.preview.${live ? reach : 'checkingTraffic'}`);
   return (
     <View role="status" aria-live="polite" style={styles.note}>
       <Icon name={unavailable ? 'cloud-off-outline' : 'access-point'} size={16} tone={tone} />

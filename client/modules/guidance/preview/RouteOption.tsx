@@ -7,17 +7,19 @@ import { Touch } from '@/components/ui/Touch';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themed } from '@/hooks/useTheme';
+import { RouteShield } from '@/modules/junctions/RouteShield';
 import { useArrivalTime } from '../useArrivalTime';
+import { mainRoads } from './mainRoads';
+
+const SHIELD_SIZE = 26;
 
 interface RouteOptionProps {
   route: Route;
   chosen: boolean;
-  /** Without live traffic, no congestion does not mean a clear road. */
-  live: boolean;
   onPress(): void;
 }
 
-export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) {
+export function RouteOption({ route, chosen, onPress }: RouteOptionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -37,6 +39,11 @@ export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) 
       <View style={styles.line}>
         <View style={styles.kind}>
           <Label type="strong">{t(`guidance.preview.kinds.${route.kind}`)}</Label>
+          <View style={styles.shields}>
+            {mainRoads(route).map((shield) => (
+              <RouteShield key={shield.kind + shield.ref} shield={shield} size={SHIELD_SIZE} />
+            ))}
+          </View>
           {route.alsoKinds.includes('fastest') && (
             <Label type="caption" tone="muted">
               {t('guidance.preview.alsoFastest')}
@@ -56,7 +63,7 @@ export function RouteOption({ route, chosen, live, onPress }: RouteOptionProps) 
           {slow > 0 && (
             <Flag tone="warningText" text={t('guidance.preview.slow', { count: slow })} />
           )}
-          {live && jams + slow === 0 && (
+          {route.hasLiveTraffic && jams + slow === 0 && (
             <Flag tone="successText" text={t('guidance.preview.clear')} />
           )}
         </View>
@@ -105,12 +112,13 @@ const useStyles = themed((colors) =>
     kind: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'baseline',
+      alignItems: 'center',
       columnGap: SPACE.s,
       flexGrow: 1,
       flexShrink: 1,
       flexBasis: 170,
     },
+    shields: { flexDirection: 'row', gap: 2 },
     flag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     flagText: { fontWeight: '700' },
   })

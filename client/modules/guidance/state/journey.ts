@@ -5,7 +5,7 @@ import type { Place } from '@shunlu/engine/search/types';
 
 export interface Plan {
   routes: Route[];
-  /** Whether live traffic went into it, so that a route with no congestion is known to be clear. */
+  /** Whether it was made after the live feed had come. */
   live: boolean;
 }
 
