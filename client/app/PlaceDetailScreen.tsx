@@ -14,11 +14,9 @@ import type { CameraAim } from '@/modules/map/types';
 import { asDestination } from '@/modules/places/savedPlace';
 import { selectSavedPlaces } from '@/modules/places/slice';
 import { DialPad } from '@/modules/search/DialPad';
+import { spanAround } from '@/modules/search/placeSpan';
 import { PlaceSummary } from '@/modules/search/PlaceSummary';
 import type { ScreenProps } from '@/types/navigation';
-
-const DOOR_SPAN_M = 450;
-const TOWN_SPAN_M = 2500;
 
 export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
   const { t } = useTranslation();
@@ -26,7 +24,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
   const { open, back, showTab } = useScreens();
   const { padding, onLayout } = useSheetPadding();
   const opened = route.params.place;
-  const spanM = opened.category === 'town' ? TOWN_SPAN_M : DOOR_SPAN_M;
+  const spanM = spanAround(opened);
   const [aim, setAim] = useState<CameraAim>({ mode: 'point', point: opened, spanM });
   const [dialling, setDialling] = useState(false);
 

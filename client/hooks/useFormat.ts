@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 export const BYTES_PER_MB = 1_000_000;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
-const grouped = (value: number) => Math.round(value).toLocaleString('en-US');
+/** Made once: on Android, Hermes builds each formatter in Java. */
+const GROUPED = new Intl.NumberFormat('en-US');
+const grouped = (value: number) => GROUPED.format(Math.round(value));
 
 /** Distances, times and sizes as every screen writes them. */
 export function useFormat() {

@@ -1,3 +1,4 @@
+import { distanceM } from '@shunlu/engine/geo/point';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { MapScreen } from '@/app/MapScreen';
@@ -115,8 +116,22 @@ describe('the route preview', () => {
     );
     await act(async () => map().onRoutePress(map().routes.at(-1).id));
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
-      /^Avoid tolls.*No tolls.*Clear/
+      /^Avoid tolls.*No tolls$/
     );
+  });
+
+  test('calls a route clear only where cameras watch it', async () => {
+    const drive = await show({ services: { traffic: fixedFeed([freewayStatus('free', NOON)]) } });
+    await act(drive.preview);
+    expect(screen.getByText('With live traffic')).toBeVisible();
+    expect(screen.getAllByText('Clear')).toHaveLength(1);
+
+    await press('Back');
+    await act(async () => map().onLongPress(toLatLon([-3385, 100])));
+    await press('Navigate here');
+    await act(() => drive.run(1));
+    expect(screen.getByText('No traffic cameras on these roads')).toBeVisible();
+    expect(screen.queryByText('Clear')).toBeNull();
   });
 
   test.each([
@@ -175,6 +190,9 @@ describe('guidance', () => {
 
     await act(() => drive.runUntil(({ state }) => state === 'arrived', 600));
     expect(screen.getByText('You have arrived')).toBeVisible();
+    const { point, spanM } = map().aim;
+    for (const seen of [drive.view().car, map().pin])
+      expect(distanceM(point, seen)).toBeLessThan(spanM / 2);
     await press('Done');
     expect(map()).toMatchObject({ routes: [], aim: { mode: 'follow' } });
   });

@@ -1,8 +1,8 @@
-import { boundsOf, type LatLon } from '@shunlu/engine/geo/point';
+import { between, boundsOf, distanceM, type LatLon } from '@shunlu/engine/geo/point';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import type { CameraAim } from '@/modules/map/types';
-import { selectDestination, selectJourney, selectStage } from './slice';
+import { selectDestination, selectJourney, selectRoute, selectStage } from './slice';
 
 /** A driver who moved the map while guided gets the car back without reaching for it again. */
 const RETURN_TO_CAR_MS = 15_000;
@@ -14,6 +14,9 @@ export function useMapAim() {
   const stage = useAppSelector(selectStage);
   const destination = useAppSelector(selectDestination);
   const routes = useAppSelector((state) => selectJourney(state).plan?.routes);
+  const roadEnd = useAppSelector((state) =>
+    stage === 'arrival' ? selectRoute(state)?.steps.at(-1) : undefined
+  );
   const unroutable = useAppSelector((state) => selectJourney(state).failure?.error === 'no-route');
 
   const [moved, setMoved] = useState<{ stage: typeof stage }>();
@@ -30,7 +33,11 @@ export function useMapAim() {
     if (free) return { mode: 'free' };
     if (!destination) return { mode: 'follow' };
     const point: LatLon = { lat: destination.lat, lon: destination.lon };
-    if (stage === 'arrival') return { mode: 'point', point, spanM: DOOR_SPAN_M };
+    if (roadEnd) {
+      // Both the car and the place, which may be a walk away.
+      const spanM = Math.max(DOOR_SPAN_M, 2 * distanceM(roadEnd, point));
+      return { mode: 'point', point: between(roadEnd, point, 0.5), spanM };
+    }
     if (unroutable) return { mode: 'point', point, spanM: DISTRICT_SPAN_M };
     if (!routes) return { mode: 'follow' };
     const corners = routes.flatMap(({ bounds: [west, south, east, north] }) => [
@@ -38,7 +45,7 @@ export function useMapAim() {
       { lat: north, lon: east },
     ]);
     return { mode: 'fit', bounds: boundsOf([point, ...corners]) };
-  }, [free, stage, destination, routes, unroutable]);
+  }, [free, roadEnd, destination, routes, unroutable]);
 
   return {
     aim,

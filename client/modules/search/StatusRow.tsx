@@ -19,7 +19,8 @@ export function StatusRow({ record, awayM }: StatusRowProps) {
   const { roadName, sectionName, level, avgSpeedKmh, updatedAt } = record;
   const facts = [
     sectionName && roadName,
-    awayM !== undefined && format.distance(awayM),
+    // After a freeway's name, a bare distance would read as its kilometre post.
+    awayM !== undefined && t('search.away', { distance: format.distance(awayM) }),
     t('search.updatedAt', { time: format.clockTime(Date.parse(updatedAt)) }),
   ];
   return (

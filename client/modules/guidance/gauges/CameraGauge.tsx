@@ -64,10 +64,12 @@ function Gauge({ icon, label, value, unit, caption, alarming }: GaugeProps) {
       style={[styles.gauge, landscape && styles.leading, alarming && styles.alarming]}>
       <Icon name={icon} size={28} tone={ink ?? 'danger'} />
       <View>
-        <Label type="road" tone={ink} allowFontScaling={false} style={styles.figures}>
-          {value}
+        <View style={styles.measure}>
+          <Label type="road" tone={ink} allowFontScaling={false} style={styles.figures}>
+            {value}
+          </Label>
           <Label type="caption" tone={ink} allowFontScaling={false}>{` ${unit}`}</Label>
-        </Label>
+        </View>
         <Label type="caption" tone={ink ?? 'muted'} allowFontScaling={false}>
           {caption}
         </Label>
@@ -89,6 +91,7 @@ const useStyles = themed((colors) =>
     },
     leading: { alignSelf: 'flex-start' },
     alarming: { backgroundColor: colors.danger },
+    measure: { flexDirection: 'row', alignItems: 'baseline' },
     figures: { lineHeight: 30, fontVariant: ['tabular-nums'] },
   })
 );

@@ -90,10 +90,12 @@ function Distance() {
     shallowEqual
   );
   return (
-    <Label type="distance" tone="onAccent" style={styles.figures}>
-      {value}
+    <View style={styles.measure}>
+      <Label type="distance" tone="onAccent" style={styles.figures}>
+        {value}
+      </Label>
       <Label type="heading" tone="onAccent" style={styles.unit}>{` ${unit}`}</Label>
-    </Label>
+    </View>
   );
 }
 
@@ -112,6 +114,8 @@ const useStyles = themed((colors) =>
     words: { flex: 1 },
     firstLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     figures: { fontVariant: ['tabular-nums'] },
+    // Side by side and not nested: Android gives a line the height of the last text in it.
+    measure: { flexDirection: 'row', alignItems: 'baseline' },
     unit: { fontWeight: '400' },
   })
 );
