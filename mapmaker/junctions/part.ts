@@ -3,7 +3,7 @@ import { isMainLine, isRamp } from '@shunlu/engine/graph/arcs';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import type { RoadGraph } from '@shunlu/engine/graph/types';
 import { allJunctions } from '@shunlu/engine/junctions/catalogue';
-import { IMAGES_SECTION, packImages } from '@shunlu/engine/junctions/images';
+import { packImages } from '@shunlu/engine/junctions/images';
 import { armsOf } from '@shunlu/engine/junctions/intersection';
 import { JUNCTIONS_SECTION, packJunctions } from '@shunlu/engine/junctions/section';
 import type { Approach } from '@shunlu/engine/junctions/types';
@@ -43,7 +43,7 @@ export const junctionsPart: PartFactory = ({ sourcesDir, log }) => {
             gantrySettings: graph.gantries.map(settingAt),
             courses: new Map(courses),
           }),
-          [IMAGES_SECTION]: packImages(await placeImages(files, junctions, log)),
+          ...packImages(await placeImages(files, junctions, log)),
         },
         counts: { junctionPictures: approaches.length + graph.gantries.length },
       };

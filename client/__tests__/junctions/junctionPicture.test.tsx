@@ -1,6 +1,6 @@
 import { memorySource } from '@shunlu/engine/format/bytes';
 import { graphOf } from '@shunlu/engine/graph/roadGraph';
-import { IMAGES_SECTION, packImages } from '@shunlu/engine/junctions/images';
+import { packImages } from '@shunlu/engine/junctions/images';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
@@ -44,12 +44,12 @@ it('is drawn again at nightfall, but not for each position fix', () => {
 });
 
 it("shows the operator's image in place of the drawing and its words", () => {
-  const images = memorySource(
-    packImages([{ key: 'own', inArc: arc, outArcs: [arc], webp: Uint8Array.of(1, 2, 3) }])
-  );
+  const images = packImages([
+    { key: 'own', inArc: arc, outArcs: [arc], webp: Uint8Array.of(1, 2, 3) },
+  ]);
   const map = {
     ...demoMap,
-    section: (name: string) => (name === IMAGES_SECTION ? images : demoMap.section(name)),
+    section: (name: string) => (images[name] ? memorySource(images[name]) : demoMap.section(name)),
   };
   render(<JunctionPicture map={map} junction={{ ...gantry, imageKey: 'own' }} night={false} />);
   layOut(400, 200);

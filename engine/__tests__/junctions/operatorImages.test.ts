@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { scratchDir } from '../../../dev/maps/scratch';
 import { junctionsAlong } from '../../junctions/along';
-import { imagesOf } from '../../junctions/images';
+import { imagesOf, packImages } from '../../junctions/images';
 import { freewayExit } from './maps';
 
 const plain = await freewayExit();
@@ -55,7 +55,14 @@ it('changes no section but its own', async () => {
   const { map } = await freewayExit({ files: { [`junction-images/${imageKey}.png`]: png } });
   const before = plain.map.header.sections.map(({ sha256 }) => sha256);
   const changed = map.header.sections.filter(({ sha256 }) => !before.includes(sha256));
-  expect(changed.map(({ name }) => name)).toEqual(['junctionImages']);
+  expect(changed.map(({ name }) => name).sort()).toEqual(['junctionImageWays', 'junctionImages']);
+});
+
+it('keeps the files’ section as it is when the roads are numbered anew', () => {
+  const [one, other] = [4, 6].map((arc) =>
+    packImages([{ key: imageKey, inArc: arc, outArcs: [arc], webp: png }])
+  );
+  expect(Buffer.compare(one.junctionImages, other.junctionImages)).toBe(0);
 });
 
 it('reports every file that names no junction, and builds without them', async () => {
