@@ -14,6 +14,8 @@ const UNNAMED_SEARCH_M = 60;
 const ROADSIDE_M = 40;
 /** A road that fits within this of the best one is watched too: in doubt, alert. */
 const DOUBT_M = 8;
+/** At a crossing, the order and the spelling of the two names prove little. */
+const CROSS_ROAD_DOUBT_M = 50;
 /** The widest median, viaduct or canal between the two carriageways of one road. */
 const MEDIAN_M = 80;
 /** A heading further than this from a compass word neither agrees nor disagrees with it. */
@@ -115,11 +117,37 @@ function agreement(graph: RoadGraph, spot: Spot, statedDeg: number): number {
   return Math.sign(verdict(spot.headingDeg, CLEAR_DEG) + overall);
 }
 
+/** The other road of a crossing, unless the direction tells that it is not the camera's. */
+function crossRoad(graph: RoadGraph, { place, facings }: CameraRecord, spots: Spot[], best: Spot) {
+  if (!readPlace(place).atCrossing || isMainLine(graph, best.arc)) return undefined;
+  const offAxisDeg = ({ headingDeg }: Spot) =>
+    90 - Math.abs(apartDeg(headingDeg, facings[0]?.headingDeg ?? headingDeg) - 90);
+  return spots.find(
+    (spot) =>
+      spot.sure &&
+      spot.misfitM <= best.misfitM + CROSS_ROAD_DOUBT_M &&
+      classOf(graph, spot.arc) <= RoadClass.tertiary &&
+      !isMainLine(graph, spot.arc) &&
+      Math.abs(apartDeg(spot.headingDeg, best.headingDeg) - 90) < 50 &&
+      offAxisDeg(spot) <= offAxisDeg(best)
+  );
+}
+
 /** The carriageways that a camera watches; none if its road is not near. */
 export function tieCamera(graph: RoadGraph, record: CameraRecord): Tie[] {
   const spots = spotsFor(graph, record);
   const best = spots.find(({ sure }) => sure);
   if (!best) return [];
+  const other = crossRoad(graph, record, spots, best);
+  const doubtful = other ? tiesOnRoad(graph, record, spots, other) : [];
+  return [
+    ...tiesOnRoad(graph, record, spots, best),
+    ...doubtful.map((tie) => ({ ...tie, informsRoad: false })),
+  ];
+}
+
+/** The watched directions and decks of the road that `best` is on. */
+function tiesOnRoad(graph: RoadGraph, record: CameraRecord, spots: Spot[], best: Spot): Tie[] {
   const opposites = spots.filter(
     (spot) =>
       apartDeg(spot.headingDeg, best.headingDeg) > 135 && spot.misfitM < best.misfitM + MEDIAN_M

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { CAMERAS_SECTION, camerasOf } from '@shunlu/engine/alerts/cameras';
 import { PackageError, memorySource } from '@shunlu/engine/format/bytes';
+import { graphOf } from '@shunlu/engine/graph/roadGraph';
 import { drawMap, type Drawing } from '../../../dev/maps/drawMap';
 
 /** Each row is a mark, then the camera's place, direction and limit. */
@@ -64,20 +65,23 @@ describe('tying a camera to its road', () => {
     expect(watched).toHaveLength(2);
   });
 
-  it('takes the first road named at a crossing', async () => {
-    const { watched, arc } = await build(
-      `
-              C
-              1
-        A-----B-----E
-              D`,
-      { gridM: 12, ways: { ABE: road('中華路二段'), CBD: road('自強路') } },
-      ['1,中華路2段與自強路口,雙向,50']
-    );
-    expect([arc('AB'), arc('BA'), arc('BE'), arc('EB')]).toEqual(
-      expect.arrayContaining(watched[0])
-    );
-    expect(watched[0]).toHaveLength(2);
+  it('watches both roads of a crossing unless the direction tells, and gives the first its limit', async () => {
+    const crossing = (direction: string) =>
+      build(
+        `
+                C
+                1
+          A-----B-----E
+                D`,
+        { gridM: 12, ways: { ABE: road('中華路二段'), CBD: road('自強路') } },
+        [`1,中華路2段與自強路口,${direction},50`]
+      );
+    const namesOf = ({ map, watched }: Awaited<ReturnType<typeof build>>) =>
+      watched[0].map((arc) => graphOf(map).road(arc).name?.zh.slice(0, 3)).join();
+    const unclear = await crossing('雙向');
+    expect(namesOf(unclear)).toBe('中華路,中華路,自強路,自強路');
+    expect(unclear.watched[0].map(unclear.cameras.limitOn)).toEqual([50, 50, undefined, undefined]);
+    expect(namesOf(await crossing('東西雙向'))).toBe('中華路,中華路');
   });
 
   it('reads 南向 on a freeway as toward its south end, even where it runs north', async () => {
