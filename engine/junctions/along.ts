@@ -18,10 +18,10 @@ export function junctionsAlong(
   const graph = graphOf(map);
   const { arcs, arcEndM, startOffsetM } = route.path;
   const found: RouteJunction[] = [];
-  route.steps.forEach((step, stepIndex) => {
-    const passage = passageOf(map, route.path, step);
-    if (passage)
-      found.push({ id: junctionId(graph, passage.inArc), atM: step.atM, stepIndex, ...passage });
+  route.steps.forEach(({ junctionId: id, atM, roadName, shield, bound, toward }, stepIndex) => {
+    const passage = id && passageOf(map, route, stepIndex);
+    const leadsTo = { roadName, shield, bound, toward };
+    if (passage) found.push({ id, atM, stepIndex, leadsTo, ...passage });
   });
 
   const manoeuvres = new Set(route.steps.slice(0, -1).map((step) => step.arcIndex));

@@ -4,15 +4,15 @@ import type { LatLon } from '../geo/point';
 import { endHeadingDeg } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
 import type { Gantry, RoadGraph } from '../graph/types';
-import type { RouteStep } from '../maneuvers/types';
-import type { RoutePath } from '../routing/types';
+import { sideOfTurn } from '../maneuvers/choice';
+import type { Route } from '../routing/types';
 import { branchesOf } from './fork';
 import { INTERSECTION_M, armsOf } from './intersection';
 import { junctionsOf } from './section';
 import type { RouteJunction } from './types';
 
 /** A sign's arrow is straight for anything less. */
-const LEAST_TURN_DEG = 23;
+const LEAST_TURN_DEG = 22.5;
 
 /** Where a picture is seen from: the junction's position and the heading of a car that reaches it. */
 export interface Viewpoint extends LatLon {
@@ -43,18 +43,22 @@ export function junctionId(graph: RoadGraph, arc: number): string {
  */
 export function passageOf(
   map: RegionMap,
-  { arcs, arcEndM }: RoutePath,
-  { arcIndex, atM, form, side, sharpness }: RouteStep
+  { path: { arcs, arcEndM }, steps }: Pick<Route, 'path' | 'steps'>,
+  stepIndex: number
 ): Pick<RouteJunction, 'kind' | 'inArc' | 'outArc'> | undefined {
+  const { arcIndex, atM, maneuver, form, side, sharpness } = steps[stepIndex];
   if (form !== 'turn' && form !== 'fork' && form !== 'enter' && form !== 'exit') return undefined;
   const graph = graphOf(map);
-  for (let i = arcIndex - 1; i >= 0 && atM - arcEndM[i] <= INTERSECTION_M; i--) {
+  const [before, after] = [steps[stepIndex - 1], steps[stepIndex + 1]];
+  for (let i = arcIndex - 1; i >= before.arcIndex && atM - arcEndM[i] <= INTERSECTION_M; i--) {
     const inArc = arcs[i];
     const kind = junctionsOf(map).approachOf(inArc)?.kind;
     if (!kind || (kind === 'ramp' && i < arcIndex - 1)) continue;
     const branches = kind === 'ramp' ? branchesOf(graph, inArc) : [];
     if (branches.includes(arcs[arcIndex])) {
-      const agrees = !side || branches.at(side === 'left' ? 0 : -1) === arcs[arcIndex];
+      const at = branches.indexOf(arcs[arcIndex]);
+      const agrees =
+        side === (at === 0 ? 'left' : at === branches.length - 1 ? 'right' : undefined);
       return agrees ? { kind, inArc, outArc: arcs[arcIndex] } : undefined;
     }
     // The picture of an intersection draws a road's carriageways as one, so it cannot show a fork.
@@ -64,7 +68,10 @@ export function passageOf(
     while (out < arcs.length && !arms.some((arm) => arm.arcs.includes(arcs[out]))) out++;
     const arm = arms.find((one) => one.arcs.includes(arcs[out]));
     if (!arm || out < arcIndex) continue;
-    const agrees = !side || arm.angleDeg * (side === 'left' ? -1 : 1) > LEAST_TURN_DEG;
+    const agrees =
+      (out < after.arcIndex || after.form === 'arrive') &&
+      (maneuver === 'uturn') === (arm.angleDeg === -180) &&
+      side === (Math.abs(arm.angleDeg) < LEAST_TURN_DEG ? undefined : sideOfTurn(arm.angleDeg));
     return agrees ? { kind: 'intersection', inArc, outArc: arcs[out] } : undefined;
   }
   return undefined;

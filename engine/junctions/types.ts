@@ -1,4 +1,4 @@
-import type { Compass } from '../maneuvers/types';
+import type { Compass, RouteStep } from '../maneuvers/types';
 import type { Name } from '../text/language';
 
 /** What stands beside the road. */
@@ -27,6 +27,8 @@ export interface RouteJunction {
   atM: number;
   /** The step whose manoeuvre it shows. A main-line fork or gantry being passed has none. */
   stepIndex?: number;
+  /** Where that step leads, so that the route's sign says what the banner and the voice do. */
+  leadsTo?: Pick<RouteStep, 'roadName' | 'shield' | 'bound' | 'toward'>;
   /** The arcs by which the route comes and goes. */
   inArc: number;
   outArc: number;

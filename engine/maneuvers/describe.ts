@@ -15,6 +15,8 @@ const SHARP_DEG = 130;
 /** A nameless link or a small bridge is passed over for the name of a road within this distance. */
 const NAME_REACH_M = 120;
 export const MAIN_LINE_NAME_REACH_M = 2000;
+/** A turn into a nameless road is said to lead toward a named one within this distance. */
+const TOWARD_REACH_M = 1000;
 /** More places than this are not heard. */
 const MOST_PLACES = 2;
 
@@ -29,11 +31,21 @@ export function labelAlong(graph: RoadGraph, arcs: readonly number[], first: num
   let label: RoadLabel | undefined;
   for (let i = first, goneM = 0; i < end && goneM < reachM; i++) {
     const next = labelOf(graph.road(arcs[i]));
-    if (next.written && !/(橋|隧道|迴轉道|圓環)$/.test(next.written)) return next;
+    if (next.written && !/(橋|隧道|迴轉道|交流道|圓環)$/.test(next.written)) return next;
     if (!label?.written) label = next;
     goneM += lengthOfM(graph, arcs[i]);
   }
   return label ?? { written: '' };
+}
+
+/** The first named road from `arcs[first]` on, as a place to head for. */
+export function nextNamedRoad(graph: RoadGraph, arcs: readonly number[], first: number) {
+  for (let i = first, goneM = 0; i < arcs.length && goneM < TOWARD_REACH_M; i++) {
+    const { written, spoken } = labelOf(graph.road(arcs[i]));
+    if (spoken) return [{ zh: written, en: spoken.en }];
+    goneM += lengthOfM(graph, arcs[i]);
+  }
+  return undefined;
 }
 
 /** The interchange at an exit: the node's, or else the one that the ramp is named after. */

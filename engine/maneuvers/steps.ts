@@ -10,7 +10,7 @@ import type { Language } from '../text/language';
 import { writtenInstruction } from '../text/written';
 import { TURN_DEG, compareBranches, sideOfTurn, standingOf } from './choice';
 import { collapse } from './collapse';
-import { describe, labelAlong } from './describe';
+import { describe, labelAlong, nextNamedRoad } from './describe';
 import { lanesFor } from './lanes';
 import { movesAlong, type Move } from './moves';
 import { COMPASS, type RouteStep } from './types';
@@ -48,10 +48,9 @@ export function stepsFor(
       place,
       describe(map, arcs, move, moves[index + 1]?.first ?? arcs.length)
     );
+    if (!step.roadName && !step.interchange) step.toward ??= nextNamedRoad(graph, arcs, move.last);
     Object.assign(step, lanesFor(graph, arcs, move, step));
     step.lanesFromM = lastSideRoadM(graph, path, move, since);
-    const passage = passageOf(map, path, step);
-    if (passage) step.junctionId = junctionId(graph, passage.inArc);
     steps.push(step);
   });
   steps.push(arrival(graph, path, destination));
@@ -59,6 +58,8 @@ export function stepsFor(
   steps.forEach((step, index) => {
     step.distanceM = Math.round((steps[index + 1] ?? step).atM) - Math.round(step.atM);
     step.instruction = writtenInstruction(step, language);
+    const passage = passageOf(map, { path, steps }, index);
+    if (passage) step.junctionId = junctionId(graph, passage.inArc);
   });
   return steps;
 }

@@ -49,17 +49,19 @@ export function numberLabel(shield: Shield): RoadLabel {
 function districtRoadLabel(ref = ''): RoadLabel {
   const [, county, number, spur] = DISTRICT_ROAD.exec(ref) ?? [];
   if (!county) return { written: '' };
-  const said = number.length > 2 ? chineseDigits(number) : chineseNumber(Number(number));
-  const zh = `${county}${said}${spur ? `之${chineseNumber(Number(spur))}` : ''}線`;
   const en = `District Road ${number}${spur ? ` dash ${spur}` : ''}`;
-  return { written: `${ref}線`, spoken: { zh, en } };
+  return { written: `${ref}線`, spoken: { zh: sayRouteNumbers(`${ref}線`), en } };
 }
 
 /** Spells out route numbers inside a name, which voices read as amounts: 國道2號 as 國道兩號. */
 export function sayRouteNumbers(text: string): string {
   return text
     .replace(/(國道?|[台臺])(\d{1,2})(?!\d)/g, (_, kind, n) => kind + chineseNumber(Number(n)))
-    .replace(/[縣市]道\d{3}/g, chineseDigits);
+    .replace(/[縣市]道\d{3}/g, chineseDigits)
+    .replace(/\b(\d{1,3})(?:-(\d{1,2}))?(?=線)/, (_, n, spur) => {
+      const said = n.length > 2 ? chineseDigits(n) : chineseNumber(Number(n));
+      return spur ? `${said}之${chineseNumber(Number(spur))}` : said;
+    });
 }
 
 const labels = new WeakMap<Road, RoadLabel>();

@@ -22,7 +22,7 @@ export interface JunctionPictureProps {
 export function JunctionPicture({ map, junction, night, style }: JunctionPictureProps) {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const { kind, inArc, outArc, imageKey } = junction;
+  const { kind, inArc, outArc, leadsTo, imageKey } = junction;
   const Content = imageKey ? OperatorImage : Drawing;
   return (
     <View
@@ -34,14 +34,14 @@ export function JunctionPicture({ map, junction, night, style }: JunctionPicture
         setSize({ width: layout.width, height: layout.height })
       }>
       {size.width > 0 && size.height > 0 && (
-        <Content {...{ map, kind, inArc, outArc, night }} {...size} />
+        <Content {...{ map, kind, inArc, outArc, leadsTo, night }} {...size} />
       )}
     </View>
   );
 }
 
-// Plain values, so that a picture is made once and not again for each position fix.
-interface ContentProps extends Pick<RouteJunction, 'kind' | 'inArc' | 'outArc'> {
+// Values that last as long as the route, so that a picture is made once and not again for each position fix.
+interface ContentProps extends Pick<RouteJunction, 'kind' | 'inArc' | 'outArc' | 'leadsTo'> {
   map: RegionMap;
   night: boolean;
   width: number;

@@ -3,6 +3,7 @@ import { seededRandom } from '../../../dev/random';
 import { PackageError, memorySource } from '../../format/bytes';
 import { junctionsAlong } from '../../junctions/along';
 import { sceneOf } from '../../junctions/scene/scene';
+import { draw, freeway, ramp, road } from '../steps/drive';
 import { avenue, freewayExit } from './maps';
 
 describe('on a freeway', async () => {
@@ -110,4 +111,31 @@ describe('in town', async () => {
       ],
     });
   });
+});
+
+it('signs the route’s way with the road that its step names, where a ramp leads to several', async () => {
+  const { map, drive } = await draw(
+    `
+      A-----B--------------------C
+      .         D---E-----F-----G
+      .                 H-----I-----J`,
+    {
+      gridM: 50,
+      ways: {
+        ABC: freeway('1'),
+        BDEF: ramp(),
+        EHI: ramp(),
+        FG: road('primary', '中清路', { ref: '10' }),
+        IJ: road('tertiary', '環中路'),
+      },
+      nodes: { B: { highway: 'motorway_junction', name: '大雅交流道' } },
+    }
+  );
+  const signs = ['ABDEFG', 'ABDEHIJ'].map(
+    (marks) => sceneOf(map, junctionsAlong(map, drive(marks))[0]).signs[1]
+  );
+  expect(signs).toMatchObject([
+    { shield: { ref: '10' }, title: '大雅', caption: '中清路' },
+    { shield: undefined, title: '大雅', caption: '環中路' },
+  ]);
 });

@@ -224,3 +224,21 @@ it('marks the street before the turn, so that no prompt sends the driver into it
   expect(turns('ABCDF')[0].lanesFromM).toBeCloseTo(160, 0);
   expect(turns('ABCDG')[0].lanesFromM).toBeUndefined();
 });
+
+it('says where a nameless road leads', async () => {
+  const { says } = await draw(
+    `
+      A---B---C
+      .   |
+      .   D---E`,
+    {
+      gridM: 100,
+      ways: {
+        ABC: road('tertiary', '民生路'),
+        BD: { highway: 'residential' },
+        DE: road('tertiary', '勝利路'),
+      },
+    }
+  );
+  expect(says('ABDE')).toEqual(['右轉，往勝利路']);
+});

@@ -1,6 +1,5 @@
 import { PackageError } from '../../format/bytes';
 import type { RegionMap } from '../../format/regionMap';
-
 import { classOf, hasFlag, isOneWay, isRamp, isTunnel, lengthOfM, levelOf } from '../../graph/arcs';
 import { graphOf } from '../../graph/roadGraph';
 import { NodeFlag, RoadClass, RoadFlag, type RoadGraph } from '../../graph/types';
@@ -17,7 +16,7 @@ import { forkSigns, gantrySign, streetSign } from './signs';
 import { CURVE_STEP_M } from './types';
 import type { Branch, CarriagewayScene, IntersectionScene, Scene, Street } from './types';
 
-type Passage = Pick<RouteJunction, 'kind' | 'inArc' | 'outArc'>;
+type Passage = Pick<RouteJunction, 'kind' | 'inArc' | 'outArc' | 'leadsTo'>;
 
 /** How much of each road a picture shows. */
 const BRANCH_M = 480;
@@ -86,7 +85,8 @@ function tunnelAlong(graph: RoadGraph, branch: number): number | undefined {
   return undefined;
 }
 
-function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene {
+function forkScene(map: RegionMap, passage: Passage): CarriagewayScene {
+  const { inArc, outArc } = passage;
   const graph = graphOf(map);
   const { viewpoint, seed, setting } = surroundingsOf(map, inArc);
   const carriageway = carriagewayOf(graph, inArc);
@@ -112,7 +112,7 @@ function forkScene(map: RegionMap, { inArc, outArc }: Passage): CarriagewayScene
   const isStacked = runsAlongside(graph, arcs[0], arcs[1]);
   const mains = branches.filter(({ main }) => main);
   const ahead = mains.length === 1 ? branches.indexOf(mains[0]) : (arcs.length - 1) / 2;
-  const signs = forkSigns(map, inArc, arcs).map((text, index) => {
+  const signs = forkSigns(map, passage, arcs).map((text, index) => {
     const arc = arcs[index];
     const structure = structureAfter(graph, arc);
     if (partsInHeight && !carriageway.highway && (isStacked || rises[index] < 0)) {
@@ -149,7 +149,7 @@ function gantryScene(map: RegionMap, { inArc }: Passage): CarriagewayScene {
   };
 }
 
-function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): IntersectionScene {
+function intersectionScene(map: RegionMap, { inArc, outArc, leadsTo }: Passage): IntersectionScene {
   const graph = graphOf(map);
   const { viewpoint, seed, setting } = surroundingsOf(map, inArc);
   const isShown = (arc: number) => arc === outArc || classOf(graph, arc) <= RoadClass.alley;
@@ -178,7 +178,10 @@ function intersectionScene(map: RegionMap, { inArc, outArc }: Passage): Intersec
     .map((arm) => ({ way: wayOf(arm), arrowDeg: Math.round(arm.angleDeg / 45) * 45 }))
     .filter(({ way }, index) => way === outArc || (index > 0 && way !== undefined))
     .sort((a, b) => classOf(graph, a.way) - classOf(graph, b.way))
-    .map(({ way, arrowDeg }) => ({ ...streetSign(map, way), arrowDeg, taken: way === outArc }))
+    .map(({ way, arrowDeg }) => {
+      const taken = way === outArc;
+      return { ...streetSign(map, way, taken, leadsTo), arrowDeg, taken };
+    })
     .filter(({ title, taken }) => title || taken)
     .sort((a, b) => Number(b.taken) - Number(a.taken))
     .slice(0, MOST_SIGNS)

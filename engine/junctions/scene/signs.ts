@@ -8,6 +8,7 @@ import { PHRASES } from '../../text/phrases';
 import { labelOf, shortInterchange, withoutRemark, type RoadLabel } from '../../text/roadNames';
 import { roadsOff, roadsReached } from '../fork';
 import { junctionsOf } from '../section';
+import type { RouteJunction } from '../types';
 import type { Sign } from './types';
 
 // Signs are in Chinese whatever the app's language, as the ones over the road are.
@@ -48,34 +49,69 @@ function leadOf(map: RegionMap, way: number, roads = roadsReached(graphOf(map), 
   };
 }
 
+type Lead = ReturnType<typeof leadOf>;
+type LeadsTo = RouteJunction['leadsTo'];
+
+/** A ramp may lead to many roads. The route's sign names the one that its step does. */
+function asTold(lead: Lead, leadsTo: LeadsTo): Lead {
+  if (!leadsTo) return lead;
+  const { roadName, shield, bound, toward } = leadsTo;
+  const isSameRoad = lead.label.written === roadName;
+  const ownPlaces = isSameRoad || lead.tagged ? lead.places : [];
+  return {
+    ...lead,
+    label: { written: roadName, shield },
+    onHighway: Boolean(bound) || (lead.onHighway && isSameRoad),
+    bound: bound && PHRASES.zh.compass[bound],
+    places: toward?.map(({ zh }) => withoutRemark(zh)) ?? ownPlaces,
+  };
+}
+
+/** A place that the voice gives for the route's way must not stand over another. */
+function withoutPlacesOf(lead: Lead, leadsTo: LeadsTo): Lead {
+  const isTold = (place: string) => leadsTo?.toward?.some(({ zh }) => zh === place);
+  return lead.tagged ? lead : { ...lead, places: lead.places.filter((place) => !isTold(place)) };
+}
+
 const listed = (places: string[]) => [...new Set(places)].slice(0, MOST_PLACES).join(' ');
 /** A shield says 國道1號 already. */
 const besideShield = ({ written, shield }: RoadLabel) =>
   shield && written.includes(shield.ref) ? '' : written;
 
 /** The signs over the branches of a fork. */
-export function forkSigns(map: RegionMap, approach: number, branches: number[]): SignText[] {
+export function forkSigns(
+  map: RegionMap,
+  { inArc: approach, outArc, leadsTo }: Pick<RouteJunction, 'inArc' | 'outArc' | 'leadsTo'>,
+  branches: number[]
+): SignText[] {
   const graph = graphOf(map);
-  const leads = branches.map((branch) => leadOf(map, branch, roadsOff(graph, approach, branch)));
+  const leads = branches.map((branch) => {
+    const lead = leadOf(map, branch, roadsOff(graph, approach, branch));
+    return branch === outArc ? asTold(lead, leadsTo) : withoutPlacesOf(lead, leadsTo);
+  });
+  const exitNames = branches.map((branch) => exitOf(graph, approach, branch).interchange);
   return leads.map((lead, index) => {
     // A place that another main line leads to as well does not help to choose. Nor does one that a
     // slip road to the right serves, though a car could still turn that way at the lights.
     const elsewhere = leads.flatMap((other, at) =>
       at !== index && (other.onHighway || (at > index && !lead.onHighway)) ? other.places : []
     );
+    elsewhere.push(...exitNames.filter((_, at) => at !== index));
     const own = lead.places.filter((place) => lead.tagged || !elsewhere.includes(place));
     const places = own.length === 0 && lead.onHighway ? lead.places : own;
     return branchSign(graph, approach, branches[index], { ...lead, places });
   });
 }
 
-type Lead = ReturnType<typeof leadOf>;
+function exitOf(graph: RoadGraph, approach: number, branch: number) {
+  const exit = isMainLine(graph, approach) && isRamp(graph, branch) && interchangeOf(graph, branch);
+  const { name, exitNumber = '' } = exit || {};
+  return { interchange: name ? shortInterchange(name).zh : '', exitNumber };
+}
 
 function branchSign(graph: RoadGraph, approach: number, branch: number, lead: Lead): SignText {
   const { label, onHighway, bound, places, tagged } = lead;
-  const exit = isMainLine(graph, approach) && isRamp(graph, branch) && interchangeOf(graph, branch);
-  const { name, exitNumber = '' } = exit || {};
-  const interchange = name ? shortInterchange(name).zh : '';
+  const { interchange, exitNumber } = exitOf(graph, approach, branch);
 
   // A local interchange is named after the place that it serves.
   const title = listed(
@@ -92,8 +128,13 @@ function branchSign(graph: RoadGraph, approach: number, branch: number, lead: Le
 }
 
 /** The sign for one road out of an intersection. */
-export function streetSign(map: RegionMap, way: number): SignText {
-  return roadSign(leadOf(map, way));
+export function streetSign(
+  map: RegionMap,
+  way: number,
+  isTaken: boolean,
+  leadsTo: LeadsTo
+): SignText {
+  return roadSign((isTaken ? asTold : withoutPlacesOf)(leadOf(map, way), leadsTo));
 }
 
 function roadSign({ label, bound, places }: Lead): SignText {
