@@ -26,7 +26,8 @@ export async function bundleForNode(entry: string, outdir: string): Promise<void
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    charset: 'utf8',
+    minifyWhitespace: true,
+    lineLimit: 200,
     plugins: [leaveLibrariesOut],
   });
 }
