@@ -16,8 +16,9 @@ import {
 
 export const HIERARCHY_SECTION = 'hierarchy';
 
-// A contraction hierarchy over the graph's nodes. Main lines and tolled roads, whose costs change,
-// are left out of it: each run of one between two junctions is a "link" of the uncontracted core.
+// A contraction hierarchy over the graph's nodes. Roads whose costs change (main lines, tolled
+// roads, main roads that close at times) are left out of it: each run of one between two junctions is
+// a "link" of the uncontracted core.
 // A column marked "by measure" or "by metric" holds one equal part for each, in order.
 export const HIERARCHY_LAYOUT = {
   edgeSetting: 'u16',

@@ -9,7 +9,7 @@ import { FORBIDDEN } from './rules';
 import type { Timer } from './timing';
 import { Turn } from './turns';
 import type { Stretch } from './types';
-import type { Weights } from './weights';
+import { withoutArcs, type Weights } from './weights';
 
 /**
  * The estimate knows nothing of turns, so it is a little low, and the search would try every road
@@ -18,10 +18,10 @@ import type { Weights } from './weights';
  */
 const ESTIMATE_RAISE_SHIFT: Record<Metric, number> = { quick: 8, easy: 7 };
 
-/** Few searches take more steps. At this many, and at each doubling, the estimate is made anew. */
-const STALLED_STEPS = 4096;
-/** The work given to a new estimate, against that of the search so far. */
-const APPROACH_SHARE = 0.25;
+/** After this many steps that bring it no nearer, the search makes a new estimate. */
+const STALLED_STEPS = 1024;
+/** The work given to a new estimate, against those steps. */
+const APPROACH_SHARE = 0.5;
 
 export interface Trip {
   starts: readonly RoadPosition[];
@@ -69,12 +69,18 @@ export function* findWay(
   const bestLabel = new Map<number, number>();
   let queue = new FlatQueue<number>();
   const raised = (left: number) => left + ((left & (TOLL_COST - 1)) >> raiseShift);
+  let leastLeft = UNREACHABLE;
+  let idleSteps = 0;
 
   function reach(arc: number, state: number, cost: number, parent: number) {
     const rival = bestLabel.get(state);
     if (rival !== undefined && labelCost[rival] <= cost) return;
     const left = estimate(arc);
     if (left >= UNREACHABLE) return;
+    if (left < leastLeft) {
+      leastLeft = left;
+      idleSteps = 0;
+    }
     if (rival !== undefined) labelState[rival] = FORBIDDEN;
     const label = labelArc.push(arc) - 1;
     labelState.push(state);
@@ -85,8 +91,11 @@ export function* findWay(
   }
 
   const spent = new Set<number>();
+  const foundClosed = new Set<number>();
   function* estimateAnew(arcCount: number): Job<void> {
-    estimate = yield* estimateByApproach(network, weights, targets, spent, arcCount);
+    const closed = [...foundClosed].filter((arc) => !bestLabel.has(arc));
+    const open = withoutArcs(network, weights, closed);
+    estimate = yield* estimateByApproach(network, open, targets, spent, arcCount);
     const waiting = queue;
     queue = new FlatQueue<number>();
     for (let count = 0; waiting.length > 0; count++) {
@@ -116,6 +125,7 @@ export function* findWay(
 
   for (const start of starts) reach(start.arc, start.arc, weights.onFrom(start), -1);
 
+  let closedBefore = 0;
   let leastCost = UNREACHABLE;
   let arrival: { label: number; target: RoadPosition } | undefined;
   for (let count = 1; queue.length > 0 && queue.peekValue()! < leastCost; count++) {
@@ -132,7 +142,10 @@ export function* findWay(
       const turn = turnAt(from, arc);
       if (turn === Turn.impossible) continue;
       const next = rules.follow(state, arc, clockMs);
-      if (next === FORBIDDEN) continue;
+      if (next === FORBIDDEN) {
+        if (rules.isClosed(arc, clockMs)) foundClosed.add(arc);
+        continue;
+      }
       const turned = labelCost[label] + turnCost[turn];
       const target = targetsByArc.get(arc);
       if (target && turned + weights.upTo(target) < leastCost) {
@@ -141,9 +154,13 @@ export function* findWay(
       }
       reach(arc, next, turned + whole(arc), label);
     }
-    if (count >= stalledSteps) {
-      yield* estimateAnew(count * APPROACH_SHARE);
-      stalledSteps *= 2;
+    if (++idleSteps >= stalledSteps) {
+      yield* estimateAnew(stalledSteps * APPROACH_SHARE);
+      // A newly found closure explains a stall. Any other calls for more work.
+      if (foundClosed.size === closedBefore) stalledSteps *= 2;
+      closedBefore = foundClosed.size;
+      leastLeft = UNREACHABLE;
+      idleSteps = 0;
     }
   }
   if (!arrival) return undefined;

@@ -84,6 +84,17 @@ function addDelays(network: Network, core: Int32Array, delays: Map<number, numbe
   }
 }
 
+/** The same weights, with the core cut at each of some closed arcs that it holds. */
+export function withoutArcs(network: Network, weights: Weights, closed: number[]): Weights {
+  const { linkLastArc, linkCoreArc } = network.hierarchy;
+  const core = weights.core.slice();
+  for (const arc of closed) {
+    const link = linkLastArc.indexOf(linkThrough(network, arc).at(-1)!);
+    if (link >= 0) core[linkCoreArc[link]] = UNREACHABLE;
+  }
+  return { ...weights, core };
+}
+
 export function weightsFor(network: Network, kind: RouteKind, slowdowns: Slowdowns): Weights {
   const { graph, hierarchy } = network;
   const { edgeType } = graph;

@@ -97,6 +97,42 @@ describe('a destination whose obvious way in is barred', () => {
   });
 });
 
+describe('a highway that is closed far from both ends of the trip', () => {
+  it('is gone round without a search of the whole town', async () => {
+    // The last road has too many pieces for the estimate to be mended from the destination.
+    const drawn = await drawMap(
+      `
+      ABCDEFG q r 0123456789uvwxyz s
+      HIJKLMN   t
+      OPQRSTU
+      VWXYZab
+      cdefghi
+      jklmnop`,
+      {
+        gridM: 100,
+        ways: {
+          ...TOWN,
+          ...Object.fromEntries(
+            [...'r0123456789uvwxyz'].map((from, at) => [
+              from + '0123456789uvwxyzs'[at],
+              { ...ONE_WAY, name: `${at}橋` },
+            ])
+          ),
+          Gq: ONE_WAY,
+          qr: { ...ONE_WAY, highway: 'primary', 'motor_vehicle:conditional': 'no @ (10:00-14:00)' },
+          Ntr: { ...ONE_WAY, toll: 'yes' },
+        },
+        parts: ['roads', 'hierarchy'],
+      }
+    );
+    const thorough = avoidTolls(drawn, Infinity);
+    const { way, turnsTried } = avoidTolls(drawn, STALLED_STEPS);
+    expect(way.arcs).toContain(drawn.arc('Nr'));
+    expect(way).toEqual(thorough.way);
+    expect(turnsTried).toBeLessThan(thorough.turnsTried / 5);
+  });
+});
+
 describe('a destination far up a forest track', () => {
   it.each([30, 60])(
     'is reached without a search of the whole town, by two of %i km',
