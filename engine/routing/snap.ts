@@ -27,8 +27,11 @@ const FIRST_RADIUS_M = 40;
 /** A wider step, from a point at sea, could take in a whole town at once. */
 const WIDEST_RING_M = 500;
 const TIE_M = 0.5;
-/** Further than this from a road, a car is not on it, and its heading says nothing about it. */
+/** Further than this from a road, a car is not on it. */
 const ON_ROAD_M = 50;
+/** Yet a car that runs alongside within this distance should not be sent back the way it came. */
+const BESIDE_ROAD_M = 150;
+const BACKWARDS_DEG = 150;
 /** A door can be this far behind the road that it is numbered on. */
 const ADDRESS_ROAD_M = 150;
 /** How much further away a road counts as, if it is less likely to be the one meant. */
@@ -42,8 +45,11 @@ const UNWELCOMING = RoadFlag.narrow | RoadFlag.endsOnly;
 
 /** A road on which nobody parks, and from which no door is reached. */
 function isNoStopping(graph: RoadGraph, arc: number): boolean {
+  if (flagsOf(graph, arc) & OTHER_DECK) return true;
+  // The roads through a rest area are often mapped as the freeway's ramps.
+  if (flagsOf(graph, arc) & RoadFlag.premises) return false;
   const roadClass = classOf(graph, arc);
-  if (roadClass === RoadClass.motorway || flagsOf(graph, arc) & OTHER_DECK) return true;
+  if (roadClass === RoadClass.motorway) return true;
   return roadClass === RoadClass.trunk && graph.isDrivable(arc) !== graph.isDrivable(arc ^ 1);
 }
 
@@ -93,7 +99,13 @@ export function* snapStart(
   return yield* nearest(graph, from, limits, ({ arc }, hit) => {
     if (rules.isClosed(arc, () => atMs)) return Infinity;
     const noStopping = isNoStopping(graph, arc);
-    if (hit.distanceM > ON_ROAD_M) return noStopping ? limits.reachM : 0;
+    const roadDeg = hit.headingDeg + (arc & 1) * 180;
+    const offDeg = Math.abs(turnDeg(headingDeg ?? roadDeg, roadDeg));
+    if (hit.distanceM > ON_ROAD_M) {
+      if (noStopping) return limits.reachM;
+      const isBackwards = hit.distanceM <= BESIDE_ROAD_M && offDeg > BACKWARDS_DEG;
+      return isBackwards ? offDeg * METRES_PER_DEGREE_OFF : 0;
+    }
     // A parked car is on the street beneath a viaduct. A moving one may well be on either.
     const onOtherDeck = flagsOf(graph, arc) & OTHER_DECK;
     if (headingDeg === undefined) {
@@ -101,7 +113,6 @@ export function* snapStart(
         ? (onOtherDeck ? OFF_THE_GROUND_M : UNLIKELY_M) + hit.distanceM * UNLIKELY_FACTOR
         : 0;
     }
-    const offDeg = Math.abs(turnDeg(headingDeg, hit.headingDeg + (arc & 1) * 180));
     // A car that faces across a road, as from a garage, can set off either way.
     const acrossRoad = Math.abs(offDeg - 90) < 15;
     return (acrossRoad ? 90 : offDeg) * METRES_PER_DEGREE_OFF + (onOtherDeck ? 2 * TIE_M : 0);
@@ -122,7 +133,8 @@ export function* snapEnd(
       return toItsEndM < ON_ROAD_M && graph.arcsAfter(arc).length === 0 ? 0 : limits.reachM;
     }
     const flags = flagsOf(graph, arc);
-    if (flags & (RoadFlag.bridge | RoadFlag.ramp)) return OFF_THE_GROUND_M;
+    const passesBy = flags & (RoadFlag.bridge | RoadFlag.ramp) && !(flags & RoadFlag.premises);
+    if (passesBy) return OFF_THE_GROUND_M;
     return flags & UNWELCOMING || classOf(graph, arc) === RoadClass.track ? UNLIKELY_M : 0;
   };
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { drawMap } from '../../../dev/maps/drawMap';
 import { distanceM } from '../../geo/point';
 import { decodePolyline } from '../../routing/polyline';
-import { FREEWAY, MAIN_ROAD, STREET, all, ask, plan, way } from './support';
+import { FREEWAY, MAIN_ROAD, RAMP, STREET, all, ask, plan, way } from './support';
 
 const VIADUCT = { ...MAIN_ROAD, oneway: 'yes', bridge: 'viaduct', layer: '1', name: '市民高架' };
 
@@ -72,6 +72,27 @@ describe('arriving', () => {
     expect(way(drawn, 'A1')).toBe('ABDE');
   });
 
+  it('ends in a rest area whose roads are mapped as ramps, not on the street behind it', async () => {
+    const drawn = await drawMap(
+      `
+      A--B-----------C--F
+          p---------q
+          | G--1--H |
+          s---------r
+      D---------E`,
+      {
+        gridM: 40,
+        ways: {
+          ABCF: FREEWAY,
+          ...all('BG GH HC', RAMP),
+          ADE: STREET,
+          pqrsp: { highway: 'services' },
+        },
+      }
+    );
+    expect(way(drawn, 'A1', { headingDeg: 90 })).toBe('ABG');
+  });
+
   it("ends on the address's own road, though a lane behind the house is nearer", async () => {
     const drawn = await drawMap(
       `
@@ -91,6 +112,18 @@ describe('arriving', () => {
     expect(way(drawn, 'A1', { toRoadName: '台灣大道二段' })).toBe('ABC');
     expect(way(drawn, 'A1', { toRoadName: '中山路' })).toBe('ABDE');
   });
+});
+
+it('sets off forwards when the car runs beside the road, but either way if it faces it', async () => {
+  const drawn = await drawMap(
+    `
+    A---B---C---D
+
+          1`,
+    { gridM: 35, ways: { ABCD: STREET } }
+  );
+  expect(way(drawn, '1A', { headingDeg: 90 })).toBe('CDCBA');
+  expect(way(drawn, '1A', { headingDeg: 10 })).toBe('BA');
 });
 
 describe('roads that lead nowhere', () => {
