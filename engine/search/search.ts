@@ -49,7 +49,11 @@ export function* openSearch(atlas: Atlas): Job<void> {
       yield;
     }
   }
-  if (atlas.length > 0) areaNamesOf(atlas[0]);
+  if (atlas.length === 0) return;
+  areaNamesOf(atlas[0]);
+  yield;
+  // Any text with sounds and a number makes the remaining tables.
+  search(atlas, { query: 'ㄓㄕㄌ1號' });
 }
 
 /** Finds addresses, places and coordinates, best first. */

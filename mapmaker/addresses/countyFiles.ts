@@ -7,6 +7,7 @@ import { fetchedDate } from '../fetch/ledger';
 import { sourceFiles } from '../sources/folder';
 import { fromGrid } from '../sources/projection';
 import { readTable } from '../sources/table';
+import { once } from '../text/interned';
 import type { DistrictTable } from './districtTable';
 import { compact, parseNeighbourhood, type Register } from './register';
 
@@ -29,20 +30,10 @@ export const COUNTY_TABLE = {
 
 export type CountyRow = Record<keyof typeof COUNTY_TABLE.headings, string>;
 
-/** Cells repeat so much that each distinct one is worked out only once. */
-function once<T>(work: (cell: string) => T): (cell: string) => T {
-  const known = new Map<string, T>();
-  return (cell) => {
-    let result = known.get(cell);
-    if (result === undefined) known.set(cell, (result = work(cell)));
-    return result;
-  };
-}
-
 /** Hsinchu's files have these letters in place of the words. */
 const CODED_WORDS: Record<string, string> = { 'C-': '村里', 'G-': '巷', 'H-': '弄', 'I-': '號' };
 
-const decoded = (cell: string) => compact(cell.replace(/[CGHI]-/, (code) => CODED_WORDS[code]));
+const decoded = (cell: string) => compact(cell.replace(/[CGHI]-/g, (code) => CODED_WORDS[code]));
 
 /** A bare number means that many of whatever its column counts. */
 const counted = (cell: string, unit: string) => decoded(cell).replace(/^\d+(之\d+)?$/, `$&${unit}`);
@@ -57,7 +48,9 @@ const metresOf = (cell: string) => Number(cell) || Number(plainFigure(cell));
 
 function parseNumber(cell: string) {
   const written = counted(cell, '號');
-  return splitHouseNumber(written) ?? splitHouseNumber(addressKey(written));
+  const split = splitHouseNumber(written) ?? splitHouseNumber(addressKey(written));
+  // A lane or a hamlet may stand before the number, but stray markup would become a lane's name.
+  return split && /[<>*[\]\p{Cc}]/u.test(split.before) ? undefined : split;
 }
 
 const FLOOR = /號[一二三四五六七八九十]+樓.*/;
@@ -81,7 +74,9 @@ function rowReader(register: Register, districts: DistrictTable) {
   let last: { row: CountyRow; number: ReturnType<typeof parseNumber> } | undefined;
 
   return (row: CountyRow): string | undefined => {
-    const number = numberOf(row.number.replace(FLOOR, '號'));
+    // Taoyuan puts the 臨 of a temporary number at the end of the street.
+    const mark = row.street.endsWith('臨') && !row.lane && !row.hamlet ? '臨' : '';
+    const number = numberOf(mark + row.number.replace(FLOOR, '號'));
     // Half of all rows are further flats at the door of the row before.
     if (last && number === last.number && isSameSite(row, last.row)) return undefined;
     const district = districtOf(row.district);
@@ -95,7 +90,8 @@ function rowReader(register: Register, districts: DistrictTable) {
 
     const village = villageOf(row.village);
     const rest = laneOf(row.lane) + alleyOf(row.alley) + number.before;
-    const street = row.street + row.hamlet || (/^\D/.test(rest) ? '' : village);
+    const named = mark ? row.street.slice(0, -1) : row.street + row.hamlet;
+    const street = named || (/^\D/.test(rest) ? '' : village);
     const way = register.way(district, street + rest);
     if (!way) return 'it has no street, hamlet or village';
     last = { row, number };

@@ -10,7 +10,7 @@ import { commentOn } from '../tracks/commentary';
 import { readTrack } from '../tracks/gpx';
 import { answerDrive, driveRequestSchema, settingsSchema } from '../tracks/request';
 import { runBatch, timed } from './batch';
-import { explain } from './route';
+import { explain } from './explain';
 
 interface Options {
   batch?: boolean;

@@ -3,18 +3,14 @@ import { z, type ZodType } from 'zod';
 import type { Atlas } from '@shunlu/engine/format/regionMap';
 import { pointSchema } from '@shunlu/engine/geo/pointSchema';
 import { createRouter } from '@shunlu/engine/routing/router';
-import {
-  ROUTE_KINDS,
-  type Route,
-  type RouteFailure,
-  type RouteKind,
-} from '@shunlu/engine/routing/types';
+import { ROUTE_KINDS, type Route, type RouteKind } from '@shunlu/engine/routing/types';
 import type { Place } from '@shunlu/engine/search/types';
 import type { Language } from '@shunlu/engine/text/language';
 import { statusFeedSchema } from '@shunlu/engine/traffic/cameraStatus';
 import { runToEnd } from '@shunlu/engine/work/job';
 import { openMaps } from '../packages/open';
 import { runBatch, timed } from './batch';
+import { explain } from './explain';
 
 /** A time with no zone is by Taiwan's clock, wherever the command runs. */
 const timeSchema = z.iso
@@ -58,12 +54,6 @@ function answerBatch(atlas: Atlas, { language }: Options) {
       return 'error' in route ? route : { route };
     });
   });
-}
-
-export function explain({ error, region, acrossWater }: RouteFailure): string {
-  if (error === 'outside-coverage') return 'Outside map coverage';
-  if (error === 'region-not-installed') return `these maps have no package for ${region}`;
-  return acrossWater ? 'no road connects the two islands' : 'no route joins the two places';
 }
 
 /** Search is loaded only here, since a batch has no use for it. */

@@ -4,10 +4,11 @@ import type { LatLon } from '@shunlu/engine/geo/point';
 import { pointSchema } from '@shunlu/engine/geo/pointSchema';
 import { formatCoordinates, parseCoordinates } from '@shunlu/engine/search/coordinates';
 import { MAX_QUERY_LENGTH, openSearch, search } from '@shunlu/engine/search/search';
-import type { SearchFailure, SearchResult } from '@shunlu/engine/search/types';
+import type { SearchResult } from '@shunlu/engine/search/types';
 import { runToEnd } from '@shunlu/engine/work/job';
 import { openMaps } from '../packages/open';
 import { runBatch, timed } from './batch';
+import { explain } from './explain';
 
 const TOO_LONG = `the text is over ${MAX_QUERY_LENGTH} characters`;
 
@@ -23,12 +24,6 @@ function parseNear(text: string): LatLon {
   const point = parseCoordinates(text);
   if (!point) throw new InvalidArgumentError('Write it like 25.0478,121.517.');
   return point;
-}
-
-function explain({ error, region }: SearchFailure): string {
-  return error === 'outside-coverage'
-    ? 'Outside map coverage'
-    : `these maps have no package for ${region}`;
 }
 
 function print(result: SearchResult, at: number): void {

@@ -69,14 +69,13 @@ function chapterOf(name: string, classes: number[]): GuideCategory {
 /** As in 逢甲夜市_逢甲商圈. */
 const SECOND_NAME = /(?<=.)[_ˍ＿](.+)/;
 
+const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const WEB_ADDRESS =
   /(?:(?:官方)?(?:網址|網站|官網|電子郵件|信箱)|e-?mail)?[\s:：]{0,3}(?:(?:https?:\/\/|www\.)[!-~]+(?:[^!-~\s]{1,20}-\d{9,}\/?)?|[\w.-]{1,64}@[\w.-]+)/gi;
 
 /** Plain paragraphs, without the phone numbers and links. */
 function cleanDescription(text: string): string {
-  const plain = decodeHTML(
-    text.replace(/<\/?(p|br|div)\b[^<>]*>/gi, '\n').replace(/<\/?[a-z][^<>]*>/gi, '')
-  );
+  const plain = decodeHTML(text.replace(/<\/?(p|br|div)\b[^<>]*>/gi, '\n').replace(HTML_TAG, ''));
   return withoutPhoneNumbers(plain.replace(WEB_ADDRESS, ''))
     .replace(/\s+/g, (gap) => (gap.length > 2 || gap.includes('\n') ? '\n' : ' '))
     .replace(/(?!\n)\p{Cc}/gu, '')
@@ -91,7 +90,10 @@ export function readAttractions({ sourcesDir, log }: BuildContext, districts: Di
     const { data: record, error } = recordSchema.safeParse(given);
     if (!record) return `${error.issues[0].path.join('.') || 'the record'} is missing or wrong`;
     const name = cleanName(
-      withoutPhoneNumbers(decodeHTML(record.AttractionName)).replace(SECOND_NAME, '($1)')
+      withoutPhoneNumbers(decodeHTML(record.AttractionName.replace(HTML_TAG, ''))).replace(
+        SECOND_NAME,
+        '($1)'
+      )
     );
     if (!fold(name)) return 'it has no name';
     if (record.ServiceStatus === CLOSED_FOR_GOOD) return `${name} is closed for good`;

@@ -10,15 +10,20 @@ const LONGEST_RAMP_ARCS = 40;
 /** A freeway winds, but over this far it does head north or south. */
 const GENERAL_COURSE_M = 12_000;
 
-/** Where an exit's ramps first meet an ordinary road, on which a route can end. */
+/** Where an exit's ramps first meet an ordinary road or a rest area's, on which a route can end. */
 function footOf(graph: RoadGraph, exit: number): LatLon | undefined {
   const ramps = new Set(
     graph.arcsFrom(exit).filter((arc) => graph.isDrivable(arc) && !isMainLine(graph, arc))
   );
   for (const arc of ramps) {
-    if (classOf(graph, arc) > RoadClass.trunk && !(flagsOf(graph, arc) & RoadFlag.ramp)) {
+    const flags = flagsOf(graph, arc);
+    if (classOf(graph, arc) > RoadClass.trunk && !(flags & RoadFlag.ramp)) {
       return graph.nodePoint(graph.arcHead[arc ^ 1]);
     }
+    const isLot =
+      flags & RoadFlag.premises &&
+      !(flags & (RoadFlag.bridge | RoadFlag.viaduct | RoadFlag.tunnel));
+    if (isLot) return graph.nodePoint(graph.arcHead[arc]);
     for (const next of ramps.size < LONGEST_RAMP_ARCS ? graph.arcsAfter(arc) : []) {
       if (!isMainLine(graph, next)) ramps.add(next);
     }

@@ -13,6 +13,7 @@ const VISITOR_CENTRE = /(遊客|旅客|旅遊)(服務)?中心$/;
 
 /** How the name of a way in ends, best first. The last is a stop or a station named after the place. */
 const ENDINGS = [
+  /(?<=機場)站$/,
   /(國際線?|第.)航廈$/,
   /航廈$/,
   /航空站$/,
@@ -47,7 +48,7 @@ export function moveToGateways(drafts: Grounds[], mentions: Mark[]): void {
   for (const place of drafts.filter(needsGateway)) {
     const [best] = around(place, place.extentM + OUTSIDE_M)
       .map((mark) => ({ mark, rank: rankOf(place, mark), metres: distanceM(place, mark) }))
-      .filter(({ rank }) => rank >= 0)
+      .filter(({ mark, rank }) => rank >= 0 && (mark.lat !== place.lat || TERMINAL.test(mark.name)))
       .sort((a, b) => a.rank - b.rank || a.metres - b.metres);
     if (best) Object.assign(place, { lat: best.mark.lat, lon: best.mark.lon });
   }

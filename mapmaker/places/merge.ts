@@ -8,8 +8,8 @@ import { indexPoints } from './pointIndex';
 /** A longer name for the same thing, such as 松山奉天宮 for 奉天宮, must be about on top of it. */
 const LOOSE_TWIN_M = 200;
 const TWIN_M = 600;
-/** The list's point for a lake or a trail can be far from the map's. */
-const FARTHEST_TWIN_M = 2000;
+/** The list's point for a lake, a trail or an airport can be far from the map's. */
+const FARTHEST_TWIN_M = 3000;
 
 /** A sight that the map has too is likelier to be a known one. */
 const MAPPED_POINTS = 4;
@@ -40,8 +40,10 @@ function mayBeOne(a: Draft, b: Draft): boolean {
 }
 
 /** 澎湖機場 and 澎湖航空站 are one place, but each terminal is its own. */
+const isAirport = ({ category, name }: Draft) => category === 'airport' && !name.endsWith('航廈');
+
 function keyOf(draft: Draft): string {
-  if (draft.category === 'airport' && !draft.name.endsWith('航廈')) return draft.category;
+  if (isAirport(draft)) return draft.category;
   if (/^(road|town|interchange)$/.test(draft.category)) return fold(draft.name);
   return chainOf(draft)?.[0] ?? bareName(draft.name);
 }
@@ -92,6 +94,7 @@ function foldedNames(place: Draft): string[] {
 function isTwin(attraction: Draft, keys: string[], place: Draft): boolean {
   const metres = distanceM(attraction, place);
   if (metres > Math.max(TWIN_M, place.extentM)) return false;
+  if (isAirport(place) && /(機場|航空站)$/.test(attraction.name)) return true;
   const isSight = asGuideCategory(place.category) !== undefined || place.category === 'building';
   const isLonger = (name: string) => keys[0].endsWith(name) || name.endsWith(keys[0]);
   const isAlike = (name: string) =>

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import type * as OpenCC from 'opencc-js/t2cn';
 import type * as PinyinPro from 'pinyin-pro';
+import { once } from './interned';
 import { CHARACTER_READINGS, WORD_READINGS } from './taiwanReadings';
 
 const HAN_RUN = /\p{Script=Han}+/gu;
@@ -96,8 +97,11 @@ function spell(run: string): string {
   return words.join(' ');
 }
 
+/** Every lane of a road repeats its name. */
+const spellOnce = once(spell);
+
 function spellAll(text: string): string {
-  return text.replace(HAN_RUN, (run) => ` ${spell(run)} `);
+  return text.replace(HAN_RUN, (run) => ` ${spellOnce(run)} `);
 }
 
 /** The name before 路 or 街, whose last character may be a compass point or an ordinal. */

@@ -62,6 +62,10 @@ describe('an address as people type it', () => {
     expect(first('澎湖縣馬公市後窟潭76號')).toMatchObject({ name: '後窟潭', approximate: true });
   });
 
+  it('gives no other county’s door for a road that the typed county lacks', () => {
+    expect(names('桃園市 永安里 和平東路二段 8號')).toEqual([]);
+  });
+
   it('lists a door once, however many floors it has', () => {
     expect(names('和平東路二段8號')).toEqual(['和平東路二段8號']);
   });

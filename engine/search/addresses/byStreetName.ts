@@ -9,7 +9,7 @@ import { MAX_RESULTS, type Hit } from '../ranking';
 import { Doubt, splitLane } from './candidates';
 import { isVillage } from './describe';
 import { doorsOnStreet, type FoundDoor } from './doorOnStreet';
-import { findDoors, isExact } from './doors';
+import { DOOR_SCORE, findDoors, isExact } from './doors';
 import { streetsAround } from './nearby';
 import type { AddressReading, TypedAddress } from './parse';
 import { addressKey, withSignedNumerals } from './spelling';
@@ -57,7 +57,11 @@ export function findDoorsByStreetName(atlas: Atlas, typed: TypedAddress, near?: 
       if (places.category(entry) === 'town' && !typed.isUnfinished) {
         const streets = streetsOf(atlas[regions.indexOf(places)]);
         inHamlets.push(...doorsOfHamlet(streets, places.point(entry), lane, typed));
-        hamlets.push({ score, describe: () => ({ ...places.describe(entry), approximate: true }) });
+        // Below any name, since 大坑7號步道 is no address.
+        hamlets.push({
+          score: score - DOOR_SCORE,
+          describe: () => ({ ...places.describe(entry), approximate: true }),
+        });
       } else if (places.category(entry) === 'road') {
         const { code } = districtAt(places.districts, places.district[entry]);
         const key = addressKey(places.names(entry)[0].replace(/.段$/, '') + section) + lane;

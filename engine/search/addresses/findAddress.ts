@@ -41,8 +41,12 @@ export function findAddress(atlas: Atlas, text: string, near?: LatLon) {
     hits.length === 0
       ? [...betweenKeystrokes(text), ...withoutEstate(text), ...afterLeadingWords(text)]
       : [];
+  // Whatever else is dropped, a door in another county is never the answer.
+  const stated = typed.readings.find(({ area }) => area?.isFormal)?.area;
   for (const retry of retries) {
-    hits = hitsFor(atlas, parseAddress(areaNames, retry), near);
+    const again = parseAddress(areaNames, retry);
+    for (const reading of again.readings) reading.area ??= stated;
+    hits = hitsFor(atlas, again, near);
     if (hits.length > 0) break;
   }
   return { typed, hits };

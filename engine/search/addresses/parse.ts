@@ -85,11 +85,14 @@ export function parseAddress(areaNames: AreaNames, text: string): TypedAddress {
   const areas = leadingAreas(areaNames, before);
   // Some write the area last: 中山路100號 板橋.
   const areaAfter = split && leadingAreas(areaNames, split.after).at(-1)?.area;
+  // 桃園市永安里 is not one long village's name, which would leave the address with no county.
+  const isVillageOnly = ({ village }: AddressReading) =>
+    !village || !leadingAreas(areaNames, village).some(({ area, rest }) => area.isFormal && rest);
   return {
     readings: [
       ...withVillages(areaAfter, before),
       ...areas.flatMap(({ area, rest }) => withVillages(area, rest)),
-    ],
+    ].filter(isVillageOnly),
     neighbourhood,
     houses: split ? withoutFloorDigits(split.house, split.after) : [],
     isUnfinished: Boolean(split && !finished),

@@ -65,6 +65,7 @@ it('reports each row that it leaves out, with its line and the reason', async ()
       ROWS[2].replace('3號', '空地'),
       ROWS[3].replace(/[\d.]+$/, ''),
       ROWS[4].replace(/[\d.]+$/, '2500000'),
+      ROWS[5].replace('6號', '<b>6號</b>'),
     ])
   );
   expect(atlas[0].header.counts.addresses).toBe(1);
@@ -73,6 +74,7 @@ it('reports each row that it leaves out, with its line and the reason', async ()
     { line: 4, reason: '"空地" is not a house number' },
     { line: 5, reason: expect.stringContaining('is not a position') },
     { line: 6, reason: 'its position is outside its county' },
+    { line: 7, reason: '"<b>6號</b>" is not a house number' },
   ]);
 });
 
@@ -99,12 +101,23 @@ it('keeps the position beside its neighbours for a door whose flats disagree', a
   expect(found.map((door) => Math.round(distanceM(door, DAAN)))).toEqual([40]);
 });
 
-it('reads Hsinchu County’s letters for 巷, 弄 and 號', async () => {
+it.each(['５G-,２H-,１９之８I-三樓', ',,５G-２H-１９之８I-３樓'])(
+  'reads Hsinchu’s letters for 巷, 弄 and 號 in %s',
+  async (cells) => {
+    const { atlas } = await build(countyFile([countyRow(DAAN, `中興里,7,光明路,,${cells}`)]));
+    expect(resultsFor(atlas, '光明路5巷2弄19-8號')[0]).toMatchObject({
+      name: '光明路5巷2弄19之8號',
+      approximate: false,
+    });
+  }
+);
+
+it('reads a temporary number whose 臨 is at the end of the street', async () => {
   const { atlas } = await build(
-    countyFile([countyRow(DAAN, '中興里,7,光明路,,５G-,２H-,１９之８I-三樓')])
+    countyFile([countyRow(DAAN, '永安里,6,中山西路三段臨,,,,３６２號')])
   );
-  expect(resultsFor(atlas, '光明路5巷2弄19-8號')[0]).toMatchObject({
-    name: '光明路5巷2弄19之8號',
+  expect(resultsFor(atlas, '中山西路3段臨362號')[0]).toMatchObject({
+    door: { road: '中山西路三段', number: '臨362號' },
     approximate: false,
   });
 });

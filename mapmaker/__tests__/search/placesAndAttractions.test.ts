@@ -133,6 +133,22 @@ describe('attractions', () => {
     expect(distanceM(kept[1], DAAN)).toBeLessThan(1);
   });
 
+  it('tidies a listed name, and finds a listed airport’s twin under any name', async () => {
+    const kept = await destinations({
+      places: [[DAAN, { aeroway: 'aerodrome', name: '清泉崗機場' }]],
+      files: {
+        'attractions/list.json': attractionList([
+          [east(DAAN, 2500), '大安國際機場'],
+          [DAAN, '<b>臨江夜市</b>_臨江商圈'],
+        ]),
+      },
+    });
+    expect(kept).toMatchObject([
+      { name: '清泉崗機場', isAttraction: true },
+      { name: '臨江夜市(臨江商圈)' },
+    ]);
+  });
+
   it('keeps the bytes of its descriptions when the map around them changes', async () => {
     const files = {
       'attractions/list.json': attractionList([
