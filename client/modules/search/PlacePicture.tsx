@@ -5,7 +5,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS } from '@/constants/theme';
-import { CategoryScene } from './illustrations/CategoryScene';
+import { Illustration } from './illustrations/Illustration';
+import { subjectOf } from './illustrations/subjects';
 
 interface PlacePictureProps {
   place: Place;
@@ -13,7 +14,7 @@ interface PlacePictureProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** An attraction's photo, or else a drawing of its category. */
+/** An attraction's photo, or else a drawing of its kind. */
 export function PlacePicture({ place, photo, style }: PlacePictureProps) {
   const { t } = useTranslation();
   const uri = useMemo(
@@ -31,8 +32,8 @@ export function PlacePicture({ place, photo, style }: PlacePictureProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <CategoryScene
-          category={place.category}
+        <Illustration
+          Subject={subjectOf(place)}
           variety={Math.round((place.lat + place.lon) * 1e5)}
         />
       )}

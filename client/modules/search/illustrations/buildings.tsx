@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { INK } from './inks';
-import { Banyan, Lantern, Lawn, Paving, Ridge, Roof } from './parts';
+import { Banyan, Lantern, Lawn, Paving, Pine, Ridge, Roof } from './parts';
 
 export const Temple = () => (
   <>
@@ -128,5 +128,68 @@ export const Signpost = () => (
       strokeWidth={4}
       strokeLinecap="round"
     />
+  </>
+);
+
+export const OldStreet = () => (
+  <>
+    <Ridge />
+    <Paving />
+    {[-2, -1, 0, 1, 2].map((step) => (
+      <G key={step} transform={`translate(${180 + step * 70} 138)`}>
+        <Path
+          d={step % 2 ? 'M-34 0v-72h14v-8h40v8h14V0Z' : 'M-34 0v-78h14a20 18 0 0 1 40 0h14V0Z'}
+          fill={step % 2 ? INK.tile : INK.brick}
+        />
+        <Path d="M-34-40h68M-34-70h68" stroke={INK.cream} strokeWidth={3} />
+        <Path d="M-18-47v-16m18 16v-16m18 16v-16" stroke={INK.cream} strokeWidth={10} />
+        <Path d="M-23 0v-16a23 17 0 0 1 46 0V0Z" fill={INK.timber} />
+        <Lantern x={0} y={-32} />
+      </G>
+    ))}
+  </>
+);
+
+export const Homestead = () => (
+  <>
+    <Ridge />
+    <Lawn />
+    <Banyan x={52} y={130} size={1.2} />
+    <Banyan x={308} y={128} />
+    <Path d="M128 122h104l40 38H88Z" fill={INK.sand} />
+    <Rect x={126} y={88} width={108} height={36} fill={INK.cream} />
+    <Path d="M171 98h18v26h-18Zm-22 2h12v12h-12Zm50 0h12v12h-12Z" fill={INK.timber} />
+    <Path d="M168 98v22m24-22v22" stroke={INK.brick} strokeWidth={3} />
+    <Roof x={180} y={90} size={1.05} />
+    {[116, 244].map((x) => (
+      <G key={x} transform={`translate(${x} 140)`}>
+        <Path d="M-24 0v-36l16-12a8 8 0 0 1 16 0l16 12V0Z" fill={INK.brick} />
+        <Path
+          d="m-28-34 20-14a8 8 0 0 1 16 0l20 14"
+          fill="none"
+          stroke={INK.wine}
+          strokeWidth={4}
+        />
+        <Circle cy={-24} r={7} fill={INK.pine} stroke={INK.cream} strokeWidth={2} />
+      </G>
+    ))}
+  </>
+);
+
+export const Church = () => (
+  <>
+    <Ridge />
+    <Lawn />
+    <Path d="M170 134h20l14 26h-48Z" fill={INK.sand} />
+    <Pine x={96} y={134} size={1.3} />
+    <Pine x={268} y={134} size={1.1} />
+    <Path d="M132 136v-34l48-24 48 24v34Z" fill={INK.cream} />
+    <Path d="m127 104 53-27 53 27" fill="none" stroke={INK.brick} strokeWidth={6} />
+    <Rect x={164} y={62} width={32} height={74} fill={INK.white} />
+    <Path d="m160 64 20-32 20 32Z" fill={INK.brick} />
+    <Path d="M180 34V16m-6 7h12" stroke={INK.wine} strokeWidth={3} />
+    <Circle cx={180} cy={84} r={7} fill={INK.gold} />
+    <Path d="M171 136v-20a9 9 0 0 1 18 0v20Z" fill={INK.timber} />
+    <Path d="M148 110v12m64-12v12" stroke={INK.water} strokeWidth={9} strokeLinecap="round" />
   </>
 );

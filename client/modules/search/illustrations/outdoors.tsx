@@ -134,3 +134,46 @@ export const Footbridge = () => (
     <Pine x={332} y={102} size={1.1} />
   </>
 );
+
+export const Lake = () => (
+  <>
+    <Ridge />
+    <Path d="M0 78q80-6 170 34H0Zm360-6q-90 0-160 40h160Z" fill={INK.hill} />
+    <Rect y={110} width={360} height={50} fill={INK.water} />
+    <Path
+      d="M110 120h44m52 2h50m-96 26h60"
+      stroke={INK.shallows}
+      strokeWidth={3}
+      strokeLinecap="round"
+    />
+    <Path d="M172 133v-5a11 8 0 0 1 22 0v5Z" fill={INK.cream} />
+    <Path d="M156 130q26 5 52 0l-9 10h-34Z" fill={INK.wine} />
+    <Path d="M0 134q60 0 110 26H0Z" fill={INK.leaf} />
+    <Pine x={34} y={144} size={1.3} />
+    <Pine x={312} y={88} size={0.7} />
+  </>
+);
+
+export const Waterfall = () => (
+  <>
+    <Ridge />
+    <Path d="m120 136 20-92h80l20 92Z" fill={INK.slate} />
+    <Rect y={130} width={360} height={30} fill={INK.water} />
+    <Path d="M166 44h28l6 92h-40Z" fill={INK.shallows} />
+    <Path
+      d="M173 48v34m13-22v44m-16-6v28m20-12v14"
+      stroke={INK.white}
+      strokeWidth={3}
+      strokeLinecap="round"
+    />
+    <Ellipse cx={180} cy={136} rx={34} ry={7} fill={INK.white} />
+    <Path
+      d="M0 76q90-46 156-38l-30 104-60 18H0Zm360 4q-90-46-154-40l30 102 58 18h66Z"
+      fill={INK.hill}
+    />
+    <Pine x={64} y={120} size={1.1} />
+    <Pine x={112} y={92} size={0.9} />
+    <Pine x={252} y={112} />
+    <Pine x={310} y={132} size={1.2} />
+  </>
+);

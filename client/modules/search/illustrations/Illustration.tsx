@@ -1,40 +1,19 @@
-import type { PlaceCategory } from '@shunlu/engine/search/types';
 import { memo, useId, type ComponentType } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
-import { CityGate, Fairground, Gallery, Signpost, Stalls, Temple } from './buildings';
 import { INK, SKIES } from './inks';
-import { Footbridge, Garden, HotSpring, Mountains, Shore, Terraces } from './outdoors';
 import { Cloud } from './parts';
 
-const SUBJECTS: Partial<Record<PlaceCategory, ComponentType[]>> = {
-  nature: [Mountains, Footbridge],
-  heritage: [CityGate],
-  hotSpring: [HotSpring],
-  worship: [Temple],
-  museum: [Gallery],
-  market: [Stalls],
-  park: [Garden],
-  beach: [Shore],
-  farm: [Terraces],
-  entertainment: [Fairground],
-};
-
-interface CategorySceneProps {
-  category: PlaceCategory;
-  /** Any whole number. It picks the sky, side and subject, so that neighbours in a list differ. */
+interface IllustrationProps {
+  Subject: ComponentType;
+  /** Any whole number. It picks the sky and the side, so that neighbours in a list differ. */
   variety: number;
 }
 
-export const CategoryScene = memo(function CategoryScene({
-  category,
-  variety,
-}: CategorySceneProps) {
+export const Illustration = memo(function Illustration({ Subject, variety }: IllustrationProps) {
   const { night, colors } = useTheme();
   const skyId = useId();
   const [top, horizon] = SKIES[variety % SKIES.length];
-  const subjects = SUBJECTS[category] ?? [Signpost];
-  const Subject = subjects[(variety >> 1) % subjects.length];
   return (
     <Svg
       width="100%"
