@@ -50,7 +50,9 @@ export function Tabs() {
         // A label may use its tab's padding, so that Dashcam fits on the narrowest phone.
         tabBarLabelStyle: [
           TYPE.tiny,
-          !landscape && { marginHorizontal: -SPACE.xs, maxWidth: SIZE.tabBar },
+          landscape
+            ? { marginEnd: -SPACE.xs }
+            : { marginHorizontal: -SPACE.xs, maxWidth: SIZE.tabBar },
         ],
         tabBarAllowFontScaling: false,
         tabBarStyle:

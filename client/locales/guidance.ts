@@ -51,7 +51,7 @@ export const en = {
     clear: 'Clear',
     checkingTraffic: 'Checking live traffic…',
     liveTraffic: 'With live traffic',
-    beyondTraffic: 'No traffic cameras on these roads',
+    beyondTraffic: 'No live traffic for these roads',
     start: 'Start',
   },
   failure: {

@@ -130,7 +130,7 @@ describe('the route preview', () => {
     await act(async () => map().onLongPress(toLatLon([-3385, 100])));
     await press('Navigate here');
     await act(() => drive.run(1));
-    expect(screen.getByText('No traffic cameras on these roads')).toBeVisible();
+    expect(screen.getByText('No live traffic for these roads')).toBeVisible();
     expect(screen.queryByText('Clear')).toBeNull();
   });
 

@@ -25,6 +25,7 @@ export function RouteOption({ route, chosen, onPress }: RouteOptionProps) {
   const format = useFormat();
   const arrival = useArrivalTime(() => route.durationS);
 
+  const shields = mainRoads(route);
   const jams = route.congestion.filter(({ level }) => level === 'jam').length;
   const slow = route.congestion.length - jams;
   const tolls = route.tolls
@@ -39,11 +40,13 @@ export function RouteOption({ route, chosen, onPress }: RouteOptionProps) {
       <View style={styles.line}>
         <View style={styles.kind}>
           <Label type="strong">{t(`guidance.preview.kinds.${route.kind}`)}</Label>
-          <View style={styles.shields}>
-            {mainRoads(route).map((shield) => (
-              <RouteShield key={shield.kind + shield.ref} shield={shield} size={SHIELD_SIZE} />
-            ))}
-          </View>
+          {shields.length > 0 && (
+            <View style={styles.shields}>
+              {shields.map((shield) => (
+                <RouteShield key={shield.kind + shield.ref} shield={shield} size={SHIELD_SIZE} />
+              ))}
+            </View>
+          )}
           {route.alsoKinds.includes('fastest') && (
             <Label type="caption" tone="muted">
               {t('guidance.preview.alsoFastest')}
