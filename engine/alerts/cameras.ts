@@ -147,9 +147,12 @@ export const camerasOf = perMap((map): Cameras => {
     zones,
     near(point, radiusM) {
       const span = radiusM / METRES_PER_DEGREE_LAT;
-      return all
-        .slice(lastAtMost(lats, point.lat - span) + 1, lastAtMost(lats, point.lat + span) + 1)
-        .filter((camera) => distanceM(point, camera) <= radiusM);
+      const found: SpeedCamera[] = [];
+      for (let i = lastAtMost(lats, point.lat - span) + 1; lats[i] <= point.lat + span; i++) {
+        const isClose = Math.abs(all[i].lon - point.lon) <= 2 * span;
+        if (isClose && distanceM(point, all[i]) <= radiusM) found.push(all[i]);
+      }
+      return found;
     },
     zonesOn: (arc) => zonesByArc.get(arc) ?? [],
     limitOn(arc) {

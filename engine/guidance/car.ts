@@ -3,7 +3,7 @@ import { isSpeeding } from '../alerts/speeding';
 import type { RegionMap } from '../format/regionMap';
 import { hasFlag, isMainLine, isRamp, mappedLimitKmh } from '../graph/arcs';
 import { graphOf } from '../graph/roadGraph';
-import { RoadFlag, type RoadGraph } from '../graph/types';
+import { RoadFlag, type RoadGraph, type RoadPosition } from '../graph/types';
 import { PLAIN_LEAD, type Match } from '../matching/matcher';
 import type { Position } from '../matching/position';
 import { writtenRoad } from '../text/written';
@@ -18,6 +18,20 @@ function arcForLimit(graph: RoadGraph, { chosen, candidates }: Match, arc: numbe
   return rival?.arc ?? arc;
 }
 
+function roadUnder(map: RegionMap, match: Match, { arc, offsetM }: RoadPosition) {
+  const graph = graphOf(map);
+  const road = graph.road(arc);
+  const limitArc = arcForLimit(graph, match, arc);
+  const enforcedKmh = camerasOf(map).limitOn(limitArc);
+  return {
+    onRoad: { arc, offsetM },
+    name: writtenRoad(road),
+    level: road.level,
+    limitKmh: enforcedKmh ?? mappedLimitKmh(graph, limitArc),
+    limitPosted: enforcedKmh !== undefined || hasFlag(graph, limitArc, RoadFlag.limitPosted),
+  };
+}
+
 export function describeCar(
   { pose, motion, match, simulated }: Position,
   map: RegionMap | undefined,
@@ -26,34 +40,22 @@ export function describeCar(
 ): Car | undefined {
   if (!pose || !motion) return undefined;
   const { t, lat, lon, headingDeg, inTunnel, place } = pose;
-  const car: Car = {
+  const speedMs = signalLost ? 0 : motion.speedMs;
+  const road = map && place && roadUnder(map, match, place);
+  return {
     t,
     lat,
     lon,
     headingDeg,
-    speedMs: signalLost ? 0 : motion.speedMs,
+    speedMs,
     region: map?.header.region,
-    roadName: '',
-    level: 0,
+    onRoad: road?.onRoad,
+    roadName: road?.name ?? '',
+    level: road?.level ?? 0,
     inTunnel,
     simulated,
-    limitPosted: false,
-    overLimit: false,
-  };
-  if (!map || !place) return car;
-
-  const graph = graphOf(map);
-  const road = graph.road(place.arc);
-  const limitArc = arcForLimit(graph, match, place.arc);
-  const enforcedKmh = camerasOf(map).limitOn(limitArc);
-  const limitKmh = enforcedKmh ?? mappedLimitKmh(graph, limitArc);
-  return {
-    ...car,
-    onRoad: { arc: place.arc, offsetM: place.offsetM },
-    roadName: writtenRoad(road),
-    level: road.level,
-    limitKmh,
-    limitPosted: enforcedKmh !== undefined || hasFlag(graph, limitArc, RoadFlag.limitPosted),
-    overLimit: isSpeeding(car.speedMs, limitKmh, toleranceKmh),
+    limitKmh: road?.limitKmh,
+    limitPosted: road?.limitPosted ?? false,
+    overLimit: road !== undefined && isSpeeding(speedMs, road.limitKmh, toleranceKmh),
   };
 }

@@ -118,6 +118,10 @@ export function advance(
   else if (input.type === 'route')
     position = takeCourse(earlier, atlas, course, routeOf(before)?.path.arcs);
   if (fix && position === earlier) return { state: before, events: [] };
+  // A tick at the very time of the last fix has no news.
+  if (input.type === 'tick' && earlier === before.driving.position && t === earlier.motion?.fix.t) {
+    return { state: { ...before, driving: { ...before.driving, position } }, events: [] };
+  }
 
   const driving = drive(before.driving, position, t, context);
   const map = atlas.find(({ header }) => header.region === route?.region);
@@ -135,7 +139,7 @@ export function advance(
     ...signalEvents(before.driving, moment, 'trip' in session),
   ];
   return {
-    state: { ...session, driving: { ...driving, roadside } },
+    state: Object.assign({}, session, { driving: { ...driving, roadside } }),
     events: settings.voiceOn ? events : events.filter(({ type }) => type !== 'voice'),
   };
 }

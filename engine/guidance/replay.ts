@@ -83,6 +83,6 @@ export function createReplay(context: GuidanceContext, plan?: ReplayPlan) {
         else follow(found);
       }
     }
-    return { t, ...viewOf(guidance), events, route, failure, guidance };
+    return Object.assign(viewOf(guidance), { t, events, route, failure, guidance });
   };
 }

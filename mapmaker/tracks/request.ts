@@ -42,14 +42,16 @@ export const driveRequestSchema = z.object({
   settings: z.preprocess((settings) => settings ?? {}, settingsSchema),
 });
 
+const toCentimetres = (degrees: number) => Math.round(degrees * 1e7) / 1e7;
+
 function tickOf({ t, state, car, events, progress, camera, averageZone }: Frame) {
   // The new route is already in hand, but this is the second in which the driver saw the toast.
   const rerouted = state === 'guiding' && events.some(({ type }) => type === 'reroute');
   return {
     t,
     state: rerouted ? 'rerouting' : state,
-    lat: car ? Number(car.lat.toFixed(7)) : null,
-    lon: car ? Number(car.lon.toFixed(7)) : null,
+    lat: car ? toCentimetres(car.lat) : null,
+    lon: car ? toCentimetres(car.lon) : null,
     roadName: car?.roadName ?? '',
     level: car?.level ?? 0,
     limitKmh: car?.limitKmh ?? null,
