@@ -55,17 +55,12 @@ function headingsAt(branches: readonly Branch[], inTunnel: boolean, s: number): 
   const outward = 14 * ease(s, SPLIT - 2, SPLIT + 14) - 50 * ease(s, SPLIT + 40, SPLIT + 150);
   return real.map((heading, index) => {
     const side = Math.sign(index - pivot);
+    if (side === 0) return heading;
     // The outer of two branches round a bend must not cut across the inner one.
     const limits = [heading * side, (axis + (index - pivot) * apart) * side];
-    return side
-      ? side *
-          Math.max(
-            ...limits,
-            branches[index].taken && !inTunnel
-              ? outward / (branches[index].tunnelAtM === undefined ? 1 : 2)
-              : -Infinity
-          )
-      : heading;
+    const { taken, tunnelAtM } = branches[index];
+    if (taken && !inTunnel) limits.push(tunnelAtM === undefined ? outward : outward / 2);
+    return side * Math.max(...limits);
   });
 }
 

@@ -96,41 +96,16 @@ export function drawSupports(
 
 /** The striped cushion at the point of a gore. */
 export function drawNose({ canvas, palette }: Stage, { x, y, z }: Spot, inTunnel: boolean): void {
-  const face = (corners: number[][]) =>
-    corners.map(([across, up]) => ({ x: x + across, y: y + up, z }));
-  const roof = canvas.eye.y + HEADROOM_M;
-  if (inTunnel)
-    canvas.faces(
-      [
-        face([
-          [-0.9, 0],
-          [0.9, 0],
-          [0.9, roof],
-          [-0.9, roof],
-        ]),
-      ],
-      palette.concreteShade
-    );
-  canvas.faces(
-    [
-      face([
-        [-0.6, 0],
-        [0.6, 0],
-        [0.6, 1.5],
-        [-0.6, 1.5],
-      ]),
-    ],
-    palette.yellow
-  );
-  const stripes = [0.05, 0.52, 0.99].map((up) =>
-    face([
-      [-0.6, up],
-      [0, up + 0.25],
-      [0.6, up],
-      [0.6, up + 0.22],
-      [0, up + 0.47],
-      [-0.6, up + 0.22],
-    ])
-  );
+  const at = (across: number, up: number) => ({ x: x + across, y: y + up, z });
+  const slab = (halfM: number, topM: number) => [
+    at(-halfM, 0),
+    at(halfM, 0),
+    at(halfM, topM),
+    at(-halfM, topM),
+  ];
+  if (inTunnel) canvas.faces([slab(0.9, canvas.eye.y + HEADROOM_M)], palette.concreteShade);
+  canvas.faces([slab(0.6, 1.5)], palette.yellow);
+  const chevron = (up: number) => [at(-0.6, up), at(0, up + 0.25), at(0.6, up)];
+  const stripes = [0.05, 0.52, 0.99].map((up) => [...chevron(up), ...chevron(up + 0.22).reverse()]);
   canvas.faces(stripes, palette.shadow);
 }
