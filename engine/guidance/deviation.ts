@@ -9,7 +9,7 @@ import { isOnCourse } from '../matching/roadAhead';
 import { GOOD_ACCURACY_M, USABLE_ACCURACY_M } from '../matching/trust';
 import type { Route } from '../routing/types';
 import { OFF_ROUTE_M, nearestOnRoute } from './onRoute';
-import type { Fix } from './types';
+import type { Car, Fix } from './types';
 
 const OFF_ROUTE_S = 5;
 /** More than one burst of reflections. */
@@ -44,7 +44,7 @@ export interface Deviation {
   underWayM: number;
   /** Until the car is under way on a road, one more route would be no better than the last. */
   waiting: boolean;
-  /** How often a route has been asked for since the car was last on one. Each doubles the 5 s. */
+  /** How often in a row a route has been asked for in vain. Each doubles the 5 s. */
   tries: number;
 }
 
@@ -54,9 +54,10 @@ export function firstDeviation(car: LatLon | undefined, startsAway: boolean): De
   return { plannedAt, roadM: 0, underWayM: UNDER_WAY_M, waiting: startsAway, tries: 0 };
 }
 
-/** After asking for a route, whether or not one came. */
-export function nextDeviation(before: Deviation, car: LatLon | undefined): Deviation {
-  const next = { ...firstDeviation(car, true), tries: before.tries + 1 };
+/** After asking for a route. That was in vain if none came, or it starts on some other road. */
+export function nextDeviation(before: Deviation, car: Car | undefined, route?: Route): Deviation {
+  const inVain = !route || (car?.onRoad && car.onRoad.arc !== route.path.arcs[0]);
+  const next = { ...firstDeviation(car, true), tries: inVain ? before.tries + 1 : 0 };
   const leftByRoad = before.roadM > before.underWayM / 2;
   return leftByRoad
     ? { ...next, roadM: UNDER_WAY_M }
@@ -73,6 +74,12 @@ interface Leg {
 function isOnRoad({ plannedAt }: Deviation, graph: RoadGraph, pose: Pose, fix: Fix): boolean {
   if (!pose.place || distanceM(pose, fix) > ON_ROAD_M) return false;
   return isPublic(graph, pose.place.arc) || !plannedAt || distanceM(plannedAt, pose) > CAR_PARK_M;
+}
+
+function metresOff({ graph, route, travelledM }: Leg, point: LatLon): number {
+  const nearest = nearestOnRoute(graph, route, point, travelledM);
+  // The first road runs on behind the route's start.
+  return Math.hypot(nearest.distanceM, Math.min(0, nearest.atM));
 }
 
 function isAstray({ graph, route, travelledM }: Leg, pose: Pose, { chosen, candidates }: Match) {
@@ -92,7 +99,7 @@ export function weighDeviation(
   { pose, motion, match }: Position,
   fix: Fix
 ): { deviation: Deviation; offRoute: boolean } {
-  const { graph, route, travelledM } = leg;
+  const { graph, route } = leg;
   const doubted = pose?.inTunnel && motion?.fix !== fix;
   if (!pose || !motion || accuracyOf(fix) > (doubted ? GOOD_ACCURACY_M : USABLE_ACCURACY_M)) {
     return { deviation: before, offRoute: false };
@@ -104,8 +111,7 @@ export function weighDeviation(
       : { since: fix.t, fixesDue: Math.floor(ENOUGH_FIXES / Math.max(1, motion.elapsedS)) - 1 };
   const onCourse = pose.place !== undefined && isOnCourse(route.path.arcs, pose.place);
   const isAway =
-    !(onCourse && distanceM(pose, fix) <= OFF_ROUTE_M) &&
-    nearestOnRoute(graph, route, fix, travelledM).distanceM > OFF_ROUTE_M;
+    !(onCourse && distanceM(pose, fix) <= OFF_ROUTE_M) && metresOff(leg, fix) > OFF_ROUTE_M;
   const away = isAway ? extend(before.away) : undefined;
   const astray =
     !onCourse && !motion.standing && isAstray(leg, pose, match) ? extend(before.astray) : undefined;

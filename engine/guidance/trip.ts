@@ -50,7 +50,9 @@ export function startTrip(route: Route, { map, driving }: Moment, replaced?: Tri
     route,
     progress: progressAt(map, route, 0),
     prompted: NOTHING_SAID,
-    deviation: replaced ? nextDeviation(replaced.deviation, car) : firstDeviation(car, startsAway),
+    deviation: replaced
+      ? nextDeviation(replaced.deviation, car, route)
+      : firstDeviation(car, startsAway),
     pictured: [],
   };
 }

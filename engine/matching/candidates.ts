@@ -137,7 +137,7 @@ function asTrue(
   const fit = fitLine(line, branch.expectedM, windowM, belief, scene);
   if (!fit || fit.positionCost > BEAM_COST) return undefined;
   // A heading traced from scattered positions may point anywhere for a moment.
-  if (fit.headingErrorDeg > CROSSWISE_DEG && motion.fix.headingDeg !== undefined) return undefined;
+  if (fit.headingErrorDeg > CROSSWISE_DEG && motion.headingReported) return undefined;
   const corrected = correctBelief(belief, fit, motion);
   if (Math.hypot(corrected.driftEast, corrected.driftNorth) > strayLimitM(motion)) return undefined;
   if (fit.offsetM > line.lengthM - 0.01 && !motion.standing) corrected.alongVariance *= HELD_SHARE;

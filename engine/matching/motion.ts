@@ -26,6 +26,8 @@ export interface Motion {
   standing: boolean;
   /** Only while moving. */
   headingDeg?: number;
+  /** The heading is the receiver's own, and not traced from the positions. */
+  headingReported: boolean;
   /** What slow driving, turning or the lack of a reported heading adds to the heading's error. */
   headingDoubtDeg: number;
   /** Since the fix before. */
@@ -62,6 +64,11 @@ export function cleanFix({ t, lat, lon, speedMs, headingDeg, accuracyM }: Fix): 
   };
 }
 
+/** Android gives a heading of 0 where it has none. No car holds exactly that from fix to fix. */
+function reportedHeading(before: Motion | undefined, { headingDeg }: Fix): number | undefined {
+  return headingDeg === 0 && before?.fix.headingDeg === 0 ? undefined : headingDeg;
+}
+
 /** What one more step between positions shows of the car and of its receiver. */
 function learn(before: Motion, fix: Fix, elapsedS: number) {
   const { jitter, speedBiasMs } = before;
@@ -71,8 +78,9 @@ function learn(before: Motion, fix: Fix, elapsedS: number) {
   }
 
   const traced = before.trace.velocity;
+  const reportedDeg = reportedHeading(before, fix);
   const heading =
-    fix.headingDeg === undefined ? Math.atan2(...traced) : fix.headingDeg * RADIANS_PER_DEGREE;
+    reportedDeg === undefined ? Math.atan2(...traced) : reportedDeg * RADIANS_PER_DEGREE;
   const speedMs =
     fix.speedMs === undefined
       ? Math.hypot(...traced)
@@ -119,13 +127,14 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
       (reportedMs === undefined ? tracedErrorMs : 0);
 
   const tracedDeg = Math.atan2(traced[0], traced[1]) / RADIANS_PER_DEGREE + 360;
-  const knownDeg = fix.headingDeg ?? (before && tracedDeg);
+  const reportedDeg = reportedHeading(before, fix);
+  const knownDeg = reportedDeg ?? (before && tracedDeg);
   const headingDeg = standing || knownDeg === undefined ? undefined : knownDeg % 360;
   const turnedDeg =
     before?.headingDeg === undefined || headingDeg === undefined
       ? 0
       : Math.abs(turnDeg(before.headingDeg, headingDeg));
-  const sidewaysErrorMs = fix.headingDeg === undefined ? 1 + tracedErrorMs : 0.4;
+  const sidewaysErrorMs = reportedDeg === undefined ? 1 + tracedErrorMs : 0.4;
 
   const speedMs = standing ? 0 : measuredMs;
   const earlierMs = reportedMs === undefined ? speedMs : (before?.speedMs ?? speedMs);
@@ -139,6 +148,7 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
     speedMs,
     standing,
     headingDeg,
+    headingReported: reportedDeg !== undefined,
     headingDoubtDeg:
       Math.atan2(sidewaysErrorMs, measuredMs) / RADIANS_PER_DEGREE +
       Math.min(20, Math.max(0, turnedDeg - 20) / 2),

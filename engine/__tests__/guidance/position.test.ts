@@ -163,6 +163,11 @@ describe('fixes as phones give them', () => {
     expect(frames[30].car?.speedMs).toBeCloseTo(10, 0);
   });
 
+  it('keeps to the road when the heading is stuck at zero', () => {
+    const track = altered(exact(truths), 5, Infinity, (fix) => ({ ...fix, headingDeg: 0 }));
+    expect(roadNames(play(town, track))).toEqual(['中山路', '民生路']);
+  });
+
   it('ignores late and repeated fixes', () => {
     const track = exact(truths);
     const muddled = track.flatMap((fix, i) => [fix, fix, track[Math.max(0, i - 3)]]);

@@ -128,6 +128,23 @@ describe('a missed turn', () => {
     expect(said.slice(1).map(({ text }) => text.includes('敦化路'))).toEqual([true, true]);
   });
 
+  it('reroutes as soon again when the new route turns off at once, and is missed', async () => {
+    const close = await drawMap(
+      `
+        A-------------------B----C-----------------H
+                            |    |
+                            |    |
+                            E----D
+                            |
+                            |
+                            |
+                            G`,
+      { gridM: 20, ways: { ABCH: street('忠孝路'), BEG: street('復興路'), CDE: street('敦化路') } }
+    );
+    const missed = play(close, exact(along(close, 'ABCH', 40)), routeOf(close, 'ABEG'));
+    expect(eventsOf(missed, 'reroute').map(({ second }) => second)).toEqual([45, 54]);
+  });
+
   it('reroutes again for a second wrong turn', () => {
     expect(rerouteSeconds(exact(along(town, 'ABCDEF', 36)).slice(0, 190))).toHaveLength(2);
   });
