@@ -74,7 +74,9 @@ export function exitDrafts(graph: RoadGraph, districts: DistrictTable): Draft[] 
     const [side, sideEn] = isNorthbound(graph, node)
       ? ['北上', 'northbound']
       : ['南下', 'southbound'];
-    const sided = isShared ? {} : { name: `${name}(${side})`, nameEn: `${nameEn} (${sideEn})` };
+    const sided = isShared
+      ? { otherNames: [`${name}南下`, `${name}北上`] }
+      : { name: `${name}(${side})`, nameEn: `${nameEn} (${sideEn})` };
     return [{ ...exit, ...sided, category: 'restArea', importance: IMPORTANCE.restArea }];
   });
 }

@@ -20,6 +20,9 @@ const NAMESAKES = /^(town|road|metro|parking|toilets|interchange)$/;
 /** To a driver these are what they are first, and sights second. */
 const FIRST_OF_ALL = /^(station|airport|restArea|university|hospital|mall|hotel)$/;
 
+/** The list has 十分瀑布公園 where the map has 十分瀑布. */
+const GROUNDS_AT_END = /(公園|(國家)?風景(特定)?區|園區|遊憩區|[渡度]假區|商圈|(民俗)?文物館)$/;
+
 function absorb(kept: Draft, twin: Draft): void {
   kept.otherNames.push(twin.name, ...twin.otherNames);
   kept.nameEn ??= twin.nameEn;
@@ -45,7 +48,7 @@ const isAirport = ({ category, name }: Draft) => category === 'airport' && !name
 function keyOf(draft: Draft): string {
   if (isAirport(draft)) return draft.category;
   if (/^(road|town|interchange)$/.test(draft.category)) return fold(draft.name);
-  return chainOf(draft)?.[0] ?? bareName(draft.name);
+  return chainOf(draft)?.[0] ?? bareName(draft.name.replace(/車站$/, '站'));
 }
 
 /** Of two names for a place, the one with more Chinese in it says more, and is the one on its sign. */
@@ -111,7 +114,8 @@ export function mergeAttractions(attractions: Draft[], places: Draft[]): Draft[]
   const largeAround = indexPoints(candidates.filter(({ extentM }) => extentM > TWIN_M));
   const absorbed = new Set<Draft>();
   for (const attraction of attractions) {
-    const keys = [attraction.name, bareName(attraction.name), ...partsOfName(attraction.name)].map(
+    const { name } = attraction;
+    const keys = [name, bareName(name), name.replace(GROUNDS_AT_END, ''), ...partsOfName(name)].map(
       fold
     );
     const twins = [...smallAround(attraction, TWIN_M), ...largeAround(attraction, FARTHEST_TWIN_M)]

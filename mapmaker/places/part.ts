@@ -30,7 +30,6 @@ export const placesPart: PartFactory = (context) => {
       const isHere = ({ district }: Draft) => districts.rows[district].region === region;
       const mapped = osm.named().filter(isHere);
       mapped.forEach(nameStation);
-      moveToGateways(mapped, osm.mentions);
       const listed = attractions.filter(isHere);
       const guide = listed
         .flatMap(({ attraction }) => attraction ?? [])
@@ -42,6 +41,7 @@ export const placesPart: PartFactory = (context) => {
         ...exits,
         ...streetDrafts(map),
       ]);
+      moveToGateways(mapped, osm.mentions);
       markWellKnown([...others, ...sights], districts.rows);
       const merged = mergeAttractions(sights, others);
       addFame(merged, osm.mentions);

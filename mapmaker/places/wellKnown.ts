@@ -45,6 +45,8 @@ export const WELL_KNOWN: [area: string, importance: number, names: string][] = [
   ['淡水區', 60, '淡水紅毛城|紅毛城|Fort San Domingo'],
   ['淡水區', 62, "淡水漁人碼頭|漁人碼頭|Fisherman's Wharf"],
   ['新竹', 62, '新竹科學園區|新竹科學工業園區|竹科|Hsinchu Science Park'],
+  ['新竹市', 56, 'Big City 巨城購物中心|遠東巨城購物中心|巨城|新竹巨城'],
+  ['澎湖縣', 60, '澎湖機場|澎湖航空站|馬公機場|MZG'],
   ['關西鎮', 66, '六福村主題遊樂園|六福村|Leofoo Village'],
   ['臺中市', 64, '國立自然科學博物館|科博館'],
   ['臺中市', 58, '國立臺灣美術館|國美館'],

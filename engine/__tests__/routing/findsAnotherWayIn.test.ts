@@ -13,6 +13,11 @@ const TOWN = {
   ...all('ABCDEFG HIJKLMN OPQRSTU VWXYZab cdefghi jklmnop', STREET),
   ...all('AHOVcj BIPWdk CJQXel DKRYfm ELSZgn FMTaho GNUbip', STREET),
 };
+const SOUTH_OF_TOWN = `
+      OPQRSTU
+      VWXYZab
+      cdefghi
+      jklmnop`;
 const BAN = { type: 'restriction', restriction: 'no_straight_on' };
 const BANNED_TURN = { relations: [{ tags: BAN, members: { from: 'qr', via: 'r', to: 'rsu' } }] };
 /** In keeping with the size of the town. */
@@ -103,11 +108,7 @@ describe('a highway that is closed far from both ends of the trip', () => {
     const drawn = await drawMap(
       `
       ABCDEFG q r 0123456789uvwxyz s
-      HIJKLMN   t
-      OPQRSTU
-      VWXYZab
-      cdefghi
-      jklmnop`,
+      HIJKLMN   t${SOUTH_OF_TOWN}`,
       {
         gridM: 100,
         ways: {
@@ -141,11 +142,7 @@ describe('a destination far up a forest track', () => {
       const drawn = await drawMap(
         `
       ABCDEFG${gap}q${gap}s
-      HIJKLMN${gap}r
-      OPQRSTU
-      VWXYZab
-      cdefghi
-      jklmnop`,
+      HIJKLMN${gap}r${SOUTH_OF_TOWN}`,
         {
           gridM: 100,
           origin: { lat: 23.7, lon: 120.25 },

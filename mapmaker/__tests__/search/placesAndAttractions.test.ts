@@ -133,6 +133,14 @@ describe('attractions', () => {
     expect(distanceM(kept[1], DAAN)).toBeLessThan(1);
   });
 
+  it('gives a waterfall the description of the park around it', async () => {
+    const { atlas } = await buildWorld({
+      places: [[DAAN, { waterway: 'waterfall', name: '十分瀑布' }]],
+      files: { 'attractions/list.json': attractionList([[east(DAAN, 300), '十分瀑布公園']]) },
+    });
+    expect(resultsFor(atlas, '十分瀑布')).toMatchObject([{ isAttraction: true }]);
+  });
+
   it('tidies a listed name, and finds a listed airport’s twin under any name', async () => {
     const kept = await destinations({
       places: [[DAAN, { aeroway: 'aerodrome', name: '清泉崗機場' }]],
