@@ -17,6 +17,9 @@ import type { SearchAnswer, SearchFailure } from './types';
 /** Twice the longest address in English. Longer text finds nothing. */
 export const MAX_QUERY_LENGTH = 200;
 
+/** 光復路 7-11 is likelier the shop than the door 7之11號. */
+const SEVEN_ELEVEN = /\s7-11\s*$/;
+
 export interface SearchRequest {
   query: string;
   /** Where the driver is. Without it, results are ranked by match and importance alone. */
@@ -69,17 +72,19 @@ export function search(atlas: Atlas, { query, near }: SearchRequest): SearchAnsw
     typed.houses.length > 0 &&
     !typed.isUnfinished &&
     typed.readings.some(({ area }) => area?.isFormal);
+  const isShop = SEVEN_ELEVEN.test(query);
   const names = findByName(
     atlas,
     query,
     near,
-    hits.length === 0 && !missingRegion && !isFullAddress
+    (hits.length === 0 || isShop) && !missingRegion && !isFullAddress
   );
   // 中山路18號咖啡 is a café before it is a door.
   const [best] = names.ranked;
   const isName =
     typed.houses.length > 0 && !/[號号]\s*$/.test(query) && best?.isWhole && best.score > 0;
-  const addresses = isName ? hits.map((hit) => ({ ...hit, score: hit.score - DOOR_SCORE })) : hits;
+  const addresses =
+    isName || isShop ? hits.map((hit) => ({ ...hit, score: hit.score - DOOR_SCORE })) : hits;
   const results = listResults([...addresses, ...names.hits()], near, MAX_RESULTS);
   if (!missingRegion) return { results };
   return results.length > 0

@@ -22,7 +22,10 @@ const branches: World['places'] = Array.from({ length: BRANCHES }, (_, at) => [
 ]);
 
 const { atlas } = await buildWorld({
-  roads: [DAAN, JIAOXI, QIANZHEN].map((from) => [{ name: '民生路' }, from, east(from, 300)]),
+  roads: [
+    ...[DAAN, JIAOXI, QIANZHEN].map((from) => [{ name: '民生路' }, from, east(from, 300)]),
+    [{ name: '前鎮街' }, DAAN, north(DAAN, 300)],
+  ],
   places: [
     ...branches,
     [north(DAAN, 5000), { shop: 'department_store', name: '7-Eleven' }],
@@ -47,6 +50,13 @@ describe('a chain', () => {
   it.each(['小七', '便利商店'])('is listed by its nearest twenty branches: %s', (query) => {
     expect(stepsFor(query)).toEqual(nearest(20));
   });
+
+  it.each(['民生路 7-Eleven', '民生路 7-11', '前鎮街 小七'])(
+    'is looked for beside the road in %s',
+    (query) => {
+      expect(namesFor(query, north(DAAN, 4000))[0]).toBe('7-Eleven');
+    }
+  );
 
   it('gives no lead to a far branch that is mapped as a department store', () => {
     expect(stepsFor('7-Eleven').slice(0, 15)).toEqual(nearest(15));

@@ -6,7 +6,7 @@ import { MAX_RESULTS } from '../ranking';
 import { foldWords, isHan, isLetter, withoutSpaces } from '../text/fold';
 import { NO_MATCH } from './match';
 import { allWords, mostCharacters, ofKind } from './matchers';
-import { levelNamesakes } from './namesakes';
+import { importanceOf, isBusiness, levelNamesakes } from './namesakes';
 import { patternsOf, soundAlikePattern } from './patterns';
 import { Shortlist, type Ranked, type Scope } from './shortlist';
 import { kindNamed, withChineseWords } from './vocabulary';
@@ -24,6 +24,8 @@ const Trust = {
 
 /** 台北101 停車場 means within a walk of it, but 日月潭 水社碼頭 is across the lake. */
 const AROUND_M = [2000, 10_000];
+/** 光復路 全家 begins with the town of 光復, so the first reading may be the wrong one. */
+const MAX_ANCHORS = 2;
 const AROUND_A_PLACE = / |..(停车场?|美食|住宿)$/;
 /** Only a place this well known is searched around when the text also matches names. */
 const LANDMARK_IMPORTANCE = 20;
@@ -56,10 +58,13 @@ function gatherName(list: Shortlist, words: string, scope: Scope): void {
   list.gather(allWords([patternsOf(withoutSpaces(words))]), scope);
 }
 
-function gatherWholeName(list: Shortlist, words: string, origin?: LatLon): void {
+/** The best entry that has these words as a whole name. */
+function bestNamed({ regions }: Shortlist, words: string, origin?: LatLon): Ranked | undefined {
+  const list = new Shortlist(regions, 1);
   const matcher = allWords([patternsOf(withoutSpaces(words))]);
   matcher.mostPoints = NO_MATCH;
   list.gather(matcher, { origin, trust: 1 });
+  return list.ranked.find(({ isWhole }) => isWhole);
 }
 
 function gatherSubject(list: Shortlist, words: string, scope: Scope): void {
@@ -110,26 +115,34 @@ function gatherInAreas(list: Shortlist, areaNames: AreaNames, phrasings: string[
   }
 }
 
-/** Reads the text as a known place and something to find around it: 九份 停車場. */
-function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
-  let best: { anchor: Ranked; subject: string } | undefined;
-  const importanceOf = ({ places, entry }: Ranked) => places.importance[entry];
+/** Each way to read the text as a whole name and something else, with the best-known name first. */
+function anchorsIn(list: Shortlist, words: string, near?: LatLon) {
+  const readings: { anchor: Ranked; subject: string }[] = [];
   for (const halves of cuts(words.replace(BRANCH_ENDING, ''))) {
     if (halves.some((half) => TOO_SHORT.test(half))) continue;
     for (const [name, subject] of [halves, [halves[1], halves[0]]]) {
-      if (kindNamed(withoutSpaces(name))) continue;
-      const anchors = new Shortlist(list.regions, 1);
-      gatherWholeName(anchors, name, near);
-      const [anchor] = anchors.ranked;
-      if (!anchor?.isWhole || (best && importanceOf(best.anchor) >= importanceOf(anchor))) continue;
-      best = { anchor, subject };
+      const anchor = !kindNamed(withoutSpaces(name)) && bestNamed(list, name, near);
+      if (anchor) readings.push({ anchor, subject });
     }
   }
-  if (!best || (list.ranked.length > 0 && importanceOf(best.anchor) < LANDMARK_IMPORTANCE)) return;
-  const origin = best.anchor.places.point(best.anchor.entry);
+  // In 光復路 全家, the shop is what is looked for.
+  const standing = (anchor: Ranked) => importanceOf(anchor) / (isBusiness(anchor) ? 4 : 1);
+  return readings.sort((a, b) => standing(b.anchor) - standing(a.anchor));
+}
+
+/** Reads the text as a known place and something to find around it: 九份 停車場. */
+function gatherAround(list: Shortlist, words: string, near?: LatLon): void {
+  const isAnswered = () => list.ranked[0]?.score > POOR_SCORE;
+  const readings = anchorsIn(list, words, near)
+    .filter(({ anchor }) => !isAnswered() || importanceOf(anchor) >= LANDMARK_IMPORTANCE)
+    .slice(0, MAX_ANCHORS);
+  const listed = list.ranked.length;
   for (const radiusM of AROUND_M) {
-    gatherSubject(list, best.subject, { origin, radiusM, trust: Trust.joinedArea });
-    if (list.ranked.length > 0) return;
+    for (const { anchor, subject } of readings) {
+      const origin = anchor.places.point(anchor.entry);
+      gatherSubject(list, subject, { origin, radiusM, trust: Trust.joinedArea });
+      if (isAnswered() || list.ranked.length > listed) return;
+    }
   }
 }
 
@@ -164,9 +177,7 @@ function gatherLeadingName(list: Shortlist, words: string, near?: LatLon): void 
   for (const [name, rest] of cuts(words).reverse()) {
     const isApart = words[name.length] === ' ' || BRANCH_ENDING.test(rest);
     if (!isApart || TOO_SHORT.test(name)) continue;
-    const named = new Shortlist(list.regions, 1);
-    gatherWholeName(named, name, near);
-    if (named.ranked[0]?.isWhole) return gatherName(list, name, { origin: near, trust: 1 });
+    if (bestNamed(list, name, near)) return gatherName(list, name, { origin: near, trust: 1 });
   }
 }
 

@@ -17,10 +17,10 @@ const CHAIN_BRANCHES = 10;
 /** A place this important may own a plain name, as Taipei's zoo does 動物園. */
 const WELL_KNOWN_IMPORTANCE = 45;
 
-const importanceOf = ({ places, entry }: Ranked) => places.importance[entry];
+export const importanceOf = ({ places, entry }: Ranked) => places.importance[entry];
 const categoryOf = ({ places, entry }: Ranked) => places.category(entry);
 const namesOf = ({ places, entry }: Ranked) => places.names(entry).map(fold);
-const isBusiness = (one: Ranked) => BUSINESSES.includes(categoryOf(one));
+export const isBusiness = (one: Ranked) => BUSINESSES.includes(categoryOf(one));
 
 /** A 7-Eleven that is mapped as a department store is worth no longer a drive than the others. */
 function levelBranches(list: Shortlist, branches: Ranked[], near: LatLon): void {
