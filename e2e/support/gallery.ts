@@ -40,7 +40,7 @@ async function show(page, { size, dayNight }) {
   );
 }
 
-async function settle(page) {
+export async function settle(page) {
   await page.waitForTimeout(500);
   await expect(
     page.locator('[data-map=drawing]:not([aria-hidden=true] *)').filter({ visible: true })
