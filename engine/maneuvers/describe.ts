@@ -16,7 +16,7 @@ const SHARP_DEG = 130;
 const NAME_REACH_M = 120;
 export const MAIN_LINE_NAME_REACH_M = 2000;
 /** A turn into a nameless road is said to lead toward a named one within this distance. */
-const TOWARD_REACH_M = 1000;
+const TOWARD_REACH_M = 2000;
 /** More places than this are not heard. */
 const MOST_PLACES = 2;
 
