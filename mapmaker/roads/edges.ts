@@ -4,7 +4,7 @@ import { NodeFlag, RoadClass } from '@shunlu/engine/graph/types';
 import type { OsmNode } from '../osm/feature';
 import { IdIndex } from '../osm/idIndex';
 import { hilbertOrder } from './hilbert';
-import { barrierFlag } from './tags/access';
+import { barrierFlag, isTimedBarrier } from './tags/access';
 import { assumedLimitKmh } from './tags/limits';
 import type { RoadWay, RoadWays } from './ways';
 
@@ -65,7 +65,7 @@ function findCuts(roads: RoadWays, sharedAt: Int32Array, tagged: Map<number, Osm
       if (tags.highway === 'traffic_signals') {
         flags[nearestCut(roads, isCut, vertex)] |= NodeFlag.signal;
       }
-      if (flags[vertex]) isCut[vertex] = 1;
+      if (flags[vertex] || isTimedBarrier(tags)) isCut[vertex] = 1;
     }
   }
   return { isCut, flags };

@@ -47,9 +47,7 @@ export const roadsPart: PartFactory = async ({ sourcesDir, dataDate, log }) => {
       const interchanges = nameInterchanges(draft, found.nodes, bureau.sections);
       flagNamedRestAreas(draft, interchanges);
       const rules: RoadRules = {
-        restrictions: placeRestrictions(draft, found.restrictions, dataDate, (why) =>
-          reject('osm', why)
-        ),
+        restrictions: placeRestrictions(draft, found, dataDate, (why) => reject('osm', why)),
         closures: listClosures(draft),
         gantries: placeGantries(draft, found.nodes.values(), bureau.gantries, log),
         interchanges: [...interchanges],

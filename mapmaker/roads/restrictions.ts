@@ -1,8 +1,9 @@
 import { turnDeg } from '@shunlu/engine/geo/point';
 import { endHeadingDeg, startHeadingDeg } from '@shunlu/engine/graph/arcs';
 import { NodeFlag, type Closure, type Restriction } from '@shunlu/engine/graph/types';
-import type { RestrictionRelation } from './collector';
+import type { RestrictionRelation, RoadCollector } from './collector';
 import type { Draft } from './draft';
+import { barrierHours, isTimedBarrier } from './tags/access';
 import { turnRulesOf } from './tags/turnRules';
 import { ALWAYS, NEVER, outside, toSchedule, type Week } from './tags/week';
 
@@ -92,15 +93,29 @@ function addWeek(weeks: Map<string, Week>, arcs: number[], when: Week): void {
   weeks.set(arcs.join(), (weeks.get(arcs.join()) ?? NEVER) | when);
 }
 
-/** Turns relations into runs of arcs that a car may not drive, and flags their first junctions. */
+/** Each way through a barrier that keeps hours, and when it is shut. */
+function barrierBans(draft: Draft, nodes: RoadCollector['nodes'], dataDate: string) {
+  const banned = new Map<string, Week>();
+  draft.nodeIds.forEach((id, node) => {
+    const tags = nodes.get(id)?.tags;
+    if (!tags || !isTimedBarrier(tags)) return;
+    const shut = outside(barrierHours(tags, dataDate));
+    for (const from of [...draft.arcsFrom(node)].map((arc) => arc ^ 1).filter(draft.isDrivable)) {
+      for (const to of draft.arcsAfter(from)) addWeek(banned, [from, to], shut);
+    }
+  });
+  return banned;
+}
+
+/** Lists the runs of arcs that a car may not drive, and flags their first junctions. */
 export function placeRestrictions(
   draft: Draft,
-  relations: readonly RestrictionRelation[],
+  { restrictions: relations, nodes }: RoadCollector,
   dataDate: string,
   reject: (reason: string) => void
 ): Restriction[] {
   const arcsOf = indexArcs(draft, relations);
-  const banned = new Map<string, Week>();
+  const banned = barrierBans(draft, nodes, dataDate);
   const required = new Map<string, Week>();
   const strayed = new Map<string, Week>();
 

@@ -82,6 +82,31 @@ describe('roads that are not for every car', () => {
     expect(way(drawn, '1D')).toBe('BEFCD');
   });
 
+  it('keeps off a private road on the smaller of two islands', async () => {
+    const drawn = await drawMap(
+      `
+      A-B--C-D      p-q-r-s-t-u
+        |  |
+        E--F`,
+      {
+        gridM: 100,
+        ways: { ...all('AB CD BEFC pq qr rs st tu', STREET), BC: { ...STREET, access: 'private' } },
+      }
+    );
+    expect(waysOfEveryKind(drawn, 'AD')).toEqual(['ABEFCD']);
+  });
+
+  it.each([{ 'access:conditional': 'no @ (17:00-07:00)' }, { opening_hours: '07:00-17:00' }])(
+    'passes a gate with %j only by day',
+    async (hours) => {
+      const drawn = await withShortWay({}, { x: { barrier: 'gate', ...hours } });
+      expect(plan(drawn, 'AD', taiwanTime('18T12:00')).distanceM).toBeCloseTo(1300, -1);
+      const night = taiwanTime('18T19:00');
+      expect([way(drawn, 'AD', night), way(drawn, 'DA', night)]).toEqual(['ABEFCD', 'DCFEBA']);
+      expect(way(drawn, '1D', { ...night, headingDeg: 90 })).toBe('BEFCD');
+    }
+  );
+
   it('turns back at a bollard that it is driving towards', async () => {
     const drawn = await withShortWay(STREET, { x: { barrier: 'bollard' } });
     expect(plan(drawn, '1A', { headingDeg: 90 }).distanceM).toBeCloseTo(900, -1);

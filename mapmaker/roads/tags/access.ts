@@ -1,7 +1,7 @@
 import { NodeFlag } from '@shunlu/engine/graph/types';
 import type { Tags } from '../../osm/feature';
-import { parseConditional, whenTrue, type Conditional } from './conditions';
-import { NEVER, type Week } from './week';
+import { parseConditional, parseHours, whenTrue, type Conditional } from './conditions';
+import { ALWAYS, NEVER, type Week } from './week';
 
 type Access = 'open' | 'endsOnly' | 'closed';
 
@@ -119,4 +119,15 @@ export function barrierFlag(tags: Tags, isOnMainRoad: boolean): number {
   const access = tagged ?? (kind && isOnMainRoad ? 'open' : kind) ?? 'closed';
   if (access === 'closed' || isTooTight(tags)) return NodeFlag.blocked;
   return access === 'endsOnly' ? NodeFlag.gate : 0;
+}
+
+export const isTimedBarrier = (tags: Tags) =>
+  Boolean(tags.barrier) &&
+  Object.keys(tags).some((key) => /^opening_hours$|:conditional$/.test(key));
+
+/** When a barrier is not shut, for the cars that its `barrierFlag` lets by. */
+export function barrierHours(tags: Tags, dataDate: string): Week {
+  const { conditionals } = taggedAccess(tags, 'forward', dataDate);
+  const allowed = whenTrue(true, conditionals, (value) => ACCESS.get(value) !== 'closed');
+  return allowed & (parseHours(tags.opening_hours ?? '') || ALWAYS);
 }
