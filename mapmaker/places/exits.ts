@@ -83,7 +83,12 @@ export function exitDrafts(graph: RoadGraph, districts: DistrictTable): Draft[] 
 
 /** Drops the outline of a rest area that has its exits, whose middle is often nearest a back street. */
 export function withoutRestAreaOutlines(drafts: Draft[], exits: Draft[]): Draft[] {
-  const stemOf = ({ name, category }: Draft) => category === 'restArea' && name.slice(0, 2);
-  const signed = new Set(exits.map(stemOf).filter(Boolean));
-  return drafts.filter((draft) => !signed.has(stemOf(draft)));
+  const isRestArea = ({ category }: Draft) => category === 'restArea';
+  const signed = exits.filter(isRestArea);
+  const hasExit = (draft: Draft) =>
+    signed.some(
+      (exit) =>
+        exit.name.startsWith(draft.name.slice(0, 2)) && distanceM(exit, draft) < exit.extentM
+    );
+  return drafts.filter((draft) => !(isRestArea(draft) && hasExit(draft)));
 }

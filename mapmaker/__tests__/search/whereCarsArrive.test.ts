@@ -19,7 +19,7 @@ const { atlas, at } = await drawMap(
     I          |           |
   J-K-----L    z-----------y
                 u    v
-      D E`,
+      D E                                       n`,
   {
     gridM: 100,
     origin: { lat: 24.15, lon: 120.62 },
@@ -35,6 +35,7 @@ const { atlas, at } = await drawMap(
     nodes: {
       ...all('B G', exit('大肚服務區')),
       C: exit('南屯交流道'),
+      n: { highway: 'rest_area', name: '大肚山休息站' },
       t: { aeroway: 'terminal', name: '國際航廈' },
       u: { information: 'visitor_centre', name: '明鏡湖西岸遊客中心' },
       v: { amenity: 'parking', name: '明鏡湖教會停車場' },
@@ -48,6 +49,7 @@ describe('a place is where cars arrive', () => {
     ['a lake at its visitor centre', '明鏡湖', 'u'],
     ['an interchange at the foot of its ramp', '南屯交流道', 'K'],
     ['a southbound rest area in its own car park', '大肚服務區(南下)', 'a'],
+    ['a rest area far from its namesake on the freeway', '大肚山休息站', 'n'],
     ['a northbound rest area in its own car park', '大肚服務區(北上)', 'e'],
   ])('%s', (_, name, mark) => {
     const [place] = resultsFor(atlas, name, at('A'));
