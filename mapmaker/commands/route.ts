@@ -12,10 +12,19 @@ import { openMaps } from '../packages/open';
 import { runBatch, timed } from './batch';
 import { explain } from './explain';
 
-/** A time with no zone is by Taiwan's clock, wherever the command runs. */
-const timeSchema = z.iso
-  .datetime({ offset: true, local: true })
-  .or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }))
+const isoTimeSchema = z.union(
+  [
+    z.iso.datetime({ offset: true, local: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ],
+  'write it like 2027-01-08T07:30:00+08:00'
+);
+
+/** A time with no zone is by Taiwan's clock, wherever the command runs. `%z` writes one as +0800. */
+const timeSchema = z
+  .string()
+  .transform((text) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(isoTimeSchema)
   .transform((text) => Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}+08:00`));
 
 const requestSchema = z.object({

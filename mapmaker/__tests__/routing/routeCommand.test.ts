@@ -76,6 +76,8 @@ describe('shunlu route', () => {
       { ...trip, to: { lat: 23.57, lon: 119.58 } },
       trip,
       { ...trip, at: '2026-03-18T22:30' },
+      { ...trip, at: '2026-03-18T10:30:00-0400' },
+      { ...trip, at: '2026-03-18' },
     ];
     const { stdout, status } = spawnSync(process.execPath, [...SHUNLU, 'route', dir, '--batch'], {
       input: requests.map((request) => JSON.stringify(request)).join('\n'),
@@ -94,6 +96,8 @@ describe('shunlu route', () => {
       { error: 'region-not-installed' },
       { route: { kind: 'recommended', distanceM: 4800, congestion: [] } },
       { route: { distanceM: 5400 } },
+      { route: { distanceM: 5400 } },
+      { error: 'bad-request', message: expect.stringContaining('at: write it like') },
     ]);
     expect(answers.every(({ ms }) => ms >= 0)).toBe(true);
   });
