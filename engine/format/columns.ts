@@ -92,7 +92,7 @@ function columnAt<T>(source: ByteSource, type: ArrayType<T>, offset: number, len
 }
 
 /** Every column that a section holds, whether or not this release knows it. */
-export function listColumns(source: ByteSource) {
+function listColumns(source: ByteSource) {
   const [tableBytes] = columnAt(source, ARRAY_TYPES.u32, 0, 1).read();
   const table = readJson(tableSchema, windowOf(source, TABLE_START, tableBytes));
   const { places, size } = placeColumns(table, tableBytes);

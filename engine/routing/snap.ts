@@ -1,5 +1,5 @@
 import { turnDeg, type LatLon } from '../geo/point';
-import { classOf, flagsOf } from '../graph/arcs';
+import { classOf, flagsOf, isOneWay } from '../graph/arcs';
 import {
   RoadClass,
   RoadFlag,
@@ -50,7 +50,7 @@ function isNoStopping(graph: RoadGraph, arc: number): boolean {
   if (flagsOf(graph, arc) & RoadFlag.premises) return false;
   const roadClass = classOf(graph, arc);
   if (roadClass === RoadClass.motorway) return true;
-  return roadClass === RoadClass.trunk && graph.isDrivable(arc) !== graph.isDrivable(arc ^ 1);
+  return roadClass === RoadClass.trunk && isOneWay(graph, arc);
 }
 
 /** Metres added to an arc's distance; Infinity rules it out. */

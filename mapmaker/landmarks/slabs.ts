@@ -37,7 +37,7 @@ export function notched(width: number, bite: number): Plan {
 }
 
 /** A regular polygon, `width` across its flats, with one flat to the front. */
-export function regular(sides: number, width: number): Plan {
+function regular(sides: number, width: number): Plan {
   const radius = width / 2 / Math.cos(Math.PI / sides);
   return times(sides, (corner): Plan => {
     const angle = ((2 * corner + 1) * Math.PI) / sides;

@@ -10,7 +10,7 @@ export function packagePath(mapsDir: string, region: Region): string {
 }
 
 /** The file stays open for as long as the process runs. */
-export function fileSource(file: string): ByteSource {
+function fileSource(file: string): ByteSource {
   const descriptor = openSync(file, 'r');
   const { size } = fstatSync(descriptor);
   const read = (offset: number, length: number) => {
