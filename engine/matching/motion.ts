@@ -155,7 +155,8 @@ export function nextMotion(before: Motion | undefined, fix: Fix): Motion {
     elapsedS,
     drivenM: ((speedMs + earlierMs) / 2) * elapsedS,
     drivenVariance: speedErrorMs ** 2 * elapsedS + unseenM ** 2 + corneringM ** 2 + creepingM ** 2,
-    ...positionError(fix, jitter),
+    // A first fix has shown no jitter, so it is taken at its word.
+    ...positionError(fix, before ? jitter : 0),
     trace,
     jitter,
     speedBiasMs,

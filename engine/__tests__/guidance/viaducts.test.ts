@@ -75,6 +75,11 @@ describe('a viaduct over a street', () => {
     expect(eventsOf(frames, 'reroute')).toEqual([]);
   });
 
+  it('does not put a sharp first fix on a viaduct 32 m away for its speed alone', () => {
+    const [fix] = altered(exact(along(town, 'BC', 90).slice(40)), 0, 1, shifted(180, 22));
+    expect(play(town, [fix])[0].car?.roadName).toBe('市民大道');
+  });
+
   it('heals a wrong first guess once the jam on the viaduct clears', () => {
     const crawl = along(town, 'EF', 10).slice(0, 40);
     const frames = play(
