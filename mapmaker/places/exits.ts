@@ -2,6 +2,7 @@ import { distanceM, type LatLon } from '@shunlu/engine/geo/point';
 import { classOf, flagsOf, isMainLine, lengthOfM } from '@shunlu/engine/graph/arcs';
 import { RoadClass, RoadFlag, type RoadGraph } from '@shunlu/engine/graph/types';
 import type { DistrictTable } from '../addresses/districtTable';
+import { REST_AREA } from '../roads/interchanges';
 import { cleanName, type Draft } from './draft';
 import { extentOf } from './osmPlaces';
 
@@ -64,7 +65,7 @@ export function exitDrafts(graph: RoadGraph, districts: DistrictTable): Draft[] 
       district,
       extentM: extentOf('interchange'),
     };
-    if (!/服務區|休息站/.test(name)) {
+    if (!REST_AREA.test(name)) {
       const importance = IMPORTANCE[/(交流道|區|站|端)$/.test(name) ? 'interchange' : 'cityExit'];
       return [{ ...exit, category: 'interchange', importance }];
     }

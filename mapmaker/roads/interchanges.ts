@@ -13,6 +13,9 @@ const SECTION_REACH = { metres: 100, degrees: 45 };
 /** A section ends at the middle of its interchange. Exits leave before that; a loop, just after. */
 const EXIT_BEFORE_M = 3500;
 const EXIT_AFTER_M = 1000;
+/** A rest area is far shorter, and a weigh station before it must not take its name. */
+const REST_AREA_BEFORE_M = 2000;
+export const REST_AREA = /服務區|休息站/;
 /** A ramp's own name speaks of its interchange for this far. */
 const RAMP_REACH_M = 1000;
 
@@ -43,9 +46,10 @@ function fromSections(draft: Draft, arc: number, sections: readonly ShapedSectio
     const turn = Math.abs(turnDeg(heading, headingDeg));
     if (asideM > SECTION_REACH.metres || turn > SECTION_REACH.degrees) return [];
     const aheadM = line.lengthM - offsetM;
+    const beforeM = REST_AREA.test(section.end) ? REST_AREA_BEFORE_M : EXIT_BEFORE_M;
     return [
       { zh: asSigned(section, section.start), km: section.startKm, far: offsetM / EXIT_AFTER_M },
-      { zh: asSigned(section, section.end), km: section.endKm, far: aheadM / EXIT_BEFORE_M },
+      { zh: asSigned(section, section.end), km: section.endKm, far: aheadM / beforeM },
     ].map((end) => ({ ...end, isOwnDeck: !/\d/.test(section.roadName) }));
   });
   return ends

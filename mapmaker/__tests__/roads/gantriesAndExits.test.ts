@@ -82,13 +82,13 @@ const shapes = (points: string) =>
   `<t:SectionShapeList xmlns:t="x"><t:SectionShapes><t:SectionShape><t:SectionID>0001</t:SectionID>
    <t:Geometry>LINESTRING(${points})</t:Geometry></t:SectionShape></t:SectionShapes></t:SectionShapeList>`;
 
-async function exit(ramp: object, B?: object) {
+async function exit(ramp: object, B?: object, { gridM = 200, sections = SECTIONS } = {}) {
   const { graph, arc, map, road } = await drawRoads('A--------B--C\n           D-E', {
-    gridM: 200,
+    gridM,
     ways: { ABC: freeway('1'), BD: { ...RAMP, ...ramp }, DE: STREET },
     nodes: B && { B: { highway: 'motorway_junction', ...B } },
     files: (at) => ({
-      'freeway/Section.xml': SECTIONS,
+      'freeway/Section.xml': sections,
       'freeway/SectionShape.xml': shapes(
         ['A', 'C'].map((mark) => `${at(mark).lon} ${at(mark).lat}`).join()
       ),
@@ -107,6 +107,13 @@ it("names an exit by its node, or else its ramp, or else the Bureau's sections",
   const { name, exitNumber, map } = await exit({});
   expect([name.zh, exitNumber]).toEqual(['新竹交流道', '95']);
   expect(map.header.sources[1]).toMatchObject({ kind: 'freeway', date: '2024-05-14' });
+});
+
+it("gives a rest area's name only to an exit close to it", async () => {
+  const sections = SECTIONS.replace('新竹一交流道', '新營服務區');
+  expect((await exit({}, undefined, { sections })).name.zh).toBe('新營服務區');
+  expect((await exit({}, undefined, { sections, gridM: 1000 })).name).toBeUndefined();
+  expect((await exit({}, undefined, { gridM: 1000 })).name.zh).toBe('新竹交流道');
 });
 
 it.each(['utf8', 'utf16le', 'big5'])('reads the sections in %s', (encoding) => {
