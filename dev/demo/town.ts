@@ -1,7 +1,7 @@
 import { steps, type XY } from './plane';
 import { named, type Sketch, type Tags } from './sketch';
 
-export const BLOCK_M = 200;
+const BLOCK_M = 200;
 export const TOWN = { west: -4000, east: -2000, south: -800, north: 800 };
 
 /** Where the viaduct's ramps leave the boulevard. */
@@ -10,7 +10,7 @@ export const VIADUCT_FOOT: XY = [-3560, 0];
 type Street = [name: string, english: string, highway: string];
 
 /** West to east. */
-export const AVENUES: Street[] = [
+const AVENUES: Street[] = [
   ['海濱路', 'Haibin Road', 'secondary'],
   ['港邊街', 'Gangbian Street', 'residential'],
   ['民生路', 'Minsheng Road', 'tertiary'],

@@ -6,7 +6,7 @@ import { cached } from './cached';
 import { runExpo } from './commands';
 
 /** The browser build of the app with its simulator, exported once. */
-export function webExport(): Promise<string> {
+function webExport(): Promise<string> {
   return cached('web', ['client', 'engine', 'dev', 'package-lock.json'], (dir) =>
     runExpo('dev', ['export', '--platform', 'web', '--output-dir', dir])
   );

@@ -9,7 +9,7 @@ import { createCar, type Pose } from './car';
 import { createChannel, createWorld, type Controls } from './world';
 
 /** On 忠孝西路 before the station's south doors. */
-export const TAIPEI_MAIN_STATION: Pose = { lat: 25.04635, lon: 121.5168, headingDeg: 100 };
+const TAIPEI_MAIN_STATION: Pose = { lat: 25.04635, lon: 121.5168, headingDeg: 100 };
 
 const SECOND_MS = 1000;
 const ACCURACY_M = 5;

@@ -3,7 +3,7 @@ import { encodePolyline } from '@shunlu/engine/routing/polyline';
 import { Track } from '@/modules/map/motion/track';
 
 export const START = { lat: 25.04, lon: 121.55 };
-export const CORNER = movedBy(START, 0, 500);
+const CORNER = movedBy(START, 0, 500);
 
 /** 500 m north, then 500 m east. */
 export const cornerTrack = (congestion = []) =>

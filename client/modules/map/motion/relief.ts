@@ -1,10 +1,8 @@
 import { movedBy, type LatLon } from '@shunlu/engine/geo/point';
 
-export const TILT_DEG = 60;
-
 /** The steeper the ground, the more from above the camera must look to see the road. */
 const COUNTRY = [
-  { toSlope: 0.15, tiltDeg: TILT_DEG },
+  { toSlope: 0.15, tiltDeg: 60 },
   { toSlope: 0.4, tiltDeg: 52 },
   { toSlope: 0.75, tiltDeg: 40 },
   { toSlope: Infinity, tiltDeg: 22 },
