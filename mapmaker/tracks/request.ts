@@ -27,19 +27,23 @@ const trackPointSchema = z
     lat == null || lon == null ? { t: rest.t } : { lat, lon, ...rest }
   );
 
+/** Scripts often write null for a value that they leave out. */
+const orElse = <T extends z.ZodType>(fallback: unknown, schema: T) =>
+  z.preprocess((value) => value ?? fallback, schema);
+
 /** The defaults are the app's. */
 export const settingsSchema = z.object({
-  language: z.enum(['zh', 'en']).default('zh'),
-  voiceOn: z.boolean().default(true),
-  cameraAlertOn: z.boolean().default(true),
-  overLimitToleranceKmh: z.number().min(0).max(10).default(0),
+  language: orElse('zh', z.enum(['zh', 'en'])),
+  voiceOn: orElse(true, z.boolean()),
+  cameraAlertOn: orElse(true, z.boolean()),
+  overLimitToleranceKmh: orElse(0, z.number().min(0).max(10)),
 });
 
 export const driveRequestSchema = z.object({
   fixes: z.array(z.unknown()).max(MOST_FIXES).pipe(z.array(trackPointSchema)),
   to: pointSchema.nullish(),
-  kind: z.preprocess((kind) => kind ?? 'recommended', z.enum(ROUTE_KINDS)),
-  settings: z.preprocess((settings) => settings ?? {}, settingsSchema),
+  kind: orElse('recommended', z.enum(ROUTE_KINDS)),
+  settings: orElse({}, settingsSchema),
 });
 
 const toCentimetres = (degrees: number) => Math.round(degrees * 1e7) / 1e7;

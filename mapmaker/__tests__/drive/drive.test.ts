@@ -66,6 +66,7 @@ describe('drive --batch', () => {
 
   it('takes null for a field that is left out', () => {
     expect(ask({ fixes, to: null, kind: null, settings: null })).toEqual(ask({ fixes }));
+    expect(ask({ fixes, settings: { voiceOn: null, language: null } })).toEqual(ask({ fixes }));
   });
 
   it("drives freely with no destination, under the app's settings", () => {
