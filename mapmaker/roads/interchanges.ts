@@ -13,8 +13,8 @@ const SECTION_REACH = { metres: 100, degrees: 45 };
 /** A section ends at the middle of its interchange. Exits leave before that; a loop, just after. */
 const EXIT_BEFORE_M = 3500;
 const EXIT_AFTER_M = 1000;
-/** A rest area is far shorter, and a weigh station before it must not take its name. */
-const REST_AREA_BEFORE_M = 2000;
+/** A rest area is shorter, and a weigh station before it must not take its name. */
+const REST_AREA_BEFORE_M = 2800;
 export const REST_AREA = /服務區|休息站/;
 /** A ramp's own name speaks of its interchange for this far. */
 const RAMP_REACH_M = 1000;

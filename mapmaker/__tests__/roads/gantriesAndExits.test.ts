@@ -82,9 +82,10 @@ const shapes = (points: string) =>
   `<t:SectionShapeList xmlns:t="x"><t:SectionShapes><t:SectionShape><t:SectionID>0001</t:SectionID>
    <t:Geometry>LINESTRING(${points})</t:Geometry></t:SectionShape></t:SectionShapes></t:SectionShapeList>`;
 
-async function exit(ramp: object, B?: object, { gridM = 200, sections = SECTIONS } = {}) {
-  const { graph, arc, map, road } = await drawRoads('A--------B--C\n           D-E', {
-    gridM,
+async function exit(ramp: object, B?: object, { aheadM = 600, sections = SECTIONS } = {}) {
+  const drawing = `A--------B${'-'.repeat(aheadM / 200 - 1)}C\n           D-E`;
+  const { graph, arc, map, road } = await drawRoads(drawing, {
+    gridM: 200,
     ways: { ABC: freeway('1'), BD: { ...RAMP, ...ramp }, DE: STREET },
     nodes: B && { B: { highway: 'motorway_junction', ...B } },
     files: (at) => ({
@@ -112,8 +113,8 @@ it("names an exit by its node, or else its ramp, or else the Bureau's sections",
 it("gives a rest area's name only to an exit close to it", async () => {
   const sections = SECTIONS.replace('新竹一交流道', '新營服務區');
   expect((await exit({}, undefined, { sections })).name.zh).toBe('新營服務區');
-  expect((await exit({}, undefined, { sections, gridM: 1000 })).name).toBeUndefined();
-  expect((await exit({}, undefined, { gridM: 1000 })).name.zh).toBe('新竹交流道');
+  expect((await exit({}, undefined, { sections, aheadM: 3200 })).name).toBeUndefined();
+  expect((await exit({}, undefined, { aheadM: 3200 })).name.zh).toBe('新竹交流道');
 });
 
 it.each(['utf8', 'utf16le', 'big5'])('reads the sections in %s', (encoding) => {
