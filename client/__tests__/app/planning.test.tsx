@@ -6,7 +6,8 @@ import { createMMKV } from 'react-native-mmkv';
 import { previewRoute } from '@/modules/guidance/actions';
 import { draftOf } from '@/modules/places/newPlace';
 import { listReplaced } from '@/modules/places/slice';
-import { CategoryScene } from '@/modules/search/illustrations/CategoryScene';
+import { Illustration } from '@/modules/search/illustrations/Illustration';
+import { subjectOf } from '@/modules/search/illustrations/subjects';
 import { HOT_SPRING } from '../guidance/support/demoMap';
 import { phone } from '../guidance/support/fakePhone';
 import { NOON, openStore } from '../support/harness';
@@ -83,7 +84,9 @@ test('the guide lists attractions by category, and says when there are none', as
 
 test('each category of the guide has a drawing of its own', () => {
   const outlines = GUIDE_CATEGORIES.map((category) =>
-    JSON.stringify(render(<CategoryScene category={category} variety={0} />).toJSON())
+    JSON.stringify(
+      render(<Illustration Subject={subjectOf({ name: '', category })} variety={0} />).toJSON()
+    )
       .match(/"d":"[^"]+"/g)
       .join()
   );
